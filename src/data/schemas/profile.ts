@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { idSchema } from './common';
+import { LIMITS } from './limits';
+
+export const TIER_NAMES = ['minimum', 'recommended'] as const;
+export type TierName = (typeof TIER_NAMES)[number];
+
+const chipTextSchema = z.string().trim().max(LIMITS.profileChipTextLength).nullable();
+const ramGbSchema = z.number().positive().max(LIMITS.profileRamGb).nullable();
+const storageGbSchema = z.number().positive().max(LIMITS.storageGb).nullable();
+
+export const requirementProfileSchema = z.object({
+  id: idSchema,
+  title: z.string().trim().min(1).max(LIMITS.profileTitleLength),
+  minCpu: chipTextSchema,
+  minGpu: chipTextSchema,
+  minRamGb: ramGbSchema,
+  minStorageGb: storageGbSchema,
+  recommendedCpu: chipTextSchema,
+  recommendedGpu: chipTextSchema,
+  recommendedRamGb: ramGbSchema,
+  recommendedStorageGb: storageGbSchema,
+  notes: z.string().trim().max(LIMITS.profileNotesLength),
+});
+export type RequirementProfile = z.infer<typeof requirementProfileSchema>;
+
+/** One tier of a profile. `cpu` and `gpu` are free text, interpreted at comparison time. */
+export interface RequirementTier {
+  cpu: string | null;
+  gpu: string | null;
+  ramGb: number | null;
+  storageGb: number | null;
+}
+
+/** Both tiers of a game, as a store page or the bundled game list states them. */
+export interface Requirements {
+  minimum: RequirementTier | null;
+  recommended: RequirementTier | null;
+  notes: string;
+}
