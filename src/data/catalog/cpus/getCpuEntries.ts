@@ -1,0 +1,29 @@
+import type { CpuEntry } from '../types';
+import { computeCpuScore } from './computeCpuScore';
+import { getCpuGroups } from './getCpuGroups';
+import type { CpuGroup, CpuModel } from './types';
+
+let cachedEntries: readonly CpuEntry[] | undefined;
+
+function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
+  return {
+    type: 'cpu',
+    name: model.name,
+    manufacturer: group.manufacturer,
+    aliases: model.aliases ?? [],
+    segment: group.segment,
+    releaseYear: group.releaseYear,
+    coreCount: model.coreCount,
+    threadCount: model.threadCount,
+    boostGhz: model.boostGhz,
+    perfScore: computeCpuScore(model, group.architecture),
+  };
+}
+
+/** Builds the entries on the first call, which keeps the work out of app startup. */
+export function getCpuEntries(): readonly CpuEntry[] {
+  cachedEntries ??= getCpuGroups().flatMap((group) =>
+    group.models.map((model) => createCpuEntry(model, group)),
+  );
+  return cachedEntries;
+}
