@@ -16,7 +16,7 @@ function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
     coreCount: model.coreCount,
     threadCount: model.threadCount,
     boostGhz: model.boostGhz,
-    perfScore: computeCpuScore(model, group.architecture),
+    perfScore: computeCpuScore(model, group),
   };
 }
 
