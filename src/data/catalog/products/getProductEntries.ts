@@ -21,10 +21,11 @@ import storageProducts from './storage.json';
 import vrHeadsetProducts from './vr_headset.json';
 import webcamProducts from './webcam.json';
 
-type ProductRow = Omit<ProductEntry, 'type' | 'manufacturer' | 'perfScore'>;
-type RowsByManufacturer = Record<string, readonly ProductRow[]>;
+type ProductFields = Omit<ProductEntry, 'type' | 'name' | 'manufacturer' | 'perfScore'>;
+/** Keyed by manufacturer, then by product name. Both levels list the popular ones first. */
+type ProductFile = Record<string, Record<string, ProductFields>>;
 
-const PRODUCT_FILES: Record<ProductType, RowsByManufacturer> = {
+const PRODUCT_FILES: Record<ProductType, ProductFile> = {
   ram: ramProducts,
   motherboard: motherboardProducts,
   storage: storageProducts,
@@ -50,11 +51,17 @@ const PRODUCT_FILES: Record<ProductType, RowsByManufacturer> = {
 
 const entriesByType: Partial<Record<ProductType, readonly ProductEntry[]>> = {};
 
+/** Interleaves the manufacturers, so that the first one does not fill every suggestion list. */
 function createProductEntries(type: ProductType): ProductEntry[] {
   return Object.entries(PRODUCT_FILES[type])
-    .flatMap(([manufacturer, rows]) => rows.map((row, rowIndex) => ({ manufacturer, row, rowIndex })))
-    .sort((first, second) => first.rowIndex - second.rowIndex)
-    .map(({ manufacturer, row }) => ({ type, manufacturer, perfScore: null, ...row }));
+    .flatMap(([manufacturer, products], manufacturerIndex) =>
+      Object.entries(products).map(([name, fields], productIndex) => ({
+        entry: { type, name, manufacturer, perfScore: null, ...fields },
+        rank: manufacturerIndex + productIndex,
+      })),
+    )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ entry }) => entry);
 }
 
 /** Returns the products of `type`, popular first, built on first use. */
