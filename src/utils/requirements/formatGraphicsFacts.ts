@@ -1,0 +1,18 @@
+/** What a game asks of a GPU beside its model. */
+export interface GraphicsFacts {
+  vramGb?: number;
+  /** 11, 11.1 or "12 Ultimate" */
+  directX?: number | string;
+  requiresRayTracing?: boolean;
+}
+
+export const FACT_SEPARATOR = '; ';
+
+/** Returns `facts` in the fixed form that the comparison reads: ["4 GB VRAM", "DirectX 12"]. */
+export function formatGraphicsFacts({ vramGb, directX, requiresRayTracing }: GraphicsFacts): string[] {
+  const facts: string[] = [];
+  if (vramGb) facts.push(`${vramGb} GB VRAM`);
+  if (directX) facts.push(`DirectX ${directX}`);
+  if (requiresRayTracing) facts.push('ray tracing required');
+  return facts;
+}

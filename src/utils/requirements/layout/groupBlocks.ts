@@ -1,0 +1,104 @@
+import { trimValue } from '../normalizeText';
+import type { Entry, FieldName, PlatformName } from '../types';
+import { inferField } from './inferField';
+
+/** The fields under one tier heading, or under the several headings of a table. */
+export interface Block {
+  headings: Entry[];
+  fields: Entry[];
+  fieldNames: Set<FieldName>;
+  platform?: PlatformName;
+}
+
+/** A tier states each of these once, so a repeat is either the next tier or part of a value. */
+const SINGLE_FIELDS: readonly FieldName[] = ['os', 'cpu', 'gpu', 'ram', 'storage'];
+const MAX_COLUMN_COUNT = 8;
+const MAX_COLUMN_TITLE_LENGTH = 40;
+const LOWER_CASE_START = /^[a-z]/;
+
+function createBlock(headings: Entry[], platform?: PlatformName): Block {
+  return { headings, fields: [], fieldNames: new Set(), platform };
+}
+
+function repeatsField(block: Block, entry: Entry | undefined): boolean {
+  const field = entry?.tier ? undefined : entry?.field;
+  return field !== undefined && SINGLE_FIELDS.includes(field) && block.fieldNames.has(field);
+}
+
+/** True when `heading` applies only to the preceding field: "Memory\nMinimum: 8 GB\nRecommended: 16 GB". */
+function qualifiesField(block: Block, heading: Entry, next: Entry | undefined): boolean {
+  const previous = block.fields.at(-1);
+  if (!previous || trimValue(heading.value) === '') return false;
+  if (previous.tier ?? trimValue(previous.value) === '') return !repeatsField(block, next);
+  const isUpperCase = heading.label === heading.label.toUpperCase();
+  return !heading.startsLine && !isUpperCase && !repeatsField(block, next);
+}
+
+/** True when `heading` is the next column of a table, because no requirement precedes it. */
+function addsColumn(block: Block, heading: Entry): boolean {
+  const previous = block.headings.at(-1);
+  if (!previous?.tier || block.fields.length > 0 || block.headings.length === MAX_COLUMN_COUNT) return false;
+  const textBetween = trimValue(previous.value);
+  const isRepeat = heading.tier === 'minimum' && block.headings[0]?.tier === 'minimum';
+  return !isRepeat && textBetween.length <= MAX_COLUMN_TITLE_LENGTH && !inferField(textBetween);
+}
+
+/** True when the label of `entry` is a word of the value before it: "Intel CPU: i5, AMD CPU: Ryzen 5". */
+function continuesValue(block: Block, entry: Entry, previous: Entry): boolean {
+  if (entry.startsLine || block.headings.length > 1) return false;
+  if (entry.field === 'vram') return previous.field === 'gpu' && inferField(entry.value) === 'gpu';
+  const isInsideSentence = LOWER_CASE_START.test(entry.label) && !LOWER_CASE_START.test(previous.label);
+  return isInsideSentence || repeatsField(block, entry);
+}
+
+/** True when `entry` and `next` both repeat a field, as a second tier without a heading does. */
+function startsUntitledTier(block: Block, entry: Entry, next: Entry | undefined): boolean {
+  return (
+    block.headings.length <= 1 &&
+    repeatsField(block, entry) &&
+    repeatsField(block, next) &&
+    entry.field !== next?.field &&
+    entry.field === block.fields[0]?.field
+  );
+}
+
+function addField(block: Block, entry: Entry, field: FieldName): void {
+  const previous = block.fields.at(-1);
+  if (previous && continuesValue(block, entry, previous)) {
+    previous.value += entry.label + entry.value;
+  } else {
+    block.fields.push({ ...entry });
+    block.fieldNames.add(field);
+  }
+}
+
+/** Groups `entries` under their headings. */
+export function groupBlocks(entries: readonly Entry[]): Block[] {
+  const blocks: Block[] = [];
+  for (const [index, entry] of entries.entries()) {
+    const block = blocks.at(-1);
+    const next = entries[index + 1];
+    if (!block) {
+      blocks.push(createBlock([entry]));
+    } else if (entry.field) {
+      const target = startsUntitledTier(block, entry, next) ? createBlock([]) : block;
+      if (target !== block) blocks.push(target);
+      addField(target, entry, entry.field);
+    } else if (!entry.tier) {
+      // Adjacent platform names are tabs, which do not say whose requirements follow.
+      const isTabBar =
+        block.fields.length === 0 && block.headings.every(({ platform, tier }) => platform && !tier);
+      if (isTabBar) block.platform = undefined;
+      blocks.push(createBlock([entry], isTabBar ? undefined : entry.platform));
+    } else if (qualifiesField(block, entry, next)) {
+      const { field, label } = block.fields.at(-1) ?? entry;
+      block.fields.push({ ...entry, field, label });
+    } else if (addsColumn(block, entry)) {
+      block.headings.push(entry);
+    } else if (entry.tier !== 'higher' || block.headings.length <= 1) {
+      // Inside a table, "High" is the value of a preset row and starts no block.
+      blocks.push(createBlock([entry], entry.platform));
+    }
+  }
+  return blocks;
+}

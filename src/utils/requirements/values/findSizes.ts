@@ -1,0 +1,50 @@
+export interface Size {
+  /** The number as written, before its unit is applied. */
+  amount: number;
+  gb: number;
+  start: number;
+  end: number;
+}
+
+export const MB_PER_GB = 1024;
+const GB_PER_TB = 1000;
+
+/** By the first letter of a unit. */
+const GB_PER_UNIT: Record<string, number> = {
+  k: 1 / MB_PER_GB ** 2,
+  m: 1 / MB_PER_GB,
+  м: 1 / MB_PER_GB,
+  g: 1,
+  г: 1,
+  t: GB_PER_TB,
+  т: GB_PER_TB,
+};
+
+/** The module count of "2 x 8 gb". */
+const MULTIPLIER = /(?:\b([1-8]) ?[x×] ?)?/;
+/** "8", "1,5", ".5", "1 024" before a megabyte unit */
+const AMOUNT = /(\b\d \d{3}(?= ?(?:mo|мб))|\d{1,9}(?:[.,]\d{1,3})?|\B\.\d)/;
+/** What may stand between an amount and its unit: "46+ gb", "60 ssd gb" */
+const UNIT_GAP = /[ +-]{0,3}(?:(?:ssd|hdd) )?/;
+/** "gb", "go", "гб", "gigs", "megabytes", "g" */
+const UNIT =
+  /([kmgt]i?b(?:ytes?|s)?|[mgt]o|[мгт]б|(?:mega|giga|tera)[a-z]*|gigs?|megs?|[mg])(?=ram|vram|[^a-zа-я\d]|$)/;
+const SIZE = new RegExp(MULTIPLIER.source + AMOUNT.source + UNIT_GAP.source + UNIT.source, 'g');
+/** "1,024", "1.500", "1 024" */
+const GROUPED_THOUSANDS = /^([1-9]\d?)[., ](\d{3})$/;
+
+/** Finds every size in `folded`. A separator before three digits groups thousands only for megabytes. */
+export function findSizes(folded: string): Size[] {
+  return [...folded.matchAll(SIZE)]
+    .map(({ 0: text, 1: count = '1', 2: digits = '', 3: unit = '', index }) => {
+      const gbPerUnit = GB_PER_UNIT[unit.charAt(0)] ?? 1;
+      const decimal = gbPerUnit < 1 ? digits.replace(GROUPED_THOUSANDS, '$1$2') : digits;
+      const amount = Number(count) * Number(decimal.replace(',', '.'));
+      return { amount, gb: amount * gbPerUnit, start: index, end: index + text.length };
+    })
+    .filter(({ gb }) => gb > 0);
+}
+
+export function hasSize(folded: string): boolean {
+  return folded.search(SIZE) >= 0;
+}
