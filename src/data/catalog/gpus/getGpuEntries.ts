@@ -1,9 +1,7 @@
 import type { GpuEntry } from '../types';
 import architectures from './architectures.json';
-import { estimateGpuScore } from './estimateGpuScore';
-import geforce from './models/geforce.json';
-import intel from './models/intel.json';
-import radeon from './models/radeon.json';
+import { computeGpuScore } from './computeGpuScore';
+import { getGpuGroups } from './getGpuGroups';
 import type { GpuGroup } from './types';
 
 let cachedEntries: readonly GpuEntry[] | undefined;
@@ -17,7 +15,7 @@ function createEntries({ architecture, segment, models }: GpuGroup): GpuEntry[] 
     aliases: model.aliases ?? [],
     segment,
     releaseYear: model.releaseYear,
-    perfScore: estimateGpuScore(model, facts.scoreFactor),
+    perfScore: computeGpuScore(model, segment, facts.scoreFactor),
     vramGb: model.vramGb,
     directXFeatureLevel: facts.directXFeatureLevel,
     directXVersion: facts.directXVersion,
@@ -30,7 +28,6 @@ function createEntries({ architecture, segment, models }: GpuGroup): GpuEntry[] 
 
 /** Returns every GPU of the catalog. The entries are built on the first call. */
 export function getGpuEntries(): readonly GpuEntry[] {
-  // A JSON import widens `architecture` and `segment` to string; the tests validate both.
-  cachedEntries ??= ([geforce, radeon, intel].flat() as GpuGroup[]).flatMap(createEntries);
+  cachedEntries ??= getGpuGroups().flatMap(createEntries);
   return cachedEntries;
 }

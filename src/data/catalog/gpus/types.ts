@@ -10,6 +10,8 @@ export interface GpuSpecs {
   clockMhz: number;
   /** For a GPU that shares system memory, the bandwidth of its typical memory configuration. */
   bandwidthGbPerSecond: number;
+  /** Multiplier for a limit or gain that the other fields miss, such as a four-lane PCIe link. Default 1. */
+  scoreAdjustment?: number;
 }
 
 interface GpuModel extends GpuSpecs, Pick<GpuEntry, 'name' | 'releaseYear' | 'vramGb'> {
