@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 
@@ -20,8 +21,9 @@ async function storePickerResult(result: ImagePicker.ImagePickerResult): Promise
   try {
     return { status: 'ok', fileName: await storePhoto(await encodePhoto(asset.uri)) };
   } finally {
-    // The picker's copy still has the original's EXIF and GPS metadata.
+    // The picker's copy and, on iOS, the image loader's cached copy keep the EXIF and GPS metadata.
     tryDeleteFile(asset.uri);
+    await Image.clearDiskCache();
   }
 }
 
