@@ -37,6 +37,9 @@ export const TOUCH_TARGET_SIZE = 44;
 /** Share of a text colour in the tinted background behind it, as in a badge or a selected segment. */
 export const TINT_WEIGHT = 0.14;
 
+/** Share of the gradient's first colour at the top of a screen. */
+export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.16 };
+
 export const typography = {
   display: { fontFamily: 'Geologica_600SemiBold', fontSize: 30, lineHeight: 36 },
   title: { fontFamily: 'Geologica_600SemiBold', fontSize: 20, lineHeight: 26 },

@@ -25,6 +25,30 @@ export const requirementProfileSchema = z.object({
 });
 export type RequirementProfile = z.infer<typeof requirementProfileSchema>;
 
+export const EMPTY_PROFILE_FIELDS: Omit<RequirementProfile, 'id'> = {
+  title: '',
+  minCpu: null,
+  minGpu: null,
+  minRamGb: null,
+  minStorageGb: null,
+  recommendedCpu: null,
+  recommendedGpu: null,
+  recommendedRamGb: null,
+  recommendedStorageGb: null,
+  notes: '',
+};
+
+/** The profile field that holds each `RequirementTier` field. */
+export const TIER_FIELD_NAMES = {
+  minimum: { cpu: 'minCpu', gpu: 'minGpu', ramGb: 'minRamGb', storageGb: 'minStorageGb' },
+  recommended: {
+    cpu: 'recommendedCpu',
+    gpu: 'recommendedGpu',
+    ramGb: 'recommendedRamGb',
+    storageGb: 'recommendedStorageGb',
+  },
+} as const;
+
 /** One tier of a profile. `cpu` and `gpu` are free text, interpreted at comparison time. */
 export interface RequirementTier {
   cpu: string | null;

@@ -35,6 +35,8 @@ export const settingsSchema = z.object({
   lastBackupAt: timestampSchema.nullable(),
   lastBackupMethod: z.enum(['directory', 'share']).nullable(),
   lastBackupScope: z.enum(['all', 'rig']).nullable(),
+  /** A rig or profile was saved, imported or deleted after `lastBackupAt`. */
+  hasChangedSinceBackup: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -46,4 +48,5 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
   lastBackupMethod: null,
   lastBackupScope: null,
+  hasChangedSinceBackup: false,
 };

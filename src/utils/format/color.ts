@@ -1,4 +1,4 @@
-import type { HexColor } from '@/src/data/themes';
+import { GLOW_WEIGHTS, type HexColor, type Theme, TINT_WEIGHT } from '@/src/data/themes';
 
 function formatChannel(value: number): string {
   return Math.round(value).toString(16).padStart(2, '0');
@@ -20,4 +20,14 @@ export function mixColors(foreground: HexColor, background: HexColor, weight: nu
     (channel, index) => channel * weight + (backgroundChannels[index] ?? 0) * (1 - weight),
   );
   return `#${channels.map(formatChannel).join('')}`;
+}
+
+/** Returns the colour at the top of a screen or widget, which fades to the background. */
+export function getGlowColor({ gradient, colors, scheme }: Theme): HexColor {
+  return mixColors(gradient[0], colors.background, GLOW_WEIGHTS[scheme]);
+}
+
+/** Returns the background of a badge or selected segment whose text is `color`. */
+export function getTintColor(color: HexColor, { colors }: Theme): HexColor {
+  return mixColors(color, colors.surface, TINT_WEIGHT);
 }

@@ -1,7 +1,12 @@
 import type { Component } from '@/src/data/schemas/component';
 
+export const TOTAL_TYPES = ['ram', 'storage'] as const;
+
 /** Returns Σ(capacityGb × quantity) over the components of `type`, or `null` when none states a capacity. */
-export function getTotalGb(components: readonly Component[], type: 'ram' | 'storage'): number | null {
+export function getTotalGb(
+  components: readonly Component[],
+  type: (typeof TOTAL_TYPES)[number],
+): number | null {
   const totalGb = components
     .filter((component) => component.type === type)
     .reduce((sum, { capacityGb, quantity }) => sum + (capacityGb ?? 0) * quantity, 0);

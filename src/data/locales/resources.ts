@@ -1,0 +1,5 @@
+import en from './en.json';
+
+export const RESOURCES = {
+  en: { translation: en },
+};

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { DOCUMENT_KEY, UNREADABLE_DOCUMENT_KEY } from './storageKeys';
+import { DOCUMENT_VERSION, type StoredDocument, storedDocumentSchema } from '../schemas/document';
+import { LIMITS } from '../schemas/limits';
+import { parseJson } from '../schemas/parseJson';
+import type { StorageService } from '../services/types';
+
+export type LoadFailure =
+  { status: 'read_failed' } | { status: 'invalid' | 'newer_version'; rawText: string };
+type LoadResult = { status: 'ok'; document: StoredDocument } | { status: 'empty' } | LoadFailure;
+
+export type SaveStatus = 'ok' | 'rig_limit' | 'profile_limit' | 'too_large' | 'write_failed';
+
+const newerDocumentSchema = z.object({ version: z.number().gt(DOCUMENT_VERSION) });
+
+/** Reads and validates the stored document. It never writes and never rejects. */
+export async function readDocument(storage: StorageService): Promise<LoadResult> {
+  const rawText = await storage.getItem(DOCUMENT_KEY).catch(() => undefined);
+  if (rawText === undefined) return { status: 'read_failed' };
+  if (rawText === null) return { status: 'empty' };
+
+  const value = parseJson(rawText);
+  const { data: document } = storedDocumentSchema.safeParse(value);
+  if (document) return { status: 'ok', document };
+  return { status: newerDocumentSchema.safeParse(value).success ? 'newer_version' : 'invalid', rawText };
+}
+
+/** Writes `document` unless it exceeds a limit or `readDocument` would refuse it. It never rejects. */
+export async function writeDocument(storage: StorageService, document: StoredDocument): Promise<SaveStatus> {
+  if (document.rigs.length > LIMITS.rigCount) return 'rig_limit';
+  if (document.profiles.length > LIMITS.profileCount) return 'profile_limit';
+  try {
+    const text = JSON.stringify(storedDocumentSchema.parse(document));
+    if (new TextEncoder().encode(text).length > LIMITS.storedDocumentBytes) return 'too_large';
+    await storage.setItem(DOCUMENT_KEY, text);
+    return 'ok';
+  } catch {
+    return 'write_failed';
+  }
+}
+
+/**
+ * Preserves a value that failed to load, after any copy from an earlier failure, and resolves whether that worked.
+ * A failed read has no text; the key is still written, because its presence suspends photo cleanup.
+ */
+export async function writeUnreadableCopy(storage: StorageService, failure: LoadFailure): Promise<boolean> {
+  const rawText = failure.status === 'read_failed' ? '' : failure.rawText;
+  try {
+    const earlierCopy = (await storage.getItem(UNREADABLE_DOCUMENT_KEY)) ?? '';
+    const texts = earlierCopy.endsWith(rawText) ? [earlierCopy] : [earlierCopy, rawText];
+    await storage.setItem(UNREADABLE_DOCUMENT_KEY, texts.filter(Boolean).join('\n'));
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,58 @@
+import type { TFunction } from 'i18next';
+
+import type {
+  Comparison,
+  ComparisonKey,
+  ComparisonReason,
+  ComparisonRow,
+  ProfileComparison,
+} from '@/src/utils/comparison/types';
+
+import { formatGb, joinDetails } from './formatValues';
+
+function joinAlternatives(names: readonly string[], t: TFunction): string {
+  return names.join(` ${t('common.or')} `);
+}
+
+export function formatActual(row: ComparisonRow, t: TFunction): string {
+  if ('requiredNames' in row) return row.actual || t('home.notAdded');
+  if (row.actualGb === null) return t('home.notAdded');
+  const size = formatGb(row.actualGb, t);
+  return row.key === 'storage' ? t('comparison.inTotal', { size }) : size;
+}
+
+export function formatRequired(row: ComparisonRow, t: TFunction): string {
+  if ('requiredNames' in row) {
+    return t('comparison.needs', { requirement: joinAlternatives(row.requiredNames, t) || row.required });
+  }
+  const size = formatGb(row.requiredGb, t);
+  return row.key === 'storage'
+    ? t('comparison.needsFree', { size })
+    : t('comparison.needs', { requirement: size });
+}
+
+function formatReason(reason: ComparisonReason, t: TFunction): string {
+  if (reason.code === 'unrecognized_part') return t('reason.unrecognized_part', { name: reason.partName });
+  if (reason.code === 'ambiguous_variant')
+    return t('reason.ambiguous_variant', { names: joinAlternatives(reason.variantNames, t) });
+  if ('required' in reason)
+    return t(`reason.${reason.code}`, { required: reason.required, actual: reason.actual });
+  return t(`reason.${reason.code}`);
+}
+
+/** Returns "Close call" and the reason, as far as each applies; empty for a row that is plainly met. */
+export function formatRemark(row: ComparisonRow, t: TFunction): string {
+  const isCloseCall = 'isCloseCall' in row && row.isCloseCall;
+  return joinDetails([isCloseCall && t('comparison.closeCall'), row.reason && formatReason(row.reason, t)]);
+}
+
+export function getUnmetKeys({ rows }: Comparison): ComparisonKey[] {
+  return rows.filter((row) => row.status === 'not_met').map((row) => row.key);
+}
+
+export function formatVerdictSummary({ minimum, verdict }: ProfileComparison, t: TFunction): string {
+  if (verdict === 'unknown' && minimum.rows.length === 0) return t('comparison.summary.empty');
+  const [unmetKey, ...otherUnmetKeys] = getUnmetKeys(minimum);
+  if (unmetKey && otherUnmetKeys.length === 0) return t(`comparison.onlyShortfall.${unmetKey}`);
+  return t(`comparison.summary.${verdict}`);
+}
