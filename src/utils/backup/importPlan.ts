@@ -1,0 +1,53 @@
+import type { StoredDocument } from '@/src/data/schemas/document';
+import type { ExportedRig, ExportFile } from '@/src/data/schemas/exportFile';
+import { LIMITS } from '@/src/data/schemas/limits';
+import type { RequirementProfile } from '@/src/data/schemas/profile';
+import { findRig } from '@/src/utils/document/documentChanges';
+
+export type ImportAction = 'skip' | 'add' | 'replace';
+
+/** One rig of the file and what the import does with it. */
+export interface RigImport {
+  rig: ExportedRig;
+  /** How the phone's rig with the same id relates to this one. */
+  conflict: 'none' | 'replaceable' | 'phone_is_newer';
+  action: ImportAction;
+}
+
+export interface ImportPlan {
+  rigImports: RigImport[];
+  profiles: RequirementProfile[];
+}
+
+/** Of several rigs with one id, only the first can replace the phone's. */
+function getConflict(rig: ExportedRig, file: ExportFile, document: StoredDocument): RigImport['conflict'] {
+  const savedRig = findRig(document, rig.id);
+  if (!savedRig || file.rigs.find(({ id }) => id === rig.id) !== rig) return 'none';
+  return Date.parse(savedRig.updatedAt) > Date.parse(rig.updatedAt) ? 'phone_is_newer' : 'replaceable';
+}
+
+export function countRigsAfterImport(document: StoredDocument, rigImports: readonly RigImport[]): number {
+  return document.rigs.length + rigImports.filter(({ action }) => action === 'add').length;
+}
+
+/** Preselects Replace where it loses nothing newer. Free slots go to unknown rigs first, then to copies. */
+export function createRigImports(file: ExportFile, document: StoredDocument): RigImport[] {
+  const candidates = file.rigs.map((rig) => ({ rig, conflict: getConflict(rig, file, document) }));
+  const additions = [
+    ...candidates.filter(({ conflict }) => conflict === 'none'),
+    ...candidates.filter(({ conflict }) => conflict === 'phone_is_newer'),
+  ].slice(0, LIMITS.rigCount - document.rigs.length);
+
+  return candidates.map((candidate) => {
+    if (candidate.conflict === 'replaceable') return { ...candidate, action: 'replace' };
+    return { ...candidate, action: additions.includes(candidate) ? 'add' : 'skip' };
+  });
+}
+
+export function getNewProfiles(
+  profiles: readonly RequirementProfile[],
+  document: StoredDocument,
+): RequirementProfile[] {
+  const savedIds = new Set(document.profiles.map(({ id }) => id));
+  return profiles.filter(({ id }) => !savedIds.has(id));
+}
