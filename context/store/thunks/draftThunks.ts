@@ -1,0 +1,79 @@
+import type { StoredDocument } from '@/src/data/schemas/document';
+import { getDraftKey, NEW_RIG_DRAFT_KEY, type RigDraft } from '@/src/data/schemas/rigDraft';
+import type { PhotoPickResult, PhotoService } from '@/src/data/services/types';
+import { readDrafts, removeDraft, writeDraft } from '@/src/data/storage/draftStorage';
+import { findRig } from '@/src/utils/document/documentChanges';
+import { hasUnsavedChanges } from '@/src/utils/rig/rigDraft';
+
+import type { AppThunk } from '../createStore';
+import { selectRig } from '../documentSlice';
+import { draftChanged, draftRemoved, draftsRestored, selectDraft } from '../draftsSlice';
+import { deleteUnreferencedPhotos } from './photoThunks';
+
+/** Makes storage match the live draft. A failure is not reported: the editor still holds the draft. */
+function persistDraft(draftKey: string): AppThunk {
+  return async (_dispatch, getState, { storage, enqueueWrite }) => {
+    await enqueueWrite(() => {
+      const draft = selectDraft(getState(), draftKey);
+      return Promise.allSettled([draft ? writeDraft(storage, draft) : removeDraft(storage, draftKey)]);
+    });
+  };
+}
+
+/** Applies `change` to the live draft of an editor, or to `initialDraft` before the first change. */
+export function updateDraft(
+  initialDraft: RigDraft,
+  change: (draft: RigDraft) => Partial<RigDraft>,
+): AppThunk {
+  return async (dispatch, getState) => {
+    const draftKey = getDraftKey(initialDraft);
+    const draft = selectDraft(getState(), draftKey) ?? initialDraft;
+    const next = { ...draft, ...change(draft) };
+    const isNeeded = next.isPickingPhoto || hasUnsavedChanges(next, selectRig(getState(), next.rigId));
+    dispatch(isNeeded ? draftChanged(next) : draftRemoved(draftKey));
+    await dispatch(persistDraft(draftKey));
+    await dispatch(deleteUnreferencedPhotos([draft.photoFileName]));
+  };
+}
+
+export function discardDraft(draftKey: string): AppThunk {
+  return async (dispatch, getState) => {
+    const draft = selectDraft(getState(), draftKey);
+    dispatch(draftRemoved(draftKey));
+    await dispatch(persistDraft(draftKey));
+    await dispatch(deleteUnreferencedPhotos([draft?.photoFileName]));
+  };
+}
+
+export function pickDraftPhoto(draft: RigDraft): AppThunk<PhotoPickResult['status'] | 'failed'> {
+  return async (dispatch, _getState, { photos }) => {
+    await dispatch(updateDraft(draft, () => ({ isPickingPhoto: true })));
+    const result = await photos.pickPhoto().catch(() => null);
+    await dispatch(updateDraft(draft, () => getPickChanges(result)));
+    return result?.status ?? 'failed';
+  };
+}
+
+function getPickChanges(result: PhotoPickResult | null): Partial<RigDraft> {
+  return { isPickingPhoto: false, ...(result?.status === 'ok' && { photoFileName: result.fileName }) };
+}
+
+async function finishPendingPick(draft: RigDraft, photos: PhotoService): Promise<RigDraft> {
+  if (!draft.isPickingPhoto) return draft;
+  return { ...draft, ...getPickChanges(await photos.recoverPendingPhoto().catch(() => null)) };
+}
+
+/** False for a draft that was saved just before the app stopped, or that changes nothing. */
+function isUnsaved(draft: RigDraft, document: StoredDocument): boolean {
+  const savedRig = findRig(document, draft.rigId);
+  return !(savedRig && draft.baseUpdatedAt === null) && hasUnsavedChanges(draft, savedRig);
+}
+
+export function restoreDrafts(document: StoredDocument): AppThunk {
+  return async (dispatch, _getState, { storage, photos }) => {
+    const storedDrafts = await readDrafts(storage, [NEW_RIG_DRAFT_KEY, ...document.rigs.map(({ id }) => id)]);
+    const drafts = await Promise.all(storedDrafts.map((draft) => finishPendingPick(draft, photos)));
+    dispatch(draftsRestored(drafts.filter((draft) => isUnsaved(draft, document))));
+    await Promise.all(drafts.map((draft) => dispatch(persistDraft(getDraftKey(draft)))));
+  };
+}

@@ -1,0 +1,25 @@
+import { UNREADABLE_DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
+
+import type { AppThunk } from '../createStore';
+import { selectRigs } from '../documentSlice';
+import { selectDrafts } from '../draftsSlice';
+
+/** Deletes those of `fileNames` that no rig or draft refers to. A failed deletion is retried at the next launch. */
+export function deleteUnreferencedPhotos(fileNames: readonly (string | null | undefined)[]): AppThunk {
+  return async (_dispatch, getState, { photos }) => {
+    const owners = [...selectRigs(getState()), ...selectDrafts(getState())];
+    const unreferenced = fileNames
+      .filter((fileName) => typeof fileName === 'string')
+      .filter((fileName) => !owners.some((owner) => owner.photoFileName === fileName));
+    await Promise.allSettled(unreferenced.map((fileName) => photos.deletePhoto(fileName)));
+  };
+}
+
+/** Deletes every unreferenced photo, unless a preserved unreadable document may refer to some. */
+export function cleanUpPhotos(): AppThunk {
+  return async (dispatch, _getState, { photos, storage }) => {
+    const fileNames = await photos.listPhotos();
+    if ((await storage.getItem(UNREADABLE_DOCUMENT_KEY)) !== null) return;
+    await dispatch(deleteUnreferencedPhotos(fileNames));
+  };
+}
