@@ -17,8 +17,8 @@ const SEGMENT_FACTORS: Record<GpuEntry['segment'], number> = {
 /** The limit of performance at infinite throughput: part of the frame time does not depend on the GPU. */
 const PERFORMANCE_LIMIT = 2500;
 
-const LOW_END_THRESHOLD = 40;
-const LOW_END_EXPONENT = 0.7;
+const LOW_END_THRESHOLD = 50;
+const LOW_END_EXPONENT = 0.6;
 
 function computeThroughput({ shaderCount, ropCount, clockMhz, bandwidthGbPerSecond }: GpuSpecs): number {
   const clockGhz = clockMhz / 1000;
