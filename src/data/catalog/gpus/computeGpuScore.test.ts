@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, integer, property } from 'fast-check';
 
 import { computeGpuScore } from './computeGpuScore';
 
@@ -10,9 +10,9 @@ const computeDesktopScore = (overrides = {}) =>
 
 describe('computeGpuScore', () => {
   it.each(Object.keys(SPECS))('never decreases when %s increases', (field) => {
-    const value = fc.integer({ min: 1, max: 20000 });
-    fc.assert(
-      fc.property(value, value, (base, increment) => {
+    const value = integer({ min: 1, max: 20000 });
+    assert(
+      property(value, value, (base, increment) => {
         expect(computeDesktopScore({ [field]: base + increment })).toBeGreaterThanOrEqual(
           computeDesktopScore({ [field]: base }),
         );

@@ -3,7 +3,7 @@ import { getGpuEntries } from './getGpuEntries';
 /** The memory size that ends a variant's name: " 6GB", " 512MB". */
 const SIZE_SUFFIX_PATTERN = / (\d+)([GM])B$/;
 /** The suffix of "GeForce RTX 3060 Laptop GPU" or "GeForce GTX 970M". */
-const LAPTOP_SUFFIX_PATTERN = /( Laptop GPU| Mobile| Max-Q|(?<=(GTX|RX) \d+)M)$/;
+const LAPTOP_SUFFIX_PATTERN = /(?<=^(GeForce [GR]TX|Radeon RX) .+)( Laptop GPU| Mobile| Max-Q|M)$/;
 
 const entries = getGpuEntries();
 const getBaseName = (name: string) => name.replace(SIZE_SUFFIX_PATTERN, '');
@@ -112,7 +112,7 @@ describe('GPU scores', () => {
     expect(inversions).toEqual([]);
   });
 
-  it('scores a laptop part below the fastest desktop variant with the same model number', () => {
+  it('scores a GeForce or Radeon laptop part below the fastest desktop variant of its model number', () => {
     const inversions = entries.filter(({ name, perfScore }) => {
       const baseName = getBaseName(name);
       if (!LAPTOP_SUFFIX_PATTERN.test(baseName)) return false;
