@@ -40,7 +40,8 @@ export interface FieldValue {
 export interface Section extends Record<TierName, FieldValue[]> {
   platform?: PlatformName;
   /** True when the page titles the minimum tier. */
-  hasHeading: boolean;
+  hasHeading?: boolean;
+  hasRecommendedBlock?: boolean;
   /** The page's own word for the recommended tier. */
   recommendedWord?: string;
 }

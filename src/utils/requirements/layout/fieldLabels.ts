@@ -34,7 +34,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
     uk: 'відеокарта, графіка',
   },
   ram: {
-    en: 'memory, ram, system memory, system ram, main memory, ram memory, installed memory, physical memory',
+    en: 'memory, ram, system memory, system ram, main memory, ram memory, installed memory, free ram, physical memory',
     bg: 'памет, оперативна памет',
     cs: 'paměť, operační paměť, paměť ram',
     da: 'hukommelse',
@@ -50,7 +50,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
     uk: "оперативна пам'ять, пам'ять, озп",
   },
   storage: {
-    en: `storage, storage space, available storage, hard drive, hard drive space, hard disk, hard disk space, hdd, ssd,
+    en: `storage, storage space, available storage, system storage, hard drive, hard drive space, hard disk, hard disk space, hdd, ssd,
       hdd space, disk, disk space, disc space, drive space, free space, free disk space, free hard disk space,
       free hard drive space, available disk space, hard disk drive, harddrive, install size, installation size`,
     bg: 'пространство, съхранение, дисково пространство, място на диска, свободно място, твърд диск',
@@ -70,7 +70,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
     uk: 'місце на диску, сховище, накопичувач, жорсткий диск',
   },
   vram: {
-    en: `vram, video memory, video ram, graphics memory, gpu memory, gpu ram, video card memory,
+    en: `vram, video memory, video ram, graphics memory, gpu memory, gpu ram, video card memory, memory (vram),
       dedicated video ram, dedicated video memory`,
     bg: 'видеопамет, видео памет',
     cs: 'grafická paměť, videopaměť',
@@ -87,7 +87,9 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
     tr: 'video belleği, ekran kartı belleği',
     uk: "відеопам'ять",
   },
-  directX: { en: 'directx, direct x, directx version, direct x version, direct3d, api, graphics api' },
+  directX: {
+    en: 'directx, direct x, directx version, directx® version, direct x version, direct3d, api, graphics api',
+  },
   os: {
     en: 'os, os version, operating system, operating systems, supported os, system',
     bg: 'ос, операционна система',
@@ -105,7 +107,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
     uk: 'операційна система',
   },
   equipment: {
-    en: `network, internet, internet connection, sound, sound card, soundcard, audio, vr support, display, monitor,
+    en: `network, internet, internet connection, sound, sound card, soundcard, vr support, display, monitor,
       resolution, screen resolution, monitor resolution, display resolution, input, input devices, peripherals,
       supported peripherals, peripherals supported, controller, controller support, multiplayer, storage type,
       multiplayer requirements, pixel shader, vertex shader, login accounts required, logins`,

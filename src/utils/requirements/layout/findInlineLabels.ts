@@ -1,3 +1,4 @@
+import { findContentRange } from '../normalizeText';
 import type { LabelMatch } from '../types';
 import { getLabelField, MAX_FIELD_LABEL_LENGTH } from './fieldLabels';
 import { FILLER_WORD, findTierName, HIGHER_TIER_WORD, REQUIREMENTS_WORD } from './headingWords';
@@ -10,6 +11,8 @@ const MIN_COLONLESS_FIELD_COUNT = 3;
 const WORD = /\S+/g;
 /** "recommended (1080p)" */
 const TRAILING_REMARK = / ?\([^()]*\)$/;
+/** Japanese has no spaces to find words by: "推奨", "最低動作環境" */
+const JAPANESE_HEADING = /(?:(?:最低|最小|推奨)(?:動作)?(?:環境|要件)?|必[要須](?:動作)?環境)$/;
 
 const isUpperCase = (character: string): boolean => character !== character.toLowerCase();
 const isLowerCase = (character: string): boolean => character !== character.toUpperCase();
@@ -37,6 +40,8 @@ function findTrailingField(text: string, folded: string): LabelMatch | null {
 }
 
 function findTrailingHeading(text: string, folded: string): LabelMatch | null {
+  const japanese = JAPANESE_HEADING.exec(folded);
+  if (japanese) return { tier: findTierName(japanese[0]), start: japanese.index, end: folded.length };
   let match: LabelMatch | null = null;
   let wordEnd = folded.replace(TRAILING_REMARK, '').length;
   for (let start = wordEnd - 1; start >= Math.max(0, folded.length - MAX_LABEL_LENGTH); start -= 1) {
@@ -53,9 +58,10 @@ function findTrailingHeading(text: string, folded: string): LabelMatch | null {
   return match;
 }
 
-/** Finds the label that ends `text`, the part of a line before a colon. */
+/** Finds the label that ends `folded`, which is the folded start of `text`. */
 export function findTrailingLabel(text: string, folded: string): LabelMatch | null {
-  return findTrailingField(text, folded) ?? findTrailingHeading(text, folded);
+  const content = folded.slice(0, findContentRange(folded)[1]);
+  return findTrailingField(text, content) ?? findTrailingHeading(text, content);
 }
 
 function matchLabelWords(words: readonly RegExpExecArray[], folded: string): LabelMatch | null {

@@ -12,9 +12,12 @@ export interface Block {
 
 /** A tier states each of these once, so a repeat is either the next tier or part of a value. */
 const SINGLE_FIELDS: readonly FieldName[] = ['os', 'cpu', 'gpu', 'ram', 'storage'];
+const MAX_VALUE_LINE_COUNT = 15;
 const MAX_COLUMN_COUNT = 8;
 const MAX_COLUMN_TITLE_LENGTH = 40;
 const LOWER_CASE_START = /^[a-z]/;
+/** Precedes a label inside a note: "Preset: Low / Resolution: 1080p" */
+const LIST_SEPARATOR = /[,;/|]/;
 
 function createBlock(headings: Entry[], platform?: PlatformName): Block {
   return { headings, fields: [], fieldNames: new Set(), platform };
@@ -46,9 +49,18 @@ function addsColumn(block: Block, heading: Entry): boolean {
 /** True when the label of `entry` is a word of the value before it: "Intel CPU: i5, AMD CPU: Ryzen 5". */
 function continuesValue(block: Block, entry: Entry, previous: Entry): boolean {
   if (entry.startsLine || block.headings.length > 1) return false;
-  if (entry.field === 'vram') return previous.field === 'gpu' && inferField(entry.value) === 'gpu';
+  if (entry.field === 'vram') {
+    // "GTX 1060 VRAM: 6 GB / RX 580 VRAM: 8 GB" states a size for each model.
+    return (
+      previous.field === 'gpu' && (inferField(entry.value) === 'gpu' || previous.value.includes(entry.label))
+    );
+  }
   const isInsideSentence = LOWER_CASE_START.test(entry.label) && !LOWER_CASE_START.test(previous.label);
-  return isInsideSentence || repeatsField(block, entry);
+  const isInsideNotes =
+    previous.field === 'notes' &&
+    entry.field === 'equipment' &&
+    LIST_SEPARATOR.test(previous.value.slice(-2));
+  return isInsideSentence || isInsideNotes || repeatsField(block, entry);
 }
 
 /** True when `entry` and `next` both repeat a field, as a second tier without a heading does. */
@@ -62,10 +74,30 @@ function startsUntitledTier(block: Block, entry: Entry, next: Entry | undefined)
   );
 }
 
+/** True for a tier word that ends a value on one line: "Memory: 2 GB Minimum Graphics: …". */
+function isWordOfValue(block: Block, heading: Entry, next: Entry | undefined): boolean {
+  return (
+    block.fields.length > 0 &&
+    !heading.startsLine &&
+    !heading.label.endsWith(':') &&
+    !repeatsField(block, next)
+  );
+}
+
+/** True when so much page text follows `entry` that a later "Recommended" is a review and no tier. */
+function endsRequirements(block: Block, entry: Entry): boolean {
+  return block.headings.length <= 1 && entry.value.split('\n').length > MAX_VALUE_LINE_COUNT;
+}
+
+function appendToLastValue(block: Block, { label, value }: Entry): void {
+  const previous = block.fields.at(-1);
+  if (previous) previous.value += label + value;
+}
+
 function addField(block: Block, entry: Entry, field: FieldName): void {
   const previous = block.fields.at(-1);
   if (previous && continuesValue(block, entry, previous)) {
-    previous.value += entry.label + entry.value;
+    appendToLastValue(block, entry);
   } else {
     block.fields.push({ ...entry });
     block.fieldNames.add(field);
@@ -84,12 +116,16 @@ export function groupBlocks(entries: readonly Entry[]): Block[] {
       const target = startsUntitledTier(block, entry, next) ? createBlock([]) : block;
       if (target !== block) blocks.push(target);
       addField(target, entry, entry.field);
+      if (endsRequirements(target, entry))
+        blocks.push(createBlock([{ label: '', value: '', startsLine: true }]));
     } else if (!entry.tier) {
       // Adjacent platform names are tabs, which do not say whose requirements follow.
       const isTabBar =
         block.fields.length === 0 && block.headings.every(({ platform, tier }) => platform && !tier);
       if (isTabBar) block.platform = undefined;
       blocks.push(createBlock([entry], isTabBar ? undefined : entry.platform));
+    } else if (isWordOfValue(block, entry, next)) {
+      appendToLastValue(block, entry);
     } else if (qualifiesField(block, entry, next)) {
       const { field, label } = block.fields.at(-1) ?? entry;
       block.fields.push({ ...entry, field, label });

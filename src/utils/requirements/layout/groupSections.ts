@@ -20,9 +20,8 @@ function listColumns(headings: readonly Entry[]): PageTierName[] {
   return columns.map((tier, index) => (columns.indexOf(tier) === index ? tier : 'higher'));
 }
 
-/** A table either repeats a label for each column, or has one label before a row of cells. */
-function addTable(section: Section, { headings, fields }: Block): void {
-  const columns = listColumns(headings);
+/** Groups the entries that repeat a label for each column. "GPU (AMD)" and "GPU (NVIDIA)" are two rows. */
+function groupRows(fields: readonly Entry[]): Entry[][] {
   const rows = new Map<string, Entry[]>();
   for (const entry of fields) {
     const key =
@@ -31,14 +30,19 @@ function addTable(section: Section, { headings, fields }: Block): void {
     row.push(entry);
     rows.set(key, row);
   }
-  for (const row of rows.values()) {
-    const [first] = row;
-    if (!first?.field) continue;
-    const { field, label } = first;
-    const cells =
-      row.length > 1 ? row.map(({ value }) => value) : splitCells(field, first.value, columns.length);
-    cells.forEach((cell, index) =>
-      addValues(section, columns[index], readLabelledValues(field, label, cell)),
+  return [...rows.values()];
+}
+
+function addTable(section: Section, { headings, fields }: Block): void {
+  const columns = listColumns(headings);
+  for (const row of groupRows(fields)) {
+    const { field, label = '', value = '' } = row.at(-1) ?? {};
+    if (!field) continue;
+    // Either each label has its own cell, or all cells follow the last label.
+    const hasOwnCells = row.slice(0, -1).some((entry) => trimValue(entry.value) !== '');
+    const cells = hasOwnCells ? row.map((entry) => entry.value) : splitCells(field, value, columns.length);
+    columns.forEach((tier, index) =>
+      addValues(section, tier, readLabelledValues(field, label, cells[index] ?? '')),
     );
   }
 }
@@ -61,20 +65,26 @@ function findRecommendedWord({ headings }: Block): string | undefined {
     .toLowerCase();
 }
 
+/** A second untitled block is the recommended tier, and a second "Recommended" block is a higher one. */
+function getBlockTier({ headings: [heading] }: Block, section: Section): PageTierName {
+  const tier = heading ? (heading.tier ?? 'minimum') : 'recommended';
+  return tier === 'recommended' && section.hasRecommendedBlock ? 'higher' : tier;
+}
+
 /** Groups `blocks` by platform. A platform heading or another minimum heading starts a section. */
 export function groupSections(blocks: readonly Block[]): Section[] {
-  let section: Section = { minimum: [], recommended: [], hasHeading: false };
+  let section: Section = { minimum: [], recommended: [] };
   const sections = [section];
   for (const block of blocks) {
     const [heading] = block.headings;
-    const untitledTier = section.recommended.length === 0 ? 'recommended' : 'higher';
-    const tier = heading ? (heading.tier ?? 'minimum') : untitledTier;
+    const tier = getBlockTier(block, section);
     if (tier === 'minimum' && section.minimum.length > 0) {
-      section = { minimum: [], recommended: [], hasHeading: false };
+      section = { minimum: [], recommended: [] };
       sections.push(section);
     }
     if (tier === 'minimum') section.platform = block.platform ?? section.platform;
     section.hasHeading ||= heading?.tier === 'minimum';
+    section.hasRecommendedBlock ||= tier === 'recommended' && block.fields.length > 0;
     section.recommendedWord ??= findRecommendedWord(block);
     if (block.headings.length > 1) addTable(section, block);
     else addList(section, block, tier);

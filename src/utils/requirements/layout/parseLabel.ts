@@ -15,7 +15,7 @@ export const MAX_LABEL_LENGTH = 90;
 
 const WORD_SEPARATOR = /[\s*.()[\]【】]+/;
 /** What a label says in brackets or after a dash: "minimum (1080p, 30 fps)", "recommended - high" */
-const LABEL_REMARK = / ?\(.*| [-–—] .*| (?:for )?(?:\d{3,4}p|4k)\b.*/;
+const LABEL_REMARK = / ?\(.*| [-–—] .*| (?:for|at|@) .*\d.*| (?:\d{3,4}p|4k)\b.*/;
 /** Qualifies a field label without changing its field: "windows processor", "gpu (amd)" */
 const FIELD_QUALIFIER = /^(?:windows|amd|intel|nvidia|required|requirements?|supported)$/;
 /** "intel graphics" is a value, while "graphics (intel)" is a label. */

@@ -3,6 +3,7 @@ import { TIER_NAMES } from '@/src/data/schemas/profile';
 
 import type { FieldValue, Section } from '../types';
 import { PLACEHOLDER, SSD_WORD } from './keywords';
+import { selectValues } from './selectValues';
 import { splitSentences } from './splitSentences';
 import { truncateText } from './truncateText';
 
@@ -29,7 +30,8 @@ function listNotes(section: Section): Note[] {
   const notes = new Map<string, Note>();
   for (const tierName of TIER_NAMES) {
     const tierWord = tierName === 'recommended' ? section.recommendedWord : undefined;
-    for (const value of section[tierName]) {
+    const otherValues = section[tierName].filter(({ field }) => field !== 'os');
+    for (const value of [...selectValues(section[tierName], 'os'), ...otherValues]) {
       for (const fullText of listNoteTexts(value)) {
         const lowerCaseText = fullText.toLowerCase();
         const key = lowerCaseText.replace(PUNCTUATION, '');

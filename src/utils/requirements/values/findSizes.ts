@@ -26,10 +26,14 @@ const MULTIPLIER = /(?:\b([1-8]) ?[x×] ?)?/;
 const AMOUNT = /(\b\d \d{3}(?= ?(?:mo|мб))|\d{1,9}(?:[.,]\d{1,3})?|\B\.\d)/;
 /** What may stand between an amount and its unit: "46+ gb", "60 ssd gb" */
 const UNIT_GAP = /[ +-]{0,3}(?:(?:ssd|hdd) )?/;
-/** "gb", "go", "гб", "gigs", "megabytes", "g" */
-const UNIT =
-  /([kmgt]i?b(?:ytes?|s)?|[mgt]o|[мгт]б|(?:mega|giga|tera)[a-z]*|gigs?|megs?|[mg])(?=ram|vram|[^a-zа-я\d]|$)/;
-const SIZE = new RegExp(MULTIPLIER.source + AMOUNT.source + UNIT_GAP.source + UNIT.source, 'g');
+/** "gb", "гб", "gigs", but not the speeds "gbps", "gbit" and "gb/s" */
+const BYTE_UNIT = /[kmgt]i?b(?!ps|it|\/s\b)|[мгт]б(?!ит)|(?:mega|giga|tera)(?!bit|hertz)|(?:gig|meg)s?\b/;
+/** "go", "mo", "1 to d'espace", but not the range "4 to 8 gb" */
+const OCTET_UNIT = /[mg]o\b|to(?= d[e']| ssd| ?[^\w ]|$)/;
+/** "4g", "512m" */
+const BARE_PREFIX = /[mg](?![\w.'])/;
+const UNITS = [BYTE_UNIT, OCTET_UNIT, BARE_PREFIX].map(({ source }) => source).join('|');
+const SIZE = new RegExp(`${MULTIPLIER.source}${AMOUNT.source}${UNIT_GAP.source}(${UNITS})`, 'g');
 /** "1,024", "1.500", "1 024" */
 const GROUPED_THOUSANDS = /^([1-9]\d?)[., ](\d{3})$/;
 

@@ -13,13 +13,13 @@ import { splitSentences } from './splitSentences';
 
 /** "required", "erforderlich", "必須" */
 const REQUIRED_WORD =
-  /requi[rse]|requer|must|mandatory|need|necess|necesa|obligat|obrigat|erforder|benotig|vereist|wymag|vyzad|kr(?:a|æ)v|gerek|zorunlu|изисква|необ[хx]|потр[іе]б|требу|обов'язк|必[要須]|: yes/;
+  /requi[rse]|requer|must|mandatory|need|necess|necesa|obligat|obrigat|erforder|benotig|vereist|wymag|vyzad|kr(?:a|æ)v|gerek|zorunlu|изисква|необ[хx]|потр[іе]б|требу|обов'язк|必[要須]|: yes|\bnot \w+ without/;
 /** "not required", "optional", "may not work" */
 const NEGATION =
-  /\b(?:not?|nicht|kein[a-z]*|pas|nao|nie|niet|ikke|inte|neni|degil[a-z]*|op[ct]ion[a-z]+|if|when|may)\b|n't|(?:^| )не |不要|場合/;
-/** The fact serves one feature or setting: "required to enable …", "for ultra textures" */
+  /\b(?:not?(?! \w+ without)|nicht|kein[a-z]*|pas|nao|nie|niet|ikke|inte|neni|degil[a-z]*|op[ct]ion[a-z]+|if|when|may|off|disabled)\b|n't|(?:^| )не |不要|場合/;
+/** The fact serves one feature or setting: "required to enable …", "for ultra", "ray tracing requires …" */
 const PURPOSE =
-  /\b(?:to (?:support|enable|use|turn)|for|fur|pour|para|voor|dla|icin|ultra|mode|4k)\b|для|には/;
+  /\b(?:to (?:support|enable|use|turn)|for|fur|pour|para|voor|dla|icin|ultra|mode|4k)\b|tracing (?:require|need)s|для|には/;
 /** These contain a `PURPOSE` word but set no condition: "support for", "for this game" */
 const UNCONDITIONAL_PHRASE =
   /(?:support|unterstutzung|soporte|suporte|ondersteuning) (?:for|fur|para|voor)|for (?:th(?:e|is) game|all)/g;
@@ -27,7 +27,7 @@ const UNCONDITIONAL_PHRASE =
 const GPU_BRAND = /geforce|radeon|\b[gr]tx ?\d/;
 /** The value of a DirectX line: "version 9.0c", "12 ultimate". Groups: version, "ultimate". */
 const BARE_VERSION = /(?:^|[^\d.])((?:[5-9]|1[0-2])(?:[.,]\d(?!\d))?)(?!\d)( ultimate)?/;
-const CLAUSE_SEPARATOR = /[,;] /;
+const CLAUSE_SEPARATOR = /, | [/|-] /;
 
 function isRequirement(sentence: string, tierName: TierName): boolean {
   if (tierName === 'minimum' && findTierName(sentence) === 'recommended') return false;
@@ -42,15 +42,9 @@ function mentionsGraphicsFact(folded: string): boolean {
 function listRequiredSentences(values: readonly FieldValue[], tierName: TierName): string[] {
   return values
     .filter(({ field }) => field === 'notes')
-    .flatMap(({ text }) => splitSentences(text).map(foldPreservingIndexes))
-    .filter(mentionsGraphicsFact)
-    .map((sentence) =>
-      sentence
-        .split(CLAUSE_SEPARATOR)
-        .filter((clause) => !clause.includes('ssd') || mentionsGraphicsFact(clause))
-        .join(', '),
-    )
-    .filter((sentence) => isRequirement(sentence, tierName));
+    .flatMap(({ text }) => splitSentences(text))
+    .flatMap((sentence) => foldPreservingIndexes(sentence).split(';'))
+    .filter((sentence) => mentionsGraphicsFact(sentence) && isRequirement(sentence, tierName));
 }
 
 function getLargestVramGb(sizes: readonly QualifiedSize[]): number {
@@ -95,9 +89,9 @@ export function readGraphicsFacts(
   const foldedGpuText = foldPreservingIndexes(gpuText);
   const sentences = listRequiredSentences(values, tierName);
   const generalSentences = sentences.filter((sentence) => !GPU_BRAND.test(sentence));
-  const requiresRayTracing = sentences.some(
-    (sentence) => RAY_TRACING.test(sentence) && REQUIRED_WORD.test(sentence),
-  );
+  const requiresRayTracing = sentences
+    .flatMap((sentence) => sentence.split(CLAUSE_SEPARATOR))
+    .some((clause) => RAY_TRACING.test(clause) && REQUIRED_WORD.test(clause));
   return {
     vramGb: readVramGb(sizes, generalSentences, foldedGpuText),
     directX: readDirectX(values, generalSentences, foldedGpuText),

@@ -14,6 +14,8 @@ export interface QualifiedSize extends Pick<Size, 'amount' | 'gb'> {
   isAddition: boolean;
 }
 
+/** On one line, nothing separates the last value from the page text after it. */
+const MAX_VALUE_LENGTH = 300;
 /** Ends the words that describe one size: "8 gb minimum, 16 gb recommended" */
 const PHRASE_BOUNDARY = /[,;(/+、]|\. | - | (?:and|with|plus) /g;
 /** "+ 1 gb", "plus 400 mb" */
@@ -51,7 +53,7 @@ function readBareAmount(folded: string, field: FieldName): QualifiedSize[] {
 
 /** Reads the sizes of one value. A tier word counts only where it tells several sizes apart. */
 export function readSizes({ field, text }: Pick<FieldValue, 'field' | 'text'>): QualifiedSize[] {
-  const folded = foldPreservingIndexes(text);
+  const folded = foldPreservingIndexes(text.slice(0, MAX_VALUE_LENGTH));
   const sizes = findSizes(folded);
   if (sizes.length === 0) return readBareAmount(folded, field);
   // In "minimum 8 gb recommended 16 gb" each tier word precedes its size.

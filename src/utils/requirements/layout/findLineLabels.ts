@@ -1,0 +1,99 @@
+import { findContentRange } from '../normalizeText';
+import type { LabelMatch } from '../types';
+import { findColonlessLabels, findTrailingLabel } from './findInlineLabels';
+import { parseLabel } from './parseLabel';
+
+/** Ends a label or a table cell. */
+const SEGMENT_END = / *:|[\t|]| {2}|$/g;
+/** Where a value may follow its label without a colon: "CPU - any", "Memory 8 GB", "Processor Intel" */
+const VALUE_START = / [-–—=] | (?=[\dA-Z]|i[3579]\b|nVidia)/g;
+const MAX_LEADING_LABEL_LENGTH = 50;
+/** Separates "Processor Core i5" from a title such as "Memory Lane". */
+const DIGIT = /\d/;
+const LOWER_CASE_LETTER = /[a-z]/;
+/** Without a colon these are values: "SSD", "SSD required" */
+const DRIVE_TYPE = /^(?:ssd|hdd)\b/;
+
+/** Finds the label that is all of `folded`, apart from bullets and spaces. */
+function findWholeLabel(folded: string): LabelMatch | null {
+  const [start, end] = findContentRange(folded);
+  const meaning = parseLabel(folded.slice(start, end));
+  return meaning && { ...meaning, start, end };
+}
+
+/** Finds the label that fills a table cell or a line. */
+function findCellLabels(folded: string, previous: LabelMatch | undefined): LabelMatch[] {
+  const match = findWholeLabel(folded);
+  if (!match || DRIVE_TYPE.test(folded.slice(match.start))) return [];
+  // In a field's row, "Windows" and "High" are values.
+  return (match.field ?? !previous?.field) ? [match] : [];
+}
+
+/** Finds the label at the end of `segment`, which starts with the value of `previous`. */
+function findLabelsAfterValue(
+  segment: string,
+  folded: string,
+  previous: LabelMatch | undefined,
+): LabelMatch[] {
+  const match = findTrailingLabel(segment, folded);
+  if (!match?.field) return match ? [match] : [];
+  const heading = findTrailingLabel(segment, folded.slice(0, match.start));
+  if (!heading?.tier || LOWER_CASE_LETTER.test(segment.charAt(heading.start))) return [match];
+  // After "Minimum GPU:", the tier word of "Recommended GPU:" is part of the label and no heading.
+  return previous?.field && previous.tier
+    ? [{ ...heading, field: match.field, end: match.end }]
+    : [heading, match];
+}
+
+/** Finds the labels that end at a colon or fill a table cell. */
+function findDelimitedLabels(line: string, folded: string): LabelMatch[] {
+  const matches: LabelMatch[] = [];
+  let offset = 0;
+  let followsColon = false;
+  let hasColonLabel = false;
+  for (const { 0: delimiter, index } of line.matchAll(SEGMENT_END)) {
+    const hasColon = delimiter.endsWith(':');
+    const foldedSegment = folded.slice(offset, index);
+    let found: LabelMatch[] = [];
+    if (hasColon) {
+      const wholeLabel = followsColon ? null : findWholeLabel(foldedSegment);
+      found = wholeLabel
+        ? [wholeLabel]
+        : findLabelsAfterValue(line.slice(offset, index), foldedSegment, matches.at(-1));
+      hasColonLabel ||= found.length > 0;
+    } else if (!hasColonLabel) {
+      found = findCellLabels(foldedSegment, matches.at(-1));
+    }
+    for (const match of found) {
+      const end = hasColon && match === found.at(-1) ? index + delimiter.length : offset + match.end;
+      matches.push({ ...match, start: offset + match.start, end });
+    }
+    offset = index + delimiter.length;
+    followsColon = hasColon;
+  }
+  return matches;
+}
+
+/** Finds a field label that only a space or a dash separates from its value. */
+function findLeadingLabel(line: string, folded: string): LabelMatch[] {
+  const [start] = findContentRange(folded);
+  if (!DIGIT.test(line) || DRIVE_TYPE.test(folded.slice(start))) return [];
+  const head = line.slice(0, start + MAX_LEADING_LABEL_LENGTH);
+  const separators = head.includes(':') ? [] : [...head.matchAll(VALUE_START)];
+  for (const { index: end } of separators.reverse()) {
+    const meaning = parseLabel(folded.slice(start, end));
+    // A qualifier after the label belongs to the value: "Processor Intel Core i5".
+    if (meaning?.field && findTrailingLabel(line.slice(0, end), folded.slice(0, end))?.field) {
+      return [{ ...meaning, start, end }];
+    }
+  }
+  return [];
+}
+
+/** Finds the labels and headings of one `line`, in order. */
+export function findLineLabels(line: string, folded: string): LabelMatch[] {
+  const delimitedLabels = findDelimitedLabels(line, folded);
+  if (delimitedLabels.length > 0) return delimitedLabels;
+  const colonlessLabels = findColonlessLabels(line, folded);
+  return colonlessLabels.length > 0 ? colonlessLabels : findLeadingLabel(line, folded);
+}
