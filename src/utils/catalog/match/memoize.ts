@@ -1,0 +1,26 @@
+/** Covers every text of a full document: 300 profiles with four CPU and GPU fields each. */
+const MAX_CACHE_SIZE = 2000;
+
+/** Caches `compute` by its argument. A full cache is emptied, so typing cannot grow it without bound. */
+export function memoize<Key, Value extends object | string | null>(
+  compute: (key: Key) => Value,
+  getCacheKey: (key: Key) => unknown = (key) => key,
+): (key: Key) => Value {
+  const cache = new Map<unknown, Value>();
+  return (key) => {
+    const cacheKey = getCacheKey(key);
+    let value = cache.get(cacheKey);
+    if (value === undefined) {
+      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+      value = compute(key);
+      cache.set(cacheKey, value);
+    }
+    return value;
+  };
+}
+
+/** Defers `create` to the first call, so importing a module builds no table. */
+export function createLazy<Value extends object>(create: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= create());
+}

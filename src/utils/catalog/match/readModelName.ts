@@ -1,0 +1,128 @@
+import type { ChipType } from '@/src/data/catalog/types';
+
+import { getNameWords, getSuffixWords, NON_SUFFIX_WORDS } from './nameWords';
+import { getToken, isModelNumber, type Token } from './text/token';
+
+export type FormFactor = 'unstated' | 'laptop' | 'maxq';
+
+/** The parts of a name around its model number. Catalog names and free text are read by the same rules. */
+export interface ModelName {
+  type: ChipType;
+  manufacturer: string | null;
+  /** The name words before the number, without fillers: "nvidia", "geforce", "gtx". */
+  words: readonly string[];
+  /** "e" in "E8400". */
+  letter: string;
+  number: number;
+  /** "tisuper" in "4070 Ti Super". */
+  suffix: string;
+  formFactor: FormFactor;
+  /** Token range, `end` exclusive. */
+  start: number;
+  end: number;
+}
+
+const MAX_PREFIX_LENGTH = 8;
+const MAX_TAIL_LENGTH = 6;
+const LATIN_WORD = /^[a-z]/;
+
+/** A letter counts when it is joined to the number or follows a name word, unlike the article in "a 1060". */
+function readLetter(type: ChipType, tokens: readonly Token[], index: number): string {
+  const { kind, text } = getToken(tokens, index - 1);
+  const nameWords = getNameWords(type);
+  if (kind !== 'word' || text.length > 2 || nameWords.has(text) || !LATIN_WORD.test(text)) return '';
+  const followsNameWord = text.length === 1 && nameWords.has(getToken(tokens, index - 2).text);
+  return getToken(tokens, index).isJoined || followsNameWord ? text : '';
+}
+
+/** Reads name words backwards from `end`, up to a word of another manufacturer. */
+export function readPrefix(
+  type: ChipType,
+  tokens: readonly Token[],
+  minStart: number,
+  end: number,
+): Pick<ModelName, 'manufacturer' | 'words' | 'start'> {
+  const nameWords = getNameWords(type);
+  const words: string[] = [];
+  let manufacturer: string | null = null;
+  let start = end;
+  for (let index = end - 1; index >= minStart && index >= end - MAX_PREFIX_LENGTH; index -= 1) {
+    const { kind, text, isJoined } = getToken(tokens, index);
+    // "Athlon 64 X2 Dual Core 4200+", "Ryzen AI Max+ 395".
+    if (kind === 'cores' || kind === 'generation' || (text === '+' && isJoined)) continue;
+    const nameWord = nameWords.get(text);
+    if (!nameWord || (manufacturer && nameWord.manufacturer && nameWord.manufacturer !== manufacturer)) break;
+    manufacturer ??= nameWord.manufacturer;
+    if (nameWord.role !== 'filler') words.push(text);
+    start = index;
+    if (nameWord.role === 'manufacturer') break;
+  }
+  return { manufacturer, words: words.reverse(), start };
+}
+
+function isSuffix(type: ChipType, tokens: readonly Token[], index: number): boolean {
+  const { kind, text, isJoined } = getToken(tokens, index);
+  const next = getToken(tokens, index + 1);
+  // "RX 580 2048SP", "9800 GX2".
+  if (kind === 'number')
+    return next.text === 'sp' || (text === '2' && getToken(tokens, index - 1).text === 'gx');
+  if (kind !== 'word' || NON_SUFFIX_WORDS.has(text)) return false;
+  const nameWord = getNameWords(type).get(text);
+  // The word starts the next name: "GTX 970 GTX 1060", "X800 X1300".
+  if (!isJoined && isModelNumber(next) && (nameWord?.role === 'line' || next.isJoined)) return false;
+  return (
+    getSuffixWords(type).has(text) || (isJoined && LATIN_WORD.test(text) && (!nameWord || text.length <= 3))
+  );
+}
+
+/** Reads "Laptop GPU", "(Mobile)" or "with Max-Q Design" after a name, but not "(laptop: GTX 860M)". */
+function readFormFactor(type: ChipType, tokens: readonly Token[], start: number): FormFactor {
+  let formFactor: FormFactor = 'unstated';
+  for (let index = start; index < start + MAX_TAIL_LENGTH; index += 1) {
+    const { kind, text } = getToken(tokens, index);
+    if (kind === 'or' || kind === 'stop' || kind === 'comma') break;
+    if (text === 'maxq') return 'maxq';
+    if (text !== 'laptop') {
+      if (getNameWords(type).get(text)?.manufacturer) break;
+      continue;
+    }
+    const next = getToken(tokens, index + 1);
+    const startsNextName = next.text === ':' || getNameWords(type).get(next.text)?.manufacturer;
+    const startsRemark =
+      getToken(tokens, index - 1).kind === 'open' &&
+      next.kind === 'word' &&
+      getToken(tokens, index + 2).kind !== 'close';
+    if (!startsNextName && !startsRemark) formFactor = 'laptop';
+  }
+  return formFactor;
+}
+
+/** Reads the name around the model number at `index`, using no token before `minStart`. */
+export function readModelName(
+  type: ChipType,
+  tokens: readonly Token[],
+  index: number,
+  minStart: number,
+): ModelName {
+  const letter = index > minStart ? readLetter(type, tokens, index) : '';
+  const { manufacturer, words, start } = readPrefix(type, tokens, minStart, letter ? index - 1 : index);
+  let suffix = '';
+  let end = index + 1;
+  for (; end <= index + MAX_TAIL_LENGTH && isSuffix(type, tokens, end); end += 1)
+    suffix += getToken(tokens, end).text;
+  let formFactor = readFormFactor(type, tokens, end);
+  for (let prefixIndex = Math.max(start - 1, minStart); prefixIndex < index; prefixIndex += 1) {
+    if (formFactor === 'unstated' && getToken(tokens, prefixIndex).text === 'laptop') formFactor = 'laptop';
+  }
+  return {
+    type,
+    manufacturer,
+    words,
+    letter,
+    number: getToken(tokens, index).value,
+    suffix,
+    formFactor,
+    start,
+    end,
+  };
+}

@@ -1,0 +1,67 @@
+import type { ChipType } from '@/src/data/catalog/types';
+
+import { CORE_GENERATIONS } from './families';
+import { getNameWords } from './nameWords';
+import { getFamilyWords } from './resolveFamily';
+import { getToken, type Token } from './text/token';
+
+/** Consecutive name words of one manufacturer with no model number: "6th gen Intel Core i5". */
+export interface WordRun {
+  type: ChipType;
+  manufacturer: string | null;
+  words: string[];
+  generation: number | null;
+  /** Exclusive. */
+  end: number;
+}
+
+const CORE_TIERS = ['i3', 'i5', 'i7', 'i9'];
+/** How far after a run its generation may stand: "Core i5 2.5 GHz (4th gen)". */
+const GENERATION_DISTANCE = 3;
+
+function getGeneration({ kind, text, value }: Token): number | null {
+  return kind === 'generation' ? value : (CORE_GENERATIONS.get(text) ?? null);
+}
+
+function findGenerationAfter(tokens: readonly Token[], start: number): number | null {
+  for (const token of tokens.slice(start, start + GENERATION_DISTANCE)) {
+    if (token.kind === 'or' || token.kind === 'stop') break;
+    const generation = getGeneration(token);
+    if (generation !== null) return generation;
+  }
+  return null;
+}
+
+/** Reads the run that starts at `start`; its `end` equals `start` when no name word is there. */
+export function readWordRun(
+  type: ChipType,
+  tokens: readonly Token[],
+  start: number,
+  maxEnd: number,
+): WordRun {
+  const nameWords = getNameWords(type);
+  const run: WordRun = { type, manufacturer: null, words: [], generation: null, end: start };
+  for (let index = start; index < maxEnd; index += 1) {
+    const token = getToken(tokens, index);
+    const nameWord = nameWords.get(token.text);
+    const generation = type === 'cpu' ? getGeneration(token) : null;
+    // "Intel Core 2.4 GHz i5", "Sandy Bridge i5".
+    if (
+      index > start &&
+      (token.kind === 'clockGhz' ||
+        token.kind === 'cores' ||
+        token.text === 'bridge' ||
+        token.text === 'lake')
+    )
+      continue;
+    if (!nameWord && generation === null && !getFamilyWords(type).has(token.text)) break;
+    if (run.manufacturer && nameWord?.manufacturer && nameWord.manufacturer !== run.manufacturer) break;
+    if (CORE_TIERS.includes(token.text) && run.words.some((word) => CORE_TIERS.includes(word))) break;
+    run.manufacturer ??= CORE_GENERATIONS.has(token.text) ? 'Intel' : (nameWord?.manufacturer ?? null);
+    run.generation ??= generation;
+    if (generation === null && !run.words.includes(token.text)) run.words.push(token.text);
+    run.end = index + 1;
+  }
+  if (type === 'cpu' && run.end > start) run.generation ??= findGenerationAfter(tokens, run.end);
+  return run;
+}

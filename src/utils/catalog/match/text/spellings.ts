@@ -1,0 +1,74 @@
+import { foldText } from '@/src/utils/format/foldText';
+
+import { createLazy } from '../memoize';
+import type { SeparatorKind } from './token';
+
+/** Canonical word → its other spellings in the app's languages and Russian, separated by commas. */
+const SPELLINGS: Record<string, string> = {
+  or: '/,|,\\,oder,ou,o,lub,albo,nebo,eller,veya,ya da,или,або,чи,または,もしくは',
+  ',': '、,-,–,—,&,and,und,et,och,og,oraz,ve,и,та',
+  '(': '[,{,【',
+  ')': '],},】',
+  '.': ';,!,。',
+  '+': 'or better,or higher,or greater,or more,or above,or over,or newer,or later,or faster,and up,and above,oder besser,oder höher,oder mehr,or plus,or mieux,or supérieur,or superior,or más,or mais,or więcej,or более,or більше,以上',
+  equivalent: 'or equivalent,or similar,or comparable,or compatible,or equal',
+  minimum:
+    'min,at least,least,required,requires,must,mindestens,moins,mínimo,menos,najmniej,alespoň,minimálně,mindst,minst,minimaal,en az,минимум,менее,мінімум,поне,必須',
+  with: 'mit,avec,con,com,met,med,ile,搭載',
+  not: 'no,non,nicht,keine,pas,nie,não,ikke,inte,niet,не,unsupported,incompatible,cannot,isn t,aren t,won t,doesn t,don t,非対応,対象外',
+  except: 'excluding,excludes,without,außer,sauf,excepto,exceto,кроме,крім',
+  optional: 'optionally,optionnel,opcional,preferred,preferably,ideally',
+  gb: 'gib,gbs,gig,gigs,gigabytes,gbyte,гб',
+  mb: 'mib,mbs,mo,meg,megs,megabyte,megabytes,mbyte,мб',
+  ghz: 'gh,gz,ghs,gzh,hgz,gigahertz,ггц',
+  mhz: 'megahertz,мгц',
+  core: 'cores,cored,kern,kerne,kernen,kerner,kärnor,kärnig,cœur,cœurs,coeur,coeurs,núcleo,núcleos,rdzeni,rdzenie,rdzeniowy,jádra,jader,jádrový,çekirdek,çekirdekli,ядра,ядер,ядрен,ядерный,ядерний,コア',
+  thread:
+    'threads,hilos,wątki,wątków,vlákna,vláken,tråde,trådar,izlek,потока,потоков,потоки,потоків,нишки,スレッド',
+  single: 'one,tek,シングル',
+  dual: 'two,duel,double,doble,dos,dois,deux,zwei,twee,två,dubbla,çift,デュアル',
+  triple: 'three,tri',
+  quad: 'four,quadruple,quatre,cuatro,quatro,vier,fyra,dört,クアッド,クァッド',
+  hexa: 'six,hex,seis,sechs,zes,seks,altı,ヘキサ',
+  octa: 'eight,octo,huit,ocho,oito,acht,otte,åtta,sekiz,オクタ',
+  vram: 'ram,memory,mem,speicher,grafikspeicher,videospeicher,mémoire,memoria,pamięci,paměti,geheugen,videogeheugen,hukommelse,minne,bellek,памяти,видеопамяти,памет,видеопамет,відеопам,メモリ',
+  directx: 'dx,direct x,direct 3d,d3d,directx version',
+  featurelevel: 'feature level,feature set,fl',
+  opengl: 'open gl,ogl,gl',
+  shader: 'shaders,sm,ps,shader model,shadermodel,pixelshader,шейдеров,シェーダー',
+  raytracing: 'ray tracing,ray traced,raytraced,rt,dxr,трассировка,трассировки,трасування,レイトレーシング',
+  dedicated:
+    'discrete,dedizierte,dédiée,dedicada,dedykowana,dedikovaná,dedikeret,dedikerat,harici,дискретная,дискретна',
+  integrated:
+    'onboard,on board,built in,inbuilt,igpu,intergrated,integrierte,integriert,intégrée,intégré,integrada,integrados,zintegrowana,integrovaná,integreret,integrerad,geïntegreerd,geïntegreerde,dahili,встроенная,интегрированная,інтегрована,вбудована,вградена,内蔵,オンボード',
+  any: 'anything,whatever,beliebig,beliebige,cualquier,cualquiera,qualquer,dowolna,dowolny,herhangi,любая,любой',
+  series: 'serie,seria,serii,serien,serisi,family,řady,серии,серия,серії,シリーズ',
+  gen: 'generation,generación,geração,generacji,generace,generatie,nesil,поколения,покоління,поколение,世代',
+  laptop: 'mobile,mobility,notebook',
+  maxq: 'max q',
+  cpu: 'processor,processors,prozessor,processeur,procesador,processador,procesor,процессор,процесор,apu',
+  graphics: 'graphic',
+  geforce: 'ge force,g force,gf',
+  nvidia: 'nv,n vidia',
+  athlon: 'althon,anthlon,athalon',
+  duo: 'c2 d',
+  gma: 'media accelerator',
+};
+
+export const SEPARATOR_KINDS: ReadonlyMap<string, SeparatorKind> = new Map([
+  ['or', 'or'],
+  [',', 'comma'],
+  [':', 'comma'],
+  ['(', 'open'],
+  [')', 'close'],
+  ['.', 'stop'],
+]);
+
+/** Maps each folded spelling, of one or two words, to its canonical word. */
+export const getCanonicalWords = createLazy(() => {
+  const canonicalWords = new Map<string, string>();
+  for (const [canonicalWord, spellings] of Object.entries(SPELLINGS)) {
+    for (const spelling of foldText(spellings).split(',')) canonicalWords.set(spelling, canonicalWord);
+  }
+  return canonicalWords;
+});

@@ -1,0 +1,23 @@
+import type { ChipEntry } from '@/src/data/catalog/types';
+
+/** What a name in a text refers to. */
+export interface Referent {
+  kind: 'model' | 'family' | 'unrecognized';
+  /** Display name, without a memory size; empty when unrecognized. */
+  name: string;
+  manufacturer: string | null;
+  /**
+   * The memory variants of a model or the mainstream desktop members of a family, weakest first.
+   * Empty for a family that is older than the catalog.
+   */
+  entries: readonly ChipEntry[];
+  /** The entry that has the family's own name, as a driver reports it: "UHD Graphics". */
+  namesake?: ChipEntry;
+}
+
+/** A name in a text, with its token range (`end` exclusive). */
+export interface Mention {
+  referent: Referent;
+  start: number;
+  end: number;
+}

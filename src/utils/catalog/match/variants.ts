@@ -1,0 +1,46 @@
+import type { ChipEntry } from '@/src/data/catalog/types';
+
+import type { Referent } from './types';
+
+/** " 6GB" in "GeForce GTX 1060 6GB". */
+const MEMORY_SIZE = / [\d.]+ ?[GM]B\b/;
+/** Drivers report slightly less than the nominal size: 6,052 MB for 6 GB. */
+const SIZE_TOLERANCE = 0.08;
+
+/** Returns the name that the memory variants of `entry` share. */
+export function getModelName(entry: ChipEntry): string {
+  return entry.type === 'gpu' ? entry.name.replace(MEMORY_SIZE, '') : entry.name;
+}
+
+export function getVramGb(entry: ChipEntry): number | null {
+  return entry.type === 'gpu' ? entry.vramGb : null;
+}
+
+export function sortWeakestFirst(entries: readonly ChipEntry[]): ChipEntry[] {
+  return [...new Set(entries)].sort(
+    (left, right) => left.perfScore - right.perfScore || (getVramGb(left) ?? 0) - (getVramGb(right) ?? 0),
+  );
+}
+
+export function hasSize(entry: ChipEntry, sizeGb: number): boolean {
+  return Math.abs((getVramGb(entry) ?? 0) - sizeGb) <= sizeGb * SIZE_TOLERANCE;
+}
+
+/** Returns the `variants` that have `sizeGb`, or all of them when none has. */
+export function selectVariants(variants: readonly ChipEntry[], sizeGb: number | null): readonly ChipEntry[] {
+  if (sizeGb === null || variants.length < 2) return variants;
+  const selected = variants.filter((variant) => hasSize(variant, sizeGb));
+  return selected.length > 0 ? selected : variants;
+}
+
+/** Creates the model that `variants` belong to, or `null` when there are none. */
+export function createModel(variants: readonly ChipEntry[]): Referent | null {
+  const [weakest] = variants;
+  return weakest
+    ? { kind: 'model', name: getModelName(weakest), manufacturer: weakest.manufacturer, entries: variants }
+    : null;
+}
+
+export function createUnrecognized(manufacturer: string | null): Referent {
+  return { kind: 'unrecognized', name: '', manufacturer, entries: [] };
+}

@@ -1,0 +1,37 @@
+import type { ChipType } from '@/src/data/catalog/types';
+
+import { parseChipRequirement } from './requirement/parseChipRequirement';
+import type { Fact } from './requirement/types';
+
+export type RequirementFact =
+  | {
+      kind: 'cores' | 'threads' | 'clockGhz' | 'vramGb' | 'directX' | 'openGl' | 'shaderModel';
+      value: number;
+    }
+  | { kind: 'rayTracing' | 'vulkan' | 'dedicated' };
+
+export interface RequirementDescription {
+  /** Display names of the recognized models and families. */
+  names: string[];
+  /** What the whole line asks of a part. */
+  facts: RequirementFact[];
+  acceptsAnyPart: boolean;
+  hasUnrecognizedModel: boolean;
+}
+
+/** A feature level is shown as the DirectX version of the same number. */
+function describeFact(fact: Fact): RequirementFact {
+  if (!('value' in fact)) return fact;
+  return { kind: fact.kind === 'featureLevel' ? 'directX' : fact.kind, value: fact.value };
+}
+
+/** Returns what a comparison reads in the CPU or GPU line `text`. */
+export function describeRequirement(type: ChipType, text: string): RequirementDescription {
+  const { names, facts, acceptsAnyPart, unrecognizedManufacturers } = parseChipRequirement(type, text);
+  return {
+    names: [...names],
+    facts: facts.map(describeFact),
+    acceptsAnyPart,
+    hasUnrecognizedModel: unrecognizedManufacturers.length > 0,
+  };
+}

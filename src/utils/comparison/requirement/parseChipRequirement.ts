@@ -1,0 +1,38 @@
+import type { ChipType } from '@/src/data/catalog/types';
+import { findMentions } from '@/src/utils/catalog/match/findMentions';
+import { memoize } from '@/src/utils/catalog/match/memoize';
+import { splitExclusions } from '@/src/utils/catalog/match/text/splitExclusions';
+import { tokenize } from '@/src/utils/catalog/match/text/tokenize';
+
+import { acceptsAnyPart } from './acceptsAnyPart';
+import { listAlternatives } from './listAlternatives';
+import { readFacts } from './readFacts';
+import type { ChipRequirement } from './types';
+
+function parseLine(type: ChipType, text: string): ChipRequirement {
+  const { included: tokens, excluded } = splitExclusions(tokenize(text));
+  const mentions = findMentions(type, tokens);
+  const line = { tokens, mentions };
+  const facts = readFacts(type, line, excluded);
+  const vramFact = facts.find(({ kind }) => kind === 'vramGb');
+  const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : undefined);
+  return {
+    alternatives,
+    names: [...new Set(alternatives.map(({ name }) => name))],
+    facts,
+    unrecognizedManufacturers: mentions
+      .filter(({ referent }) => referent.kind === 'unrecognized')
+      .map(({ referent }) => referent.manufacturer),
+    acceptsAnyPart: mentions.length === 0 && facts.length === 0 && acceptsAnyPart(tokens),
+  };
+}
+
+const PARSERS: Record<ChipType, (text: string) => ChipRequirement> = {
+  cpu: memoize((text: string) => parseLine('cpu', text)),
+  gpu: memoize((text: string) => parseLine('gpu', text)),
+};
+
+/** Interprets one CPU or GPU line. Results are cached, because each line is compared with every rig. */
+export function parseChipRequirement(type: ChipType, text: string): ChipRequirement {
+  return PARSERS[type](text);
+}

@@ -1,0 +1,32 @@
+import type { ChipEntry } from '@/src/data/catalog/types';
+
+/** One of the models or families that a line offers. */
+export interface Alternative {
+  name: string;
+  manufacturer: string | null;
+  isFamily: boolean;
+  /** The variants or members that the line accepts, weakest first; empty for a family older than the catalog. */
+  entries: readonly ChipEntry[];
+  /** The score of the weakest of `entries`; 0 when there is none. */
+  perfScore: number;
+  /** The memory size stated for this alternative alone. */
+  sizeGb: number | null;
+}
+
+export type NumericFactKind =
+  'cores' | 'threads' | 'clockGhz' | 'vramGb' | 'directX' | 'featureLevel' | 'openGl' | 'shaderModel';
+export type FeatureKind = 'rayTracing' | 'vulkan' | 'dedicated';
+
+/** Something that the whole line asks of a part. */
+export type Fact = { kind: NumericFactKind; value: number } | { kind: FeatureKind };
+
+/** The interpretation of one CPU or GPU line. */
+export interface ChipRequirement {
+  alternatives: readonly Alternative[];
+  /** The distinct display names of `alternatives`. */
+  names: readonly string[];
+  facts: readonly Fact[];
+  /** One item for each unrecognized model; `null` when its manufacturer is not stated. */
+  unrecognizedManufacturers: readonly (string | null)[];
+  acceptsAnyPart: boolean;
+}

@@ -1,0 +1,63 @@
+import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import type { Component } from '@/src/data/schemas/component';
+import { getChipName } from '@/src/utils/catalog/match/identifyChip';
+import { getFullName, identifyComponent } from '@/src/utils/rig/identifyComponent';
+import { getTotalGb } from '@/src/utils/rig/totals';
+
+/** The CPU or GPU that a rig is compared by. */
+export interface RigChip {
+  /** The catalog name where recognized, otherwise the user's text; empty when the rig has no such part. */
+  name: string;
+  /** What the highest-scoring recognized part could be, weakest first. */
+  variants: readonly ChipEntry[];
+  /** The first part of this type that is not recognized. */
+  unrecognizedName: string | null;
+}
+
+export interface RigCapacity {
+  totalGb: number | null;
+  hasPart: boolean;
+  /** A part has no capacity, so the real total is higher. */
+  isIncomplete: boolean;
+}
+
+interface RigSummary {
+  cpu: RigChip;
+  gpu: RigChip;
+  ram: RigCapacity;
+  storage: RigCapacity;
+}
+
+/** Stored components are immutable, so a rig is summarized once for all profiles. */
+const summaries = new WeakMap<readonly Component[], RigSummary>();
+
+function summarizeChip(components: readonly Component[], type: ChipType): RigChip {
+  let variants: readonly ChipEntry[] = [];
+  let unrecognizedName: string | null = null;
+  for (const component of components.filter((part) => part.type === type)) {
+    const partVariants = identifyComponent(component);
+    if (partVariants.length === 0) unrecognizedName ??= getFullName(component);
+    if ((partVariants[0]?.perfScore ?? 0) > (variants[0]?.perfScore ?? 0)) variants = partVariants;
+  }
+  return { name: getChipName(variants) || (unrecognizedName ?? ''), variants, unrecognizedName };
+}
+
+function summarizeCapacity(components: readonly Component[], type: 'ram' | 'storage'): RigCapacity {
+  const parts = components.filter((component) => component.type === type);
+  return {
+    totalGb: getTotalGb(parts, type),
+    hasPart: parts.length > 0,
+    isIncomplete: parts.some(({ capacityGb }) => capacityGb === null),
+  };
+}
+
+export function summarizeRig(components: readonly Component[]): RigSummary {
+  const summary = summaries.get(components) ?? {
+    cpu: summarizeChip(components, 'cpu'),
+    gpu: summarizeChip(components, 'gpu'),
+    ram: summarizeCapacity(components, 'ram'),
+    storage: summarizeCapacity(components, 'storage'),
+  };
+  summaries.set(components, summary);
+  return summary;
+}
