@@ -8,9 +8,16 @@ import { sortChips } from './sortChips';
 
 const indexesByType: Partial<Record<ComponentType, SearchIndex<CatalogEntry>>> = {};
 
+/** Returns the aliases, and the figure that people type after a name: "rtx 3060 12gb", "corsair 750w". */
+function getKeywords(entry: CatalogEntry): readonly string[] {
+  if (entry.type === 'cpu') return entry.aliases;
+  if (entry.type === 'gpu') return entry.vramGb ? [...entry.aliases, `${entry.vramGb}GB`] : entry.aliases;
+  if (entry.watts) return [`${entry.watts}W`];
+  return entry.refreshHz ? [`${entry.refreshHz}Hz`] : [];
+}
+
 function getSearchText(entry: CatalogEntry): string {
-  const aliases = entry.perfScore === null ? [] : entry.aliases;
-  return [`${entry.manufacturer} ${entry.name}`, entry.name, ...aliases].join('\n');
+  return [entry.manufacturer, entry.name, ...getKeywords(entry)].join('\n');
 }
 
 function createCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> {

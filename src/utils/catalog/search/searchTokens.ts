@@ -7,25 +7,23 @@ const TOKEN = /\d+|\n|[a-z\u00c0-\u00d6\u00d8-\u1fff\u2c00-\u2fff\u3005-\u3007\u
 /** The end of a word that was typed against a model code: "ryzen|5800x3d", "b550|tomahawk". */
 const MISSING_SPACE = /[a-z]{3}(?=\d)|\d(?=[a-z]{3})/g;
 /** "i5-8400", "rtx 3060", "b550/x570" */
-const TERM_SEPARATOR = /[\s,/\u2010-\u2015-]+/;
-/** A character that a token boundary may follow. Two digits stay one number: "56" is not "5 6". */
-const BEFORE_OPTIONAL_SPACE = /\D(?=.)|\d(?=\D)/g;
+const TERM_SEPARATOR = /[\s,:/・、\u2010-\u2015-]+/;
+
+/** Spells out the symbols that carry meaning in a name: "2×16GB", "MV7+". */
+function normalizeText(text: string): string {
+  return foldText(text.replace(APOSTROPHES, '').replaceAll('×', 'x').replaceAll('+', ' plus '));
+}
 
 /** "Core i5-8400" gives ["core", "i", "5", "8400"]. */
 export function tokenizeText(text: string): string[] {
-  return foldText(text.replace(APOSTROPHES, '')).match(TOKEN) ?? [];
+  return normalizeText(text).match(TOKEN) ?? [];
 }
 
 /** Returns the parts of `query` that may match in any order: "Core i5-8400" gives ["core", "i5", "8400"]. */
 export function getQueryTerms(query: string): string[] {
-  return foldText(query.replace(APOSTROPHES, ''))
+  return normalizeText(query)
     .replace(MISSING_SPACE, '$& ')
     .split(TERM_SEPARATOR)
     .map((term) => tokenizeText(term).join(''))
     .filter((term) => term !== '');
-}
-
-/** Returns regular expression source that matches `term` in tokens joined by spaces. */
-export function getTermPattern(term: string): string {
-  return term.replace(BEFORE_OPTIONAL_SPACE, '$& ?');
 }

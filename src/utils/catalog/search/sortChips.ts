@@ -1,35 +1,64 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 
-/** The name up to the generation digits: "GeForce RTX 3" of "GeForce RTX 3060", "Core i5-12" of "Core i5-12400". */
-const SERIES_PREFIX = /^.*?\d(?=\d{2,3}(?!\d))/;
+/** The digits that number a model within its series, and its suffix: "060 Ti" of "RTX 3060 Ti". */
+const MODEL_WITHIN_SERIES = /(?<=\d)(\d{2,3})(?!\d).*/;
+/** Low-power, business and regional editions: "Core i5-12400T", "Ryzen 5 PRO 5650G", "RX 580 2048SP". */
+const NICHE_EDITION = /\d(?:T|S|GE|GT|SP)\b| (?:PRO|OEM|D)\b/;
 /** "GeForce RTX 3060 8GB" */
-const MEMORY_SUFFIX = / \d+ ?GB$/;
+const MEMORY_SUFFIX = / [\d.]+[GM]B$/;
+const LAST_LEGACY_YEAR = 2010;
 
-const SEGMENT_PRIORITIES: Record<ChipEntry['segment'], number> = {
-  desktop: 0,
-  handheld: 1,
-  laptop: 1,
-  integrated: 1,
-  workstation: 2,
-};
+/** Lower values are suggested first. */
+const PRIORITY = { desktop: 0, secondary: 1, rare: 2 } as const;
 
+/** "GeForce RTX 3060 Ti" gives "GeForce RTX 3000". */
 function getSeries(name: string): string {
-  return SERIES_PREFIX.exec(name)?.[0] ?? name;
+  return name.replace(MODEL_WITHIN_SERIES, (_match, digits: string) => '0'.repeat(digits.length));
 }
 
-function getPriority(chip: ChipEntry): number {
-  return SEGMENT_PRIORITIES[chip.segment] + (MEMORY_SUFFIX.test(chip.name) ? 1 : 0);
-}
-
-/** Returns `chips` in suggestion order: desktop parts first, then the newest series, then by name. */
-export function sortChips(chips: readonly ChipEntry[]): ChipEntry[] {
-  const launchYears = new Map<string, number>();
-  for (const { name, releaseYear } of chips) {
-    const series = getSeries(name);
-    launchYears.set(series, Math.min(releaseYear, launchYears.get(series) ?? releaseYear));
+function groupBySeries(chips: readonly ChipEntry[]): Map<string, ChipEntry[]> {
+  const chipsBySeries = new Map<string, ChipEntry[]>();
+  for (const chip of chips) {
+    const series = getSeries(chip.name);
+    const seriesChips = chipsBySeries.get(series);
+    if (seriesChips) seriesChips.push(chip);
+    else chipsBySeries.set(series, [chip]);
   }
-  return chips
-    .map((chip) => ({ chip, priority: getPriority(chip), year: launchYears.get(getSeries(chip.name)) ?? 0 }))
-    .sort((a, b) => a.priority - b.priority || b.year - a.year || (a.chip.name < b.chip.name ? -1 : 1))
-    .map(({ chip }) => chip);
+  return chipsBySeries;
+}
+
+/** The main variant of a card has no memory suffix or, if every variant has one, the most memory. */
+function isSecondaryMemoryVariant(chip: ChipEntry, seriesChips: readonly ChipEntry[]): boolean {
+  if (chip.type !== 'gpu' || !MEMORY_SUFFIX.test(chip.name)) return false;
+  const model = chip.name.replace(MEMORY_SUFFIX, '');
+  return seriesChips.some(
+    (other) =>
+      other.type === 'gpu' &&
+      other.name.replace(MEMORY_SUFFIX, '') === model &&
+      (other.name === model || (other.vramGb ?? 0) > (chip.vramGb ?? 0)),
+  );
+}
+
+function getPriority(chip: ChipEntry, seriesChips: readonly ChipEntry[]): 0 | 1 | 2 {
+  if (chip.segment === 'workstation' || chip.releaseYear <= LAST_LEGACY_YEAR) return PRIORITY.rare;
+  if (NICHE_EDITION.test(chip.name)) return PRIORITY.rare;
+  if (chip.segment !== 'desktop' || isSecondaryMemoryVariant(chip, seriesChips)) return PRIORITY.secondary;
+  return PRIORITY.desktop;
+}
+
+/** Returns `chips` in suggestion order: by priority, then the newest series, then by name. */
+export function sortChips(chips: readonly ChipEntry[]): ChipEntry[] {
+  const sortedSeries = [...groupBySeries(chips)]
+    .map(([name, seriesChips]) => ({
+      name,
+      seriesChips: seriesChips.sort((first, second) => (first.name < second.name ? -1 : 1)),
+      launchYear: Math.min(...seriesChips.map((chip) => chip.releaseYear)),
+    }))
+    .sort((first, second) => second.launchYear - first.launchYear || (first.name > second.name ? -1 : 1));
+
+  const chipsByPriority: [ChipEntry[], ChipEntry[], ChipEntry[]] = [[], [], []];
+  for (const { seriesChips } of sortedSeries) {
+    for (const chip of seriesChips) chipsByPriority[getPriority(chip, seriesChips)].push(chip);
+  }
+  return chipsByPriority.flat();
 }

@@ -1,3 +1,4 @@
+import { type CompactText, createCompactText, createPhrase, findPhrase } from './findPhrase';
 import { getQueryTerms, tokenizeText } from './searchTokens';
 
 interface HighlightSegment {
@@ -5,7 +6,7 @@ interface HighlightSegment {
   isMatch: boolean;
 }
 
-/** Offsets into the concatenated tokens of a text; `end` is exclusive. */
+/** Offsets into a `CompactText`; `end` is exclusive. */
 interface MatchRange {
   start: number;
   end: number;
@@ -15,22 +16,18 @@ interface MatchRange {
 const COMBINING_MARK = /[\u0300-\u036f]/;
 
 /** Prefers an occurrence at a token start: "ti" marks "Ti", not the middle of "Edition". */
-function findTermRange(tokens: readonly string[], term: string): MatchRange | null {
-  const compactText = tokens.join('');
-  let tokenStart = 0;
-  for (const token of tokens) {
-    if (compactText.startsWith(term, tokenStart)) return { start: tokenStart, end: tokenStart + term.length };
-    tokenStart += token.length;
-  }
-  const start = compactText.indexOf(term);
-  return start === -1 ? null : { start, end: start + term.length };
+function findPhraseRange(text: CompactText, terms: readonly string[]): MatchRange | null {
+  const phrase = createPhrase(terms);
+  const start = findPhrase(text, phrase, 'prefix') ?? findPhrase(text, phrase, 'fragment');
+  return start === null ? null : { start, end: start + phrase.value.length };
 }
 
 function findMatchRanges(text: string, query: string): MatchRange[] {
-  const tokens = tokenizeText(text);
   const terms = getQueryTerms(query);
-  const phraseRange = findTermRange(tokens, terms.join(''));
-  return phraseRange ? [phraseRange] : terms.flatMap((term) => findTermRange(tokens, term) ?? []);
+  if (terms.length === 0) return [];
+  const compactText = createCompactText(text);
+  const phraseRange = findPhraseRange(compactText, terms);
+  return phraseRange ? [phraseRange] : terms.flatMap((term) => findPhraseRange(compactText, [term]) ?? []);
 }
 
 /** Splits `text` into consecutive segments and marks those that `query` matches. */

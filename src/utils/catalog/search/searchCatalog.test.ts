@@ -1,0 +1,89 @@
+import { getCatalogEntries } from '@/src/data/catalog/getCatalogEntries';
+import { COMPONENT_TYPES, type ComponentType } from '@/src/data/schemas/component';
+
+import { searchCatalog } from './searchCatalog';
+
+function searchNames(type: ComponentType, query: string) {
+  return searchCatalog(type, query).map((entry) => entry.name);
+}
+
+describe('limits', () => {
+  it.each(['', 'r', ' r ', '--'])('returns nothing for %j', (query) => {
+    expect(searchCatalog('gpu', query)).toEqual([]);
+  });
+
+  it('returns at most 8 entries', () => {
+    expect(searchCatalog('gpu', 'rt')).toHaveLength(8);
+  });
+
+  it('searches only the given type', () => {
+    expect(searchCatalog('cpu', 'rtx 3060')).toEqual([]);
+  });
+});
+
+describe('matching', () => {
+  it.each([
+    ['gpu', 'rtx3060', 'GeForce RTX 3060'],
+    ['gpu', '3060ti', 'GeForce RTX 3060 Ti'],
+    ['gpu', '3070 nvıdıa', 'GeForce RTX 3070'],
+    ['gpu', 'rtx 3060 12gb', 'GeForce RTX 3060'],
+    ['cpu', 'i5 8400', 'Core i5-8400'],
+    ['cpu', 'i58400', 'Core i5-8400'],
+    ['cpu', '5800x3d', 'Ryzen 7 5800X3D'],
+    ['cpu', 'ryzen5800x3d', 'Ryzen 7 5800X3D'],
+    ['mouse', 'death adder', 'DeathAdder V3 Pro'],
+    ['monitor', 'gp850', '27GP850'],
+    ['motherboard', 'tomahawk b550', 'MAG B550 Tomahawk'],
+    ['psu', 'corsair 750w', 'RM750x'],
+    ['ram', 'lpx 2×16', 'Vengeance LPX DDR4-3200 32GB (2x16GB)'],
+    ['storage', 'samsung 990 2 tb', '990 Pro 2TB'],
+    ['os', 'win11 pro', 'Windows 11 Pro'],
+  ] as const)('%s query %s starts with %s', (type, query, expected) => {
+    expect(searchNames(type, query)[0]).toBe(expected);
+  });
+
+  it.each(['cpu', 'gpu'] as const)('finds the %s of the Steam Deck', (type) => {
+    expect(searchCatalog(type, 'steam deck')[0]).toMatchObject({ segment: 'handheld' });
+  });
+
+  it.each(COMPONENT_TYPES)('returns every %s entry for its name, with that name first', (type) => {
+    const missingEntries = getCatalogEntries(type).filter((entry) => {
+      const results = searchCatalog(type, entry.name);
+      return !results.includes(entry) || results[0]?.name !== entry.name;
+    });
+
+    expect(missingEntries).toEqual([]);
+  });
+});
+
+describe('ranking', () => {
+  it('lists the desktop cards of a series in natural order', () => {
+    const models = ['3050', '3060', '3060 Ti', '3070', '3070 Ti', '3080', '3080 Ti', '3090'];
+
+    expect(searchNames('gpu', 'rtx 30')).toEqual(models.map((model) => `GeForce RTX ${model}`));
+  });
+
+  it('lists one memory variant of a card whose every name has a memory size', () => {
+    const names = searchNames('gpu', 'gtx 10').slice(0, 7);
+
+    expect(names.filter((name) => name.includes('1060'))).toEqual(['GeForce GTX 1060 6GB']);
+  });
+
+  it.each(['ryzen 5', 'i5'])('starts %s with recent desktop parts', (query) => {
+    const recentEntries = searchCatalog('cpu', query).filter(
+      (entry) => entry.type === 'cpu' && entry.segment === 'desktop' && entry.releaseYear >= 2022,
+    );
+
+    expect(recentEntries).toHaveLength(8);
+  });
+
+  it('ranks a low-power edition after the retail parts', () => {
+    expect(searchNames('cpu', '5600').slice(0, 5)).toContain('Ryzen 5 5600X');
+  });
+
+  it('mixes manufacturers for a shared term', () => {
+    const manufacturers = searchCatalog('motherboard', 'b550').map((entry) => entry.manufacturer);
+
+    expect(manufacturers.slice(0, 3)).toEqual(['MSI', 'ASUS', 'Gigabyte']);
+  });
+});
