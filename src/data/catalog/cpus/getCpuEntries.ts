@@ -20,10 +20,16 @@ function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
   };
 }
 
+function createCpuEntries(): CpuEntry[] {
+  const entries: CpuEntry[] = [];
+  for (const group of getCpuGroups()) {
+    for (const model of group.models) entries.push(createCpuEntry(model, group));
+  }
+  return entries;
+}
+
 /** Builds the entries on the first call, which keeps the work out of app startup. */
 export function getCpuEntries(): readonly CpuEntry[] {
-  cachedEntries ??= getCpuGroups().flatMap((group) =>
-    group.models.map((model) => createCpuEntry(model, group)),
-  );
+  cachedEntries ??= createCpuEntries();
   return cachedEntries;
 }
