@@ -60,3 +60,8 @@ export function findContentRange(text: string): [number, number] {
 export function trimValue(text: string): string {
   return text.slice(...findContentRange(text)).replace(WHITESPACE_RUN, ' ');
 }
+
+/** Returns the trimmed lines of `text` that have content. */
+export function splitLines(text: string): string[] {
+  return text.split('\n').map(trimValue).filter(Boolean);
+}

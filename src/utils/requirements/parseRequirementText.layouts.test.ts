@@ -121,10 +121,24 @@ const MULTI_LINE_LAYOUTS = [
     'headings with a title',
     formatLists('Star Farm 2 minimum requirements', 'Star Farm 2 recommended requirements'),
   ],
+  [
+    'a table with a row for each tier',
+    ['Tier\tTarget', 'Minimum\t30 fps', 'Recommended\t60 fps', 'Ultra\t120 fps']
+      .map((title, index) => [title, ...ROWS.map((row) => row[index])].join('\t'))
+      .join('\n'),
+  ],
+  [
+    'a recommended line under each value',
+    formatRows(([label, first, second]) => `${label}: ${first}\nRecommended: ${second}`),
+  ],
   ['a ray tracing tier', `${STEAM_TEXT}\nRay Tracing Minimum\n${formatList(3)}`],
   ['the recommended tier first', `Recommended:\n${formatList(2)}\nMinimum:\n${formatList(1)}`],
   ['platform tabs', `System Requirements\nWindows\nmacOS\nSteamOS + Linux\n${STEAM_TEXT}`],
   ['platform headings', `Linux\nMinimum:\nProcessor: Core i9\nMemory: 3 GB\nWindows\n${STEAM_TEXT}`],
+  [
+    'a review with labels far below the block',
+    `${STEAM_TEXT}\n${'Similar game\n'.repeat(20)}Recommended\nGraphics: 10/10`,
+  ],
   [
     'reviews after the block',
     `${STEAM_TEXT}\nCustomer reviews\nRecommended\n12 hrs on record\nPosted: 5 May\nFine on my RTX 4090, 64 GB RAM`,

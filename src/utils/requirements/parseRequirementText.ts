@@ -4,6 +4,7 @@ import { groupBlocks } from './layout/groupBlocks';
 import { groupSections } from './layout/groupSections';
 import { selectSection } from './layout/selectSection';
 import { tokenizeEntries } from './layout/tokenizeEntries';
+import { transposeTierRows } from './layout/transposeTierRows';
 import { normalizePageText } from './normalizeText';
 import { buildNotes } from './values/buildNotes';
 import { buildTier } from './values/buildTier';
@@ -14,7 +15,7 @@ import { listTierSizes } from './values/resolveSizes';
  * The result fits the profile schema. Without a requirement, both tiers are null and `notes` is empty.
  */
 export function parseRequirementText(text: string): Requirements {
-  const entries = tokenizeEntries(normalizePageText(text));
+  const entries = transposeTierRows(tokenizeEntries(normalizePageText(text)));
   const section = selectSection(groupSections(groupBlocks(entries)));
   if (!section) return { minimum: null, recommended: null, notes: '' };
 

@@ -15,6 +15,8 @@ describe('parseRequirementText sizes', () => {
     ['4G', 4],
     ['2 x 8 GB', 16],
     ['8 GB DDR4 3200 MHz', 8],
+    ['8 GB RAM, shared with VRAM', 8],
+    ['8 GB + 16 GB page file', 8],
     ['16', 16],
     ['256 RAM', 0.25],
   ])('reads the memory value %j as %d GB', (value, expectedGb) => {
@@ -50,6 +52,7 @@ describe('parseRequirementText sizes', () => {
     '16 GB recommended; at least 8 GB',
     'Minimum: 8 GB, Recommended: 16 GB',
     '8 GB (Recommended: 16 GB)',
+    '8 GB minimum\n16 GB recommended',
   ])('splits %j between the tiers', (value) => {
     const { minimum, recommended } = parseRequirementText(`RAM: ${value}`);
 
@@ -71,6 +74,13 @@ describe('parseRequirementText sizes', () => {
     ['4096 GB RAM', 'Core i3', 4],
   ])('reads %j beside the processor %j as %d GB', (value, cpu, expectedGb) => {
     expect(parseLines(`Processor: ${cpu}`, `Memory: ${value}`).minimum.ramGb).toBe(expectedGb);
+  });
+
+  it('reads a second memory label as storage when the tier has no storage line', () => {
+    expect(parseLines('Arbeitsspeicher: 8 GB', 'Speicher: 60 GB').minimum).toMatchObject({
+      ramGb: 8,
+      storageGb: 60,
+    });
   });
 
   it('ignores a size of zero', () => {
@@ -182,6 +192,12 @@ describe('parseRequirementText notes', () => {
     expect(parseLines('Memory: 8 GB', `Notes: ${sentences.join(' ')} SSD required.`).notes).toContain(
       'SSD required',
     );
+  });
+
+  it('leaves out the 64-bit sentence when the OS line says it', () => {
+    const { notes } = parseLines('Needs a 64-bit processor', 'OS: Windows 10 64-bit', 'Memory: 8 GB');
+
+    expect(notes).toBe('OS: Windows 10 64-bit');
   });
 
   it('leaves out the legal text after the block', () => {

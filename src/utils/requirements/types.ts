@@ -3,6 +3,8 @@ import type { TierName } from '@/src/data/schemas/profile';
 /** `equipment` is a labelled line that cannot be checked (network, sound); `notes` is free text. */
 export type FieldName = 'cpu' | 'gpu' | 'ram' | 'storage' | 'vram' | 'directX' | 'os' | 'equipment' | 'notes';
 
+export const COMPARED_FIELDS: readonly FieldName[] = ['cpu', 'gpu', 'ram', 'storage', 'vram', 'directX'];
+
 /** `higher` is any tier above recommended ("Ultra"). Its values are discarded. */
 export type PageTierName = TierName | 'higher';
 export type PlatformName = 'windows' | 'other';

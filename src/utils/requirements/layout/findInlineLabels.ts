@@ -9,16 +9,18 @@ import { MAX_LABEL_LENGTH } from './parseLabel';
 const MAX_LABEL_WORD_COUNT = 4;
 const MIN_COLONLESS_FIELD_COUNT = 3;
 const WORD = /\S+/g;
-/** "recommended (1080p)" */
+/** "recommended (1080p)", "gpu (amd)" */
 const TRAILING_REMARK = / ?\([^()]*\)$/;
-/** Japanese has no spaces to find words by: "推奨", "最低動作環境" */
-const JAPANESE_HEADING = /(?:(?:最低|最小|推奨)(?:動作)?(?:環境|要件)?|必[要須](?:動作)?環境)$/;
+const FIRST_JAPANESE_CHARACTER = '\u3041';
+/** A heading that no space or change of case precedes: "利用可能推奨", "8 GB RAMRECOMMENDED" */
+const UNSPACED_HEADING = /(?:(?:最低|最小|推奨)(?:動作)?(?:環境|要件)?|必[要須](?:動作)?環境|\Brecommended)$/;
 
 const isUpperCase = (character: string): boolean => character !== character.toLowerCase();
 const isLowerCase = (character: string): boolean => character !== character.toUpperCase();
 
 /** Also true where lines were joined without a space: "8 GB RAMGraphics", "systemOS". */
 function isWordStart(text: string, index: number): boolean {
+  if (text.charAt(index) >= FIRST_JAPANESE_CHARACTER) return true;
   const previous = text.charAt(index - 1);
   if (isLowerCase(previous)) return isUpperCase(text.charAt(index));
   if (isUpperCase(previous)) return isUpperCase(text.charAt(index)) && isLowerCase(text.charAt(index + 1));
@@ -40,10 +42,10 @@ function findTrailingField(text: string, folded: string): LabelMatch | null {
 }
 
 function findTrailingHeading(text: string, folded: string): LabelMatch | null {
-  const japanese = JAPANESE_HEADING.exec(folded);
-  if (japanese) return { tier: findTierName(japanese[0]), start: japanese.index, end: folded.length };
+  const unspaced = UNSPACED_HEADING.exec(folded);
+  if (unspaced) return { tier: findTierName(unspaced[0]), start: unspaced.index, end: folded.length };
   let match: LabelMatch | null = null;
-  let wordEnd = folded.replace(TRAILING_REMARK, '').length;
+  let wordEnd = folded.length;
   for (let start = wordEnd - 1; start >= Math.max(0, folded.length - MAX_LABEL_LENGTH); start -= 1) {
     if (!isWordStart(text, start)) continue;
     const word = folded.slice(start, wordEnd).trim();
@@ -61,7 +63,9 @@ function findTrailingHeading(text: string, folded: string): LabelMatch | null {
 /** Finds the label that ends `folded`, which is the folded start of `text`. */
 export function findTrailingLabel(text: string, folded: string): LabelMatch | null {
   const content = folded.slice(0, findContentRange(folded)[1]);
-  return findTrailingField(text, content) ?? findTrailingHeading(text, content);
+  const withoutRemark = content.endsWith(')') ? content.replace(TRAILING_REMARK, '') : content;
+  const match = findTrailingField(text, withoutRemark) ?? findTrailingHeading(text, withoutRemark);
+  return match && { ...match, end: content.length };
 }
 
 function matchLabelWords(words: readonly RegExpExecArray[], folded: string): LabelMatch | null {

@@ -7,6 +7,10 @@ import { parseLabel } from './parseLabel';
 const SEGMENT_END = / *:|[\t|]| {2}|$/g;
 /** Where a value may follow its label without a colon: "CPU - any", "Memory 8 GB", "Processor Intel" */
 const VALUE_START = / [-–—=] | (?=[\dA-Z]|i[3579]\b|nVidia)/g;
+/** A line with one of these has an unknown label: "Graphics Preset: Low" */
+const LABEL_DELIMITER = /[:\t]/;
+/** Makes another label of the label before it: "Graphics Preset", "System Requirements" */
+const LABEL_SUFFIX = /^ (?:preset|setting|quality|driver|requirements)/;
 const MAX_LEADING_LABEL_LENGTH = 50;
 /** Separates "Processor Core i5" from a title such as "Memory Lane". */
 const DIGIT = /\d/;
@@ -79,8 +83,9 @@ function findLeadingLabel(line: string, folded: string): LabelMatch[] {
   const [start] = findContentRange(folded);
   if (!DIGIT.test(line) || DRIVE_TYPE.test(folded.slice(start))) return [];
   const head = line.slice(0, start + MAX_LEADING_LABEL_LENGTH);
-  const separators = head.includes(':') ? [] : [...head.matchAll(VALUE_START)];
+  const separators = LABEL_DELIMITER.test(head.slice(start)) ? [] : [...head.matchAll(VALUE_START)];
   for (const { index: end } of separators.reverse()) {
+    if (LABEL_SUFFIX.test(folded.slice(end))) return [];
     const meaning = parseLabel(folded.slice(start, end));
     // A qualifier after the label belongs to the value: "Processor Intel Core i5".
     if (meaning?.field && findTrailingLabel(line.slice(0, end), folded.slice(0, end))?.field) {

@@ -1,6 +1,7 @@
 import { trimValue } from '../normalizeText';
 import type { Entry, FieldName, PlatformName } from '../types';
 import { inferField } from './inferField';
+import { readUnlabelledValues } from './readValues';
 
 /** The fields under one tier heading, or under the several headings of a table. */
 export interface Block {
@@ -31,10 +32,12 @@ function repeatsField(block: Block, entry: Entry | undefined): boolean {
 /** True when `heading` applies only to the preceding field: "Memory\nMinimum: 8 GB\nRecommended: 16 GB". */
 function qualifiesField(block: Block, heading: Entry, next: Entry | undefined): boolean {
   const previous = block.fields.at(-1);
-  if (!previous || trimValue(heading.value) === '') return false;
-  if (previous.tier ?? trimValue(previous.value) === '') return !repeatsField(block, next);
-  const isUpperCase = heading.label === heading.label.toUpperCase();
-  return !heading.startsLine && !isUpperCase && !repeatsField(block, next);
+  const [inlineValue = ''] = heading.value.split('\n', 1);
+  if (!previous || trimValue(heading.value) === '' || repeatsField(block, next)) return false;
+  if (previous.tier !== undefined || trimValue(previous.value) === '') return true;
+  if (trimValue(inlineValue) === '' || heading.label === heading.label.toUpperCase()) return false;
+  const describesSameField = readUnlabelledValues(inlineValue).every(({ field }) => field === previous.field);
+  return !heading.startsLine || describesSameField;
 }
 
 /** True when `heading` is the next column of a table, because no requirement precedes it. */

@@ -2,9 +2,8 @@ import { foldPreservingIndexes, trimValue } from '../normalizeText';
 import type { Entry, FieldValue, PageTierName, Section } from '../types';
 import type { Block } from './groupBlocks';
 import { RECOMMENDED_WORD } from './headingWords';
-import { readLabelledValues, readUnlabelledValues, splitCells } from './readValues';
-
-const CELL_SEPARATOR = /[\t|]/;
+import { readLabelledValues, readUnlabelledValues } from './readValues';
+import { CELL_SEPARATOR, splitCells } from './splitCells';
 
 function addValues(section: Section, tier: PageTierName | undefined, values: readonly FieldValue[]): void {
   if (tier === 'minimum' || tier === 'recommended') section[tier].push(...values);

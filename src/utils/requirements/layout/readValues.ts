@@ -1,5 +1,5 @@
-import { trimValue } from '../normalizeText';
-import type { FieldName, FieldValue } from '../types';
+import { splitLines, trimValue } from '../normalizeText';
+import { COMPARED_FIELDS, type FieldName, type FieldValue } from '../types';
 import { inferField } from './inferField';
 
 /** After this many lines in a row without a requirement, the rest is other page text. */
@@ -11,24 +11,24 @@ const UNSEPARATED_ITEM_END = /((?:hz|[gm]b) (?:of )?(?:cpu|processor|ram|memory)
 /** A warning after a value: "Laptop GPUs are not supported" */
 const NEGATION = /\bnot\b/i;
 /** "© 2026 Example Studio", "… are trademarks of …" */
-const LEGAL_NOTICE = /©|copyright|trademark|rights reserved/i;
+const LEGAL_NOTICE = /^©|© ?\d{4}|copyright|trademark|rights reserved/i;
+/** On one line, the legal text directly follows the last value. */
+const TRAILING_COPYRIGHT = / © ?\d{4}.*/;
 /** A line that already ends or starts with a conjunction needs no separator: "GTX 1060 or" */
 const EDGE_CONJUNCTION = /^or\b|\bor$/i;
-/** A tab after the label or a cell, as opposed to indentation. */
-const CELL_TAB = /(?:^|\S) {0,2}\t/;
-/** These also occur inside values, so they separate cells only where one follows the label. */
-const LEADING_CELL_SEPARATOR = /^ *(\|)|^( {2})/;
-
-function splitLines(text: string): string[] {
-  return text.split('\n').map(trimValue).filter(Boolean);
-}
+/** A further size on its own line: "16 GB recommended" */
+const LEADING_SIZE = /^[\d.,]+ ?[gm][bo]\b/i;
 
 function readListItems(line: string): FieldValue[] {
   if (LEGAL_NOTICE.test(line)) return [];
-  return (line.replace(UNSEPARATED_ITEM_END, '$1,').match(LIST_ITEM) ?? []).flatMap((item) => {
+  const items = (line.replace(UNSEPARATED_ITEM_END, '$1,').match(LIST_ITEM) ?? []).flatMap((item) => {
     const field = inferField(item);
     return field ? [{ field, label: '', text: trimValue(item) }] : [];
   });
+  // A line with nothing to compare stays whole, so that its note is a sentence and not a fragment.
+  if (items.some(({ field }) => COMPARED_FIELDS.includes(field))) return items;
+  const note = items.find(({ field }) => field === 'notes') ?? items[0];
+  return note ? [{ ...note, text: line }] : [];
 }
 
 function readUnlabelledLines(lines: readonly string[]): FieldValue[] {
@@ -48,15 +48,22 @@ export function readUnlabelledValues(text: string): FieldValue[] {
   return readUnlabelledLines(splitLines(text));
 }
 
+function continuesField(field: FieldName, line: string): boolean {
+  if (field === 'equipment' || field === 'notes' || LEGAL_NOTICE.test(line) || NEGATION.test(line))
+    return false;
+  const lineField = inferField(line);
+  return lineField ? lineField === field : LEADING_SIZE.test(line);
+}
+
 /** Reads the first line of `value`, the lines that continue it, and any unlabelled list after them. */
 export function readLabelledValues(field: FieldName, label: string, value: string): FieldValue[] {
   const [firstLine, ...otherLines] = splitLines(value);
   if (firstLine === undefined) return [];
-  let text = firstLine;
+  let text = firstLine.replace(TRAILING_COPYRIGHT, '');
   let previousLine = firstLine;
   let continuationCount = 0;
   for (const line of otherLines) {
-    if (LEGAL_NOTICE.test(line) || NEGATION.test(line) || inferField(line) !== field) break;
+    if (!continuesField(field, line)) break;
     text += EDGE_CONJUNCTION.test(previousLine) || EDGE_CONJUNCTION.test(line) ? ` ${line}` : ` / ${line}`;
     previousLine = line;
     continuationCount += 1;
@@ -65,21 +72,4 @@ export function readLabelledValues(field: FieldName, label: string, value: strin
     { field, label: trimValue(label), text },
     ...readUnlabelledLines(otherLines.slice(continuationCount)),
   ];
-}
-
-/** Splits the `value` of a table row into at most `columnCount` cells. An empty cell keeps its index. */
-export function splitCells(field: FieldName, value: string, columnCount: number): string[] {
-  const [, pipe, spaces] = LEADING_CELL_SEPARATOR.exec(value) ?? [];
-  const separator = CELL_TAB.test(value) ? '\t' : (pipe ?? spaces);
-  if (separator) {
-    const cells = value.split(separator);
-    return cells.slice(cells[0]?.trim() === '' ? 1 : 0).slice(0, columnCount);
-  }
-  // One cell may take several lines, such as one for each manufacturer.
-  const lines = splitLines(value);
-  const fieldLineCount = lines.filter((line) => inferField(line) === field).length;
-  const linesPerCell = Math.max(1, Math.floor(fieldLineCount / columnCount));
-  return Array.from({ length: Math.min(columnCount, lines.length) }, (_, index) =>
-    lines.slice(index * linesPerCell, (index + 1) * linesPerCell).join('\n'),
-  );
 }

@@ -1,8 +1,7 @@
 import { foldPreservingIndexes } from '../normalizeText';
-import type { FieldName, FieldValue, Section } from '../types';
+import { COMPARED_FIELDS, type FieldValue, type Section } from '../types';
 import { findPlatformName } from './headingWords';
 
-const COMPARED_FIELDS: readonly FieldName[] = ['cpu', 'gpu', 'ram', 'storage', 'vram', 'directX'];
 const DIGIT = /\d/;
 
 /** The OS line outranks the heading, because a page's tabs name every platform above any block. */
@@ -25,12 +24,15 @@ function scoreSection(section: Section): number {
   const hasSeveralFields = countFields(values) > 1;
   const hasFigure = (hasSeveralFields ? values : labelledValues).some(({ text }) => DIGIT.test(text));
   if (values.length === 0 || !(section.hasHeading || hasFigure)) return 0;
+  const hasLabels = labelledValues.length > 0;
+  const isRequirementBlock = section.hasHeading === true || (hasLabels && hasSeveralFields);
   // Each criterion outweighs all those after it.
   const criteria = [
-    (labelledValues.length > 0 && hasSeveralFields) || section.hasHeading,
+    isRequirementBlock,
     !isOtherPlatform(section),
     hasSeveralFields,
-    labelledValues.length > 0,
+    hasLabels,
+    section.hasHeading === true,
   ];
   return criteria.reduce((score, isMet) => score * 2 + Number(isMet), 1);
 }

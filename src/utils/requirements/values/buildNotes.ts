@@ -26,12 +26,22 @@ function listNoteTexts({ field, label, text }: FieldValue): string[] {
   return isUnchecked ? [line] : [];
 }
 
+/** Lists the OS first, and drops Steam's 64-bit sentence when the minimum OS line already says so. */
+function listNoteValues(values: readonly FieldValue[], section: Section): FieldValue[] {
+  const is64BitStated = section.minimum.some(({ field, text }) => field === 'os' && text.includes('64'));
+  const isRedundant = ({ field, label, text }: FieldValue): boolean =>
+    is64BitStated && field === 'equipment' && label === '' && text.includes('64');
+  return [
+    ...selectValues(values, 'os'),
+    ...values.filter((value) => value.field !== 'os' && !isRedundant(value)),
+  ];
+}
+
 function listNotes(section: Section): Note[] {
   const notes = new Map<string, Note>();
   for (const tierName of TIER_NAMES) {
     const tierWord = tierName === 'recommended' ? section.recommendedWord : undefined;
-    const otherValues = section[tierName].filter(({ field }) => field !== 'os');
-    for (const value of [...selectValues(section[tierName], 'os'), ...otherValues]) {
+    for (const value of listNoteValues(section[tierName], section)) {
       for (const fullText of listNoteTexts(value)) {
         const lowerCaseText = fullText.toLowerCase();
         const key = lowerCaseText.replace(PUNCTUATION, '');

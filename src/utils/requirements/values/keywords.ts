@@ -8,7 +8,7 @@ export const RAM_WORD =
   /(?:\b|[gm]b)ram\b|memory|memoria|memoire|arbeitsspeicher|geheugen|pamiec|メモリ|оз[пу]/;
 /** "20 gb available space", "500 mb on disk" */
 export const STORAGE_WORD =
-  /storage|space|\bdis[ck]|drive\b|\b(?:hdd?|ssd)\b|swap|espac|speicherplatz|dysk|диск|容量/;
+  /storage|space|\bdis[ck]|drive\b|\b(?:hdd|ssd)\b|espac|spazio|speicherplatz|dysk|диск|容量/;
 /** "ssd required", "solid-state drive" */
 export const SSD_WORD = /ssd|nvme|solid.state/;
 /** "ray tracing", "raytracing", "трасування променів" */

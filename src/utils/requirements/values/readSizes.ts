@@ -22,6 +22,10 @@ const PHRASE_BOUNDARY = /[,;(/+、]|\. | - | (?:and|with|plus) /g;
 const ADDITION_PREFIX = /^(?:\+| plus )/;
 /** "1 gb additional space" */
 const ADDITION_WORD = /additional|extra\b/;
+/** "8 gb page file" on a memory line is neither memory nor the game's storage. */
+const SWAP_WORD = /swap|page ?file|virtual/;
+/** "8 gb ram, shared with vram", "4 gb (page file on)" */
+const LEADING_RAM_SIZE = /^[\d.,]+ ?[a-z]{2}(?: (?:of )?ram| ?[(,])/;
 /** A value without a unit: "16", "256 ram" */
 const BARE_AMOUNT = /^(\d{1,6}(?:\.\d+)?)\+?(?: ram| ssd)?$/;
 /** A memory amount without a unit is in megabytes from here up. */
@@ -37,10 +41,16 @@ function findPhraseEnd(folded: string, size: Size, next: Size | undefined): numb
   return boundary && !isClosed ? size.end + boundary.index : next.start;
 }
 
-function getPhraseField(phrase: string, lineField: FieldName): FieldName {
+/** The first size of a line belongs to that line's field unless its own noun clearly says otherwise. */
+function getPhraseField(phrase: string, lineField: FieldName, isFirst: boolean): FieldName {
+  if (isFirst && (lineField === 'storage' || (lineField === 'ram' && LEADING_RAM_SIZE.test(phrase))))
+    return lineField;
   if (VRAM_WORD.test(phrase)) return 'vram';
-  if (lineField === 'ram') return STORAGE_WORD.test(phrase) && !RAM_WORD.test(phrase) ? 'storage' : 'ram';
-  return lineField;
+  if (lineField !== 'ram' && lineField !== 'storage') return lineField;
+  if (lineField === 'ram' && SWAP_WORD.test(phrase)) return 'notes';
+  const isRam = RAM_WORD.test(phrase);
+  if (isRam === STORAGE_WORD.test(phrase)) return lineField;
+  return isRam ? 'ram' : 'storage';
 }
 
 function readBareAmount(folded: string, field: FieldName): QualifiedSize[] {
@@ -68,7 +78,7 @@ export function readSizes({ field, text }: Pick<FieldValue, 'field' | 'text'>): 
     return {
       amount: size.amount,
       gb: size.gb,
-      field: getPhraseField(phrase, field),
+      field: getPhraseField(phrase, field, index === 0),
       tier: sizes.length > 1 ? findTierName(phrase) : undefined,
       isAddition: index > 0 && (ADDITION_PREFIX.test(phrase) || ADDITION_WORD.test(phrase)),
     };

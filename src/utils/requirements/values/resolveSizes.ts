@@ -2,12 +2,12 @@ import { LIMITS } from '@/src/data/schemas/limits';
 import { TIER_NAMES, type TierName } from '@/src/data/schemas/profile';
 
 import { foldPreservingIndexes } from '../normalizeText';
-import type { FieldName, FieldValue, Section } from '../types';
+import type { FieldValue, Section } from '../types';
 import { MB_PER_GB } from './findSizes';
+import { RAM_WORD } from './keywords';
 import { type QualifiedSize, readSizes } from './readSizes';
 import { selectValues } from './selectValues';
 
-const SIZE_FIELDS: readonly FieldName[] = ['ram', 'storage', 'vram'];
 const SMALLEST_GB = 0.001;
 /** "8 MB RAM" means gigabytes unless the text names vintage hardware. */
 const MAX_MISTYPED_MB = 16;
@@ -24,12 +24,24 @@ export function roundSize(gb: number, limitGb: number): number {
   return Math.min(limitGb, Math.max(SMALLEST_GB, Number(gb.toFixed(3))));
 }
 
+function listSizeValues(values: readonly FieldValue[]): FieldValue[] {
+  const storageValues = selectValues(values, 'storage');
+  // Some languages have one word for both ("Speicher"), so a second memory line can be the storage line.
+  const ramValues = selectValues(values, 'ram').map((value, index): FieldValue => {
+    const isStorage = index === 1 && value.label !== '' && storageValues.length === 0;
+    return isStorage && !RAM_WORD.test(foldPreservingIndexes(`${value.label} ${value.text}`))
+      ? { ...value, field: 'storage' }
+      : value;
+  });
+  return [...ramValues, ...storageValues, ...selectValues(values, 'vram')];
+}
+
 /** Lists the sizes of each tier. "(16 GB recommended)" counts where that tier has no such line itself. */
 export function listTierSizes(section: Section): Record<TierName, QualifiedSize[]> {
   const tierSizes: Record<TierName, QualifiedSize[]> = { minimum: [], recommended: [] };
   const fallbacks: [TierName, QualifiedSize][] = [];
   for (const tierName of TIER_NAMES) {
-    for (const value of SIZE_FIELDS.flatMap((field) => selectValues(section[tierName], field))) {
+    for (const value of listSizeValues(section[tierName])) {
       for (const size of readSizes(value)) {
         const sizeTier = size.tier ?? tierName;
         if (sizeTier === tierName && size.field === value.field) tierSizes[tierName].push(size);

@@ -1,0 +1,26 @@
+import { splitLines } from '../normalizeText';
+import type { FieldName } from '../types';
+import { inferField } from './inferField';
+
+export const CELL_SEPARATOR = /[\t|]/;
+/** A tab after the label or a cell, as opposed to indentation. */
+const CELL_TAB = /(?:^|\S) {0,2}\t/;
+/** These also occur inside values, so they separate cells only where one follows the label. */
+const LEADING_CELL_SEPARATOR = /^ *(\|)|^( {2})/;
+
+/** Splits the `value` of a table row into at most `columnCount` cells. An empty cell keeps its index. */
+export function splitCells(field: FieldName, value: string, columnCount: number): string[] {
+  const [, pipe, spaces] = LEADING_CELL_SEPARATOR.exec(value) ?? [];
+  const separator = CELL_TAB.test(value) ? '\t' : (pipe ?? spaces);
+  if (separator) {
+    const cells = value.split(separator);
+    return cells.slice(cells[0]?.trim() === '' ? 1 : 0).slice(0, columnCount);
+  }
+  // One cell may take several lines, such as one for each manufacturer.
+  const lines = splitLines(value);
+  const fieldLineCount = lines.filter((line) => inferField(line) === field).length;
+  const linesPerCell = Math.max(1, Math.floor(fieldLineCount / columnCount));
+  return Array.from({ length: Math.min(columnCount, lines.length) }, (_, index) =>
+    lines.slice(index * linesPerCell, (index + 1) * linesPerCell).join('\n'),
+  );
+}
