@@ -29,8 +29,12 @@ function formatChipText(alternatives: readonly string[] = [], facts: readonly st
   return [alternatives.join(' / '), ...facts].filter(Boolean).join(FACT_SEPARATOR) || null;
 }
 
-function formatCpuFacts({ coreCount, clockGhz }: GameTierFacts): string[] {
-  return [...(coreCount ? [`${coreCount} cores`] : []), ...(clockGhz ? [`${clockGhz} GHz`] : [])];
+function formatCpuFacts({ coreCount, threadCount, clockGhz }: GameTierFacts): string[] {
+  const facts: string[] = [];
+  if (coreCount) facts.push(`${coreCount} cores`);
+  if (threadCount) facts.push(`${threadCount} threads`);
+  if (clockGhz) facts.push(`${clockGhz} GHz`);
+  return facts;
 }
 
 function createTier(facts: GameTierFacts): RequirementTier {

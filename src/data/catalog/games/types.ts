@@ -1,11 +1,12 @@
 /** What one tier of a game requires. An absent fact is not required. */
 export interface GameTierFacts {
-  /** Alternatives: catalog model names ("Core i5-8400") or families ("Core i5"). */
+  /** Alternatives: catalog model names ("Core i5-8400") or families ("Core i5", "Core i5 2.5 GHz"). */
   cpus?: string[];
-  /** `coreCount` and `clockGhz` are recorded only where the publisher names no model. */
+  /** The counts and the clock bind every alternative; they never describe one model. */
   coreCount?: number;
+  threadCount?: number;
   clockGhz?: number;
-  /** Alternatives: catalog model names or series ("GeForce GTX 900 series"). */
+  /** Alternatives: catalog model names, with a size where one is stated, or series ("GeForce GTX 900 series"). */
   gpus?: string[];
   vramGb?: number;
   directX?: number;
