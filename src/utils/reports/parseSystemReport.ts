@@ -1,12 +1,34 @@
-import { COMPONENT_TYPES, createComponentInput } from '@/src/data/schemas/component';
+import { buildComponents } from './components/buildComponents';
+import { detectFormats } from './detectFormats';
+import { readDxdiag } from './formats/dxdiag';
+import { readFetchOutput } from './formats/fetchOutput';
+import { readInxi } from './formats/inxi';
+import { readMsinfo32 } from './formats/msinfo32';
+import { readPcPartPicker } from './formats/pcpartpicker';
+import { readSpeccy } from './formats/speccy';
+import { readSteam } from './formats/steam';
+import { readFreeform } from './freeform/readFreeform';
+import { splitLines } from './text/splitLines';
+import type { DeviceReader, ReportFormat, SystemReport } from './types';
 
-import type { SystemReport } from './types';
+const READERS: Record<ReportFormat, DeviceReader> = {
+  dxdiag: readDxdiag,
+  msinfo32: readMsinfo32,
+  steam: readSteam,
+  pcpartpicker: readPcPartPicker,
+  speccy: readSpeccy,
+  fastfetch: readFetchOutput,
+  neofetch: readFetchOutput,
+  inxi: readInxi,
+  freeform: readFreeform,
+};
 
-/** Returns `null` when `text` names no component. */
+/** Detects the format of `text` and returns its components, or `null` when it names none. */
 export function parseSystemReport(text: string): SystemReport | null {
-  const components = COMPONENT_TYPES.flatMap((type) => {
-    const name = new RegExp(`^${type}: *(\\S.{0,79})`, 'im').exec(text)?.[1];
-    return name ? [createComponentInput(type, { name: name.trim() })] : [];
-  });
-  return components.length > 0 ? { format: 'freeform', components } : null;
+  const lines = splitLines(text);
+  for (const format of detectFormats(lines)) {
+    const components = buildComponents(READERS[format](lines));
+    if (components.length > 0) return { format, components };
+  }
+  return null;
 }

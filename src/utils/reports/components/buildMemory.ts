@@ -1,0 +1,54 @@
+import { BRACKETED_TEXT, removePatterns } from '../text/cleanName';
+import { SIZE } from '../text/measurements';
+import type { ComponentFields, ReportedDevice } from '../types';
+import type { CpuContext } from './cpuContext';
+import { splitManufacturer } from './manufacturers';
+import {
+  divideIntoModules,
+  getInstalledGb,
+  MEMORY_KIT,
+  MODULE_COUNT,
+  parseMemoryModules,
+  UNITLESS_SIZE,
+} from './memoryModules';
+
+/** "DDR4", "LPDDR5X" */
+const MEMORY_TYPE = /\b(?:LP)?DDR\d[LX]?\b/i;
+/** "3200MHz", "6000 MT/s", the number in "DDR4-3600" */
+const TRANSFER_RATE = /(?:@ ?|-|\b)([1-9]\d(?:00|33|66|67))(?: ?(?:mhz|mt\/s|мгц)|\b)/i;
+const SPECIFICATIONS = [
+  BRACKETED_TEXT,
+  MEMORY_KIT,
+  MODULE_COUNT,
+  new RegExp(SIZE, 'gi'),
+  UNITLESS_SIZE,
+  MEMORY_TYPE,
+  TRANSFER_RATE,
+  /\bCL? ?\d\d\b/i, // CL16
+  /\b(?:ram|memory|kit|of|at|total|running|(?:so-?|u)?dimm|(?:single|dual|quad)[ -]channel)\b/gi,
+];
+/** Values that a "Memory" key can hold instead of RAM. */
+const OTHER_MEMORY = /gddr|vram|ssd|hdd|nvme/i;
+
+export function buildMemory(device: ReportedDevice, cpu: CpuContext): ComponentFields | null {
+  if (OTHER_MEMORY.test(device.name)) return null;
+  const reportedGb = device.visibleGb ? getInstalledGb(device.visibleGb, cpu) : device.capacityGb;
+  const modules = reportedGb ? divideIntoModules(reportedGb) : parseMemoryModules(device.name, cpu);
+  const quantity = (modules?.quantity ?? 1) * (device.quantity ?? 1);
+  const { name, manufacturer } = splitManufacturer({
+    ...device,
+    name: removePatterns(device.name, SPECIFICATIONS),
+  });
+
+  const productName = name || (modules ? `${modules.capacityGb * quantity} GB` : '');
+  const memoryType = MEMORY_TYPE.exec(device.name)?.[0].toUpperCase();
+  const standard = memoryType
+    ? [memoryType, TRANSFER_RATE.exec(device.name)?.[1]].filter(Boolean).join('-')
+    : '';
+  return {
+    name: `${productName} ${standard}`.trim(),
+    manufacturer,
+    capacityGb: modules?.capacityGb,
+    quantity,
+  };
+}

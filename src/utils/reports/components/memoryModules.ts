@@ -1,0 +1,69 @@
+import { LIMITS } from '@/src/data/schemas/limits';
+
+import { parseMemoryGb, parseNumber } from '../text/measurements';
+import type { CpuContext } from './cpuContext';
+
+export interface MemoryModules {
+  capacityGb: number;
+  quantity: number;
+}
+
+/** "2x16", "2 x 16 GB", "16GB x 4", "8G*2" */
+export const MEMORY_KIT = /\b(\d{1,3}) ?(gi?[bo]?|гб)? ?[x×*х] ?(\d{1,3})(?!\d) ?(gi?[bo]?\b|гб|mb)?/i;
+/** "2x" in "2x Kingston Fury 16GB", "x2" at the end, or "2 sticks of" */
+export const MODULE_COUNT = /^([1-8]) ?[xX×] |\s(?:[x×] ?|X )([1-8])$|\b([1-8]) (?:sticks|modules)(?: of)?/;
+/** The whole value of "RAM: 16" or "RAM: 16 DDR4" */
+export const UNITLESS_SIZE = /^(\d{1,3})(?: |$)/;
+
+const INSTALLED_SIZES_GB = [
+  0.25, 0.5, 1, 2, 3, 4, 6, 8, 10, 12, 16, 20, 24, 32, 40, 48, 64, 80, 96, 128, 192, 256, 384, 512, 768, 1024,
+];
+/** Totals that need modules under 4 GB. On a Ryzen they are a larger total less the integrated GPU's share. */
+const LEGACY_SIZES_GB = [3, 6, 10];
+
+/** The firmware and an integrated GPU reserve memory, so `visibleGb` is rounded up to a size that is sold. */
+export function getInstalledGb(visibleGb: number, cpu: CpuContext): number {
+  if (visibleGb % 2 === 0) return visibleGb;
+  const excludedSizesGb = cpu.name.includes('Ryzen') ? LEGACY_SIZES_GB : [];
+  const installedGb = INSTALLED_SIZES_GB.find(
+    (sizeGb) => sizeGb >= visibleGb && !excludedSizesGb.includes(sizeGb),
+  );
+  return installedGb ?? Math.round(visibleGb);
+}
+
+/** A total is one module, unless it exceeds the limit per module. */
+export function divideIntoModules(totalGb: number): MemoryModules {
+  const quantity = Math.ceil(totalGb / LIMITS.ramModuleGb);
+  return { capacityGb: totalGb / quantity, quantity };
+}
+
+function parseKit(text: string): MemoryModules | undefined {
+  const [, firstDigits, firstUnit, secondDigits, secondUnit] = MEMORY_KIT.exec(text) ?? [];
+  const [first, second] = [Number(firstDigits), Number(secondDigits)];
+  // Without a unit, the larger number is the module size.
+  const isSizeFirst = firstUnit !== undefined || (secondUnit === undefined && first > second);
+  const capacityGb = isSizeFirst ? first : (parseMemoryGb(`${second}${secondUnit}`) ?? second);
+  const quantity = isSizeFirst ? second : first;
+  return quantity > 0 && capacityGb > 0 && capacityGb <= LIMITS.ramModuleGb
+    ? { capacityGb, quantity }
+    : undefined;
+}
+
+export function parseMemoryModules(text: string, cpu: CpuContext): MemoryModules | undefined {
+  const kit = parseKit(text);
+  if (kit) {
+    // "64 GB (2x16GB, two kits)": the stated total decides the module count.
+    const moduleCount = (parseMemoryGb(text.replace(MEMORY_KIT, ' ')) ?? 0) / kit.capacityGb;
+    return Number.isInteger(moduleCount) && moduleCount > kit.quantity
+      ? { ...kit, quantity: moduleCount }
+      : kit;
+  }
+  const sizeGb = parseMemoryGb(text) ?? parseNumber(text, UNITLESS_SIZE);
+  if (!sizeGb) return undefined;
+  const modules = divideIntoModules(Number.isInteger(sizeGb * 2) ? sizeGb : getInstalledGb(sizeGb, cpu));
+  const [countText = '', ...counts] = MODULE_COUNT.exec(text) ?? [];
+  const count = Number(counts.find(Boolean) ?? 1);
+  // "16 GB, 2 sticks" states the total, while "2 sticks of 8 GB" and "2x Fury 8 GB" state the module size.
+  const isTotalStated = countText.endsWith('s');
+  return { capacityGb: modules.capacityGb / (isTotalStated ? count : 1), quantity: modules.quantity * count };
+}

@@ -1,0 +1,88 @@
+import { REPORTS } from '../testFixtures';
+import { parseComponents, parseNames, summarizeReport } from '../testHelpers';
+
+const REPORT = REPORTS.dxdiag;
+const DISPLAY_RECORD = REPORT.slice(REPORT.indexOf('Card name'));
+
+const createVolumes = (model: string, sizes: number[]) =>
+  sizes.map((size) => `Drive: D:\nTotal Space: ${size} GB\nModel: ${model}\n`).join('');
+
+describe('a DxDiag report', () => {
+  it('gives short names with separate manufacturers', () => {
+    expect(summarizeReport(REPORT)).toEqual([
+      'cpu: AMD | Ryzen 5 5600X',
+      'gpu: NVIDIA | GeForce RTX 3070',
+      'ram: 32 GB',
+      'motherboard: Gigabyte | B550M AORUS PRO',
+      'os: Microsoft | Windows 11 Pro',
+      'monitor: LG | 27GP850',
+    ]);
+  });
+
+  it('counts a card that is listed once per monitor once', () => {
+    expect(parseComponents(REPORT + DISPLAY_RECORD, 'gpu')).toMatchObject([{ quantity: 1 }]);
+  });
+
+  it('counts monitors with the same model and id separately', () => {
+    expect(parseComponents(REPORT + DISPLAY_RECORD, 'monitor')).toMatchObject([
+      { quantity: 2, refreshHz: 165 },
+    ]);
+  });
+
+  it.each(['Parsec Virtual Display Adapter', 'Citrix Indirect Display Adapter'])(
+    'drops %s and its monitor',
+    (name) => {
+      const text = REPORT + DISPLAY_RECORD.replace('NVIDIA GeForce RTX 3070', name);
+
+      expect(summarizeReport(text)).toEqual(summarizeReport(REPORT));
+    },
+  );
+
+  it('keeps a GPU without a display mode and adds no monitor for it', () => {
+    const text = `${REPORT}Card name: Intel(R) UHD Graphics 630\nCurrent Mode: Unknown`;
+
+    expect(parseNames(text, 'gpu')).toEqual(['GeForce RTX 3070', 'UHD Graphics 630']);
+    expect(parseNames(text, 'monitor')).toEqual(['27GP850']);
+  });
+
+  it.each(['unknown', ''])('names a monitor with the model %j after its resolution', (model) => {
+    expect(parseNames(REPORT.replace('27GP850', model), 'monitor')).toEqual(['2560 × 1440']);
+  });
+
+  it.each(['System Product Name', 'To Be Filled By O.E.M.', 'OMEN 25L GT12', 'MS-7C56'])(
+    'does not read %s as a board',
+    (model) => {
+      expect(parseNames(REPORT.replace('B550M AORUS PRO', model), 'motherboard')).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['partitions of one drive', 'ADATA SX8200PNP', [210.2, 135, 135], 512, 1],
+    ['two full drives', 'TOSHIBA HDWD120', [1907.7, 1907.7], 2000, 2],
+    ['halves of a drive with a stated capacity', 'ST2000DM008-2FR102', [953.8, 953.8], 2000, 1],
+    ['two drives and a reserved partition', 'KINGSTON SA400S37240G', [0.5, 228.3, 228.9], 240, 2],
+  ])('infers %s from volume sizes', (_description, model, sizes, capacityGb, quantity) => {
+    expect(parseComponents(REPORT + createVolumes(model, sizes), 'storage')).toMatchObject([
+      { capacityGb, quantity },
+    ]);
+  });
+
+  it.each(['', 'Msft Virtual Disk', 'HL-DT-ST DVDRAM GH24NSD1', 'Kingston DataTraveler 3.0 USB Device'])(
+    'drops the volume of %j',
+    (model) => {
+      expect(parseNames(REPORT + createVolumes(model, [30]), 'storage')).toEqual([]);
+    },
+  );
+
+  it('reads a headset that is listed for playback and capture once', () => {
+    const text = `${REPORT}Description: Speakers (2- Razer BlackShark V2)\nDescription: Microphone (Razer BlackShark V2)`;
+
+    expect(parseComponents(text, 'headset')).toMatchObject([{ name: 'BlackShark V2', quantity: 1 }]);
+  });
+
+  it('ignores system devices and generic input devices', () => {
+    const text = `${REPORT}Device Name: USB Keyboard\n---\nSystem Devices\n---\nName: NVIDIA GeForce RTX 3070`;
+
+    expect(summarizeReport(text)).toEqual(summarizeReport(REPORT));
+  });
+});

@@ -1,0 +1,47 @@
+import { isCandidateList } from '../components/chipNames';
+import { DIAGONAL, parseNumber } from '../text/measurements';
+import type { ReportedDevice } from '../types';
+import { getField, getItems, getLeadingValue, getTextAfterKey } from './inxiSections';
+
+const USB_DEVICE = /type: USB|uvcvideo/;
+/** "1920x1080~60Hz" or "1920x1080@60.00hz" */
+const DISPLAY_MODE = /\b\d{3,5}x\d{3,4}(?:[~@]([\d.]+)hz)?(?![\dm])/gi;
+const RESOLUTION_KEY = / resolution: /i;
+const LEADING_NUMBER = /^(\d+)/;
+/** "580" in "Radeon RX 580 Series (POLARIS10, DRM 3.33.0)" */
+const RENDERER_MODEL_NUMBER = /^[^(]*?\b(\d{3,4})/;
+
+/** The PCI database gives one name to several models. The OpenGL renderer tells which one is installed. */
+function getGpuName(item: string, renderer: string): string {
+  const name = getLeadingValue(item);
+  const modelNumber = RENDERER_MODEL_NUMBER.exec(renderer)?.[1];
+  return modelNumber && isCandidateList(name) && name.includes(modelNumber) ? renderer : name;
+}
+
+export function readGpus(graphics: string, hasLaptopHint: boolean): ReportedDevice[] {
+  const renderer = getField(graphics, 'renderer');
+  return getItems(graphics, ['Device', 'Card'])
+    .filter((item) => !USB_DEVICE.test(item))
+    .map((item) => ({ type: 'gpu', name: getGpuName(item, renderer), hasLaptopHint }));
+}
+
+/** Detailed output has one item per monitor; brief output lists only their resolutions. */
+export function readMonitors(graphics: string): ReportedDevice[] {
+  const items = getItems(graphics, ['Monitor']);
+  if (items.length > 0) {
+    return items.map((item) => ({
+      type: 'monitor',
+      name: getField(item, 'model'),
+      displayMode: getTextAfterKey(item, 'res') || getTextAfterKey(item, 'modes'),
+      refreshHz: parseNumber(getField(item, 'hz'), LEADING_NUMBER),
+      sizeInch: parseNumber(getField(item, 'diag'), DIAGONAL),
+    }));
+  }
+  const resolutions = getItems(graphics, ['Display']).join(' ').split(RESOLUTION_KEY)[1] ?? '';
+  return [...resolutions.matchAll(DISPLAY_MODE)].map(([displayMode, refreshRate]) => ({
+    type: 'monitor',
+    name: '',
+    displayMode,
+    refreshHz: refreshRate ? Number(refreshRate) : undefined,
+  }));
+}
