@@ -21,7 +21,7 @@ export function readNativeStrings(language: Language): NativeStrings {
 }
 
 /** Expo writes each `locales` value between double quotes without escaping it. */
-function escapeQuotes(text: string): string {
+export function escapeQuotes(text: string): string {
   return text.replaceAll('"', '\\"');
 }
 

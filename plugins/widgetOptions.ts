@@ -1,4 +1,3 @@
-import type expoWidgetsPlugin from 'expo-widgets/plugin';
 import type { ResourcePath, WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { readNativeStrings } from './nativeStrings';
@@ -41,7 +40,8 @@ export function createAndroidWidgetOptions(): WithAndroidWidgetsParams {
   };
 }
 
-export function createIosWidgetOptions(appId: string): Parameters<typeof expoWidgetsPlugin>[0] {
+/** Not typed as the plugin's props, which require options that the plugin has deprecated. */
+export function createIosWidgetOptions(appId: string): object {
   return {
     bundleIdentifier: `${appId}.widgets`,
     groupIdentifier: `group.${appId}`,

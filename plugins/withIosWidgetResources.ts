@@ -40,7 +40,8 @@ function declareFonts(targetDirectory: string): void {
 
 function addResourcesToTarget(project: XcodeProject, fileNames: string[]): void {
   const [targetUuid, target] = IOSConfig.Target.findNativeTargetByName(project, TARGET_NAME);
-  if (!target.buildPhases.some(({ comment }) => comment === 'Resources')) {
+  const buildPhases: { comment?: string }[] = target.buildPhases;
+  if (!buildPhases.some(({ comment }) => comment === 'Resources')) {
     project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
   }
   for (const filepath of fileNames) {
@@ -52,6 +53,12 @@ function addResourcesToTarget(project: XcodeProject, fileNames: string[]): void 
       isBuildFile: true,
     });
   }
+}
+
+/** The xcode package gives `.xcstrings` the type `unknown`, which Xcode would copy instead of compiling. */
+function setStringCatalogType(project: XcodeProject): void {
+  const fileReference = project.hasFile(STRING_CATALOG_NAME);
+  fileReference.lastKnownFileType = 'text.json.xcstrings';
 }
 
 /** Adds fonts, images and the translated description to the widget extension, which has a bundle of its own. */
@@ -67,6 +74,7 @@ const withIosWidgetResources: ConfigPlugin = (config) =>
     declareFonts(targetDirectory);
     const copiedNames = COPIED_PATHS.map((sourcePath) => path.basename(sourcePath));
     addResourcesToTarget(mod.modResults, [...copiedNames, STRING_CATALOG_NAME]);
+    setStringCatalogType(mod.modResults);
     return mod;
   });
 

@@ -11,14 +11,15 @@ const EXECUTABLE_NAMES = [
 
 /** Returns the path of the installed Chromium: `CHROMIUM_PATH` if set, or else the first match on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH))
-      throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`);
-    return CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
   }
 
-  const executablePath = PATH.split(path.delimiter)
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find(existsSync);
   if (!executablePath) {

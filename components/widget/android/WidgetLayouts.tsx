@@ -9,7 +9,7 @@ import { spacing } from '@/src/data/themes';
 import { createRigArtSvg } from './rigArt';
 import { FlexColumn, SpecIcon, WidgetText, type WidgetTheme } from './WidgetPrimitives';
 
-export interface LayoutProps {
+interface LayoutProps {
   snapshot: WidgetSnapshot;
   theme: WidgetTheme;
 }
@@ -40,18 +40,19 @@ function ShortSpec({ spec, theme }: SpecProps): JSX.Element {
   return (
     <FlexWidget style={ROW}>
       <SpecIcon type={spec.type} theme={theme} />
-      <WidgetText text={spec.shortValue} preset="body" theme={theme} />
+      <WidgetText text={spec.shortValue} preset="body" theme={theme} maxLines={theme.valueLineCount} />
     </FlexWidget>
   );
 }
 
 function LabelledSpec({ spec, theme }: SpecProps): JSX.Element {
+  const value = theme.valueLineCount > 1 ? spec.value : spec.shortValue;
   return (
     <FlexWidget style={ROW}>
       <SpecIcon type={spec.type} theme={theme} />
       <FlexColumn>
         <WidgetText text={spec.label} preset="label" theme={theme} />
-        <WidgetText text={spec.value} preset="strong" theme={theme} />
+        <WidgetText text={value} preset="strong" theme={theme} maxLines={theme.valueLineCount} />
       </FlexColumn>
     </FlexWidget>
   );

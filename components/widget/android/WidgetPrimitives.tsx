@@ -13,12 +13,14 @@ export interface WidgetTheme {
   colors: WidgetColors;
   /** Multiplier of text and icon sizes. */
   scale: number;
+  /** Lines available to each spec's value. */
+  valueLineCount: 1 | 2;
 }
 
 /** Each `fontFamily` is the base name of a file in the config plugin's `fonts`. */
 const TEXT_PRESETS = {
   title: { fontFamily: typography.title.fontFamily, fontWeight: '600', fontSize: 17, color: 'text' },
-  body: { fontFamily: typography.body.fontFamily, fontWeight: '400', fontSize: 13, color: 'text' },
+  body: { fontFamily: typography.body.fontFamily, fontWeight: '400', fontSize: 12, color: 'text' },
   strong: { fontFamily: typography.bodyStrong.fontFamily, fontWeight: '600', fontSize: 13, color: 'text' },
   label: { fontFamily: typography.body.fontFamily, fontWeight: '400', fontSize: 12, color: 'textMuted' },
 } as const;

@@ -7,25 +7,34 @@ import { type ClickActionProps, FlexWidget, type WidgetInfo } from 'react-native
 import type { WidgetSnapshot } from '@/src/data/schemas/widgetSnapshot';
 import { type ColorScheme, radius } from '@/src/data/themes';
 
-import { ArtLayout, type LayoutProps, MediumLayout, SmallLayout } from './WidgetLayouts';
+import { ArtLayout, MediumLayout, SmallLayout } from './WidgetLayouts';
+import type { WidgetTheme } from './WidgetPrimitives';
 
 type WidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
 
 const MEDIUM_MIN_WIDTH_DP = 250;
-/** Height that a title and four specs need at scale 1. */
-const CONTENT_HEIGHT_DP = 136;
+/** Height that a title and four single-line specs need at scale 1, in either layout. */
+const SINGLE_LINE_HEIGHT_DP = 136;
 const MIN_SCALE = 0.8;
 const PADDING_DP = 14;
 
-/** Follows the system font scale as far as `height` allows, because the widget's bitmap crops overflow. */
-function getContentScale(height: number): number {
-  return Math.max(MIN_SCALE, Math.min(PixelRatio.getFontScale(), height / CONTENT_HEIGHT_DP));
-}
+/** `twoLineHeightDp` is the height that the layout needs at scale 1 when every value wraps. */
+const SPEC_LAYOUTS = {
+  small: { SpecLayout: SmallLayout, twoLineHeightDp: 188 },
+  medium: { SpecLayout: MediumLayout, twoLineHeightDp: 164 },
+};
 
-/** Either provider can be resized, so the layout depends on `width` and not on the provider's name. */
-function selectLayout({ specs }: WidgetSnapshot, width: number): (props: LayoutProps) => JSX.Element {
-  if (specs.length === 0) return ArtLayout;
-  return width >= MEDIUM_MIN_WIDTH_DP ? MediumLayout : SmallLayout;
+/**
+ * The widget's bitmap crops overflow. Spare `height` goes first to a second line for each value, because a
+ * model number is at the end of its name, and then to the system font scale.
+ */
+function getTextMetrics(height: number, twoLineHeightDp: number): Omit<WidgetTheme, 'colors'> {
+  const canWrap = height >= twoLineHeightDp;
+  const maxScale = height / (canWrap ? twoLineHeightDp : SINGLE_LINE_HEIGHT_DP);
+  return {
+    scale: Math.max(MIN_SCALE, Math.min(PixelRatio.getFontScale(), maxScale)),
+    valueLineCount: canWrap ? 2 : 1,
+  };
 }
 
 function getClickProps({ hasRig, url }: WidgetSnapshot): ClickActionProps {
@@ -40,8 +49,11 @@ export function renderRigWidget(
   snapshot: WidgetSnapshot,
   size: WidgetSize,
 ): Record<ColorScheme, JSX.Element> {
-  const Layout = selectLayout(snapshot, size.width);
-  const scale = getContentScale(size.height);
+  // Either provider can be resized, so the layout depends on the width and not on the provider's name.
+  const { SpecLayout, twoLineHeightDp } =
+    SPEC_LAYOUTS[size.width >= MEDIUM_MIN_WIDTH_DP ? 'medium' : 'small'];
+  const Layout = snapshot.specs.length > 0 ? SpecLayout : ArtLayout;
+  const metrics = getTextMetrics(size.height, twoLineHeightDp);
 
   function renderScheme(scheme: ColorScheme): JSX.Element {
     const colors = snapshot.colors[scheme];
@@ -52,7 +64,7 @@ export function renderRigWidget(
         style={{
           width: 'match_parent',
           height: 'match_parent',
-          padding: Math.round(PADDING_DP * Math.min(scale, 1)),
+          padding: Math.round(PADDING_DP * Math.min(metrics.scale, 1)),
           borderRadius: radius.card,
           backgroundGradient: {
             from: colors.backgroundStart,
@@ -61,7 +73,7 @@ export function renderRigWidget(
           },
         }}
       >
-        <Layout snapshot={snapshot} theme={{ colors, scale }} />
+        <Layout snapshot={snapshot} theme={{ ...metrics, colors }} />
       </FlexWidget>
     );
   }

@@ -9,7 +9,7 @@ export function createFanMarkup(paint: string): string {
   const blades = Array.from(
     { length: BLADE_COUNT },
     (_, index) =>
-      `<path d="M1.5-2.7Q2.1-5.6.4-7.8Q2.9-7.8 4.8-6.2Q4.7-3.5 2.6-1.7Z" transform="rotate(${(index * 360) / BLADE_COUNT})"/>`,
+      `<path d="M1.1-2.5Q2.4-4.9 1-7.2Q.6-8 1.6-7.9Q3.1-7.6 4.2-6.8Q4.7-6.4 4.6-5.7Q4.2-3.2 1.9-1.9Z" transform="rotate(${(index * 360) / BLADE_COUNT})"/>`,
   );
   return `<circle r="10" fill="none" stroke="${paint}" stroke-width="1.5"/>
     <g fill="${paint}" opacity=".7">${blades.join('')}</g><circle r="1.9" fill="${paint}"/>`;

@@ -40,7 +40,7 @@ export function renderRigWidget(
   const title = snapshot.title ?? appName;
   const specs = snapshot.specs ?? [];
   const colors = snapshot.colors?.[environment.colorScheme ?? 'dark'] ?? {
-    backgroundStart: '#0D2148',
+    backgroundStart: '#0d2148',
     backgroundEnd: '#080C14',
     text: '#F3F5F9',
     textMuted: '#A0A8B8',
@@ -53,13 +53,13 @@ export function renderRigWidget(
   const mutedColor = isBackgroundRemoved ? 'secondary' : colors.textMuted;
   const textPresets = {
     title: [font({ family: 'Geologica-SemiBold', size: 17 }), foregroundStyle(textColor)],
-    body: [font({ family: 'Inter-Regular', size: 13 }), foregroundStyle(textColor)],
+    body: [font({ family: 'Inter-Regular', size: 12 }), foregroundStyle(textColor)],
     strong: [font({ family: 'Inter-SemiBold', size: 13 }), foregroundStyle(textColor)],
     label: [font({ family: 'Inter-Regular', size: 12 }), foregroundStyle(mutedColor)],
   };
 
   const renderText = (text: string, preset: keyof typeof textPresets, maxLines = 1): JSX.Element => (
-    <Text modifiers={textPresets[preset].concat(lineLimit(maxLines), minimumScaleFactor(0.85))}>{text}</Text>
+    <Text modifiers={textPresets[preset].concat(lineLimit(maxLines), minimumScaleFactor(0.8))}>{text}</Text>
   );
 
   /** Slots share the free space equally. One without a spec stays empty, so spacing is the same for any count. */
@@ -80,7 +80,7 @@ export function renderRigWidget(
       {spec && (
         <VStack alignment="leading" spacing={2}>
           {hasLabel && renderText(spec.label, 'label')}
-          {hasLabel ? renderText(spec.value, 'strong') : renderText(spec.shortValue, 'body')}
+          {hasLabel ? renderText(spec.value, 'strong', 2) : renderText(spec.shortValue, 'body')}
         </VStack>
       )}
     </HStack>

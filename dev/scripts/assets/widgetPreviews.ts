@@ -34,7 +34,7 @@ function createStyleSheet(columnCount: number): string {
     main {
       zoom: ${PIXEL_RATIO}; box-sizing: border-box; height: ${HEIGHT_DP}px; padding: 14px;
       display: grid; grid: auto / repeat(${columnCount}, 1fr); grid-auto-rows: 1fr; column-gap: 8px;
-      border-radius: ${radius.card}px; color: ${colors.text}; font: 13px ${typography.body.fontFamily};
+      border-radius: ${radius.card}px; color: ${colors.text}; font: 12px ${typography.body.fontFamily};
       background: linear-gradient(to bottom right, ${getGlowColor(DEFAULT_THEME)}, ${colors.background});
     }
     header {
@@ -45,7 +45,7 @@ function createStyleSheet(columnCount: number): string {
     section { display: flex; align-items: center; gap: 8px; line-height: 17px }
     section svg { width: 17px; height: 17px }
     small { display: block; font-size: 12px; color: ${colors.textMuted} }
-    span { font-family: ${typography.bodyStrong.fontFamily} }`;
+    span { font: 13px ${typography.bodyStrong.fontFamily} }`;
 }
 
 function createPreviewSpec(size: 'small' | 'medium', widthDp: number): ImageSpec {
