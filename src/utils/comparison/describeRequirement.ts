@@ -21,7 +21,8 @@ export interface RequirementDescription {
 
 /** A feature level is shown as the DirectX version of the same number. */
 function describeFact(fact: Fact): RequirementFact {
-  if (!('value' in fact)) return fact;
+  if (!('value' in fact)) return { kind: fact.kind };
+  if (fact.kind === 'vulkan') return { kind: 'vulkan' };
   return { kind: fact.kind === 'featureLevel' ? 'directX' : fact.kind, value: fact.value };
 }
 

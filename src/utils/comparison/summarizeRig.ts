@@ -1,6 +1,6 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import type { Component } from '@/src/data/schemas/component';
-import { getChipName } from '@/src/utils/catalog/match/identifyChip';
+import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { getFullName, identifyComponent } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb } from '@/src/utils/rig/totals';
 
@@ -28,6 +28,11 @@ interface RigSummary {
   storage: RigCapacity;
 }
 
+/** A name that drivers report for GPUs of very different speed → the common ones among them. */
+const SHARED_DRIVER_NAMES = new Map([
+  ['Radeon Graphics', 'Radeon 610M, Radeon Vega 8, Radeon 680M, Radeon 780M'],
+]);
+
 /** Stored components are immutable, so a rig is summarized once for all profiles. */
 const summaries = new WeakMap<readonly Component[], RigSummary>();
 
@@ -39,7 +44,9 @@ function summarizeChip(components: readonly Component[], type: ChipType): RigChi
     if (partVariants.length === 0) unrecognizedName ??= getFullName(component);
     if ((partVariants[0]?.perfScore ?? 0) > (variants[0]?.perfScore ?? 0)) variants = partVariants;
   }
-  return { name: getChipName(variants) || (unrecognizedName ?? ''), variants, unrecognizedName };
+  const name = getChipName(variants) || (unrecognizedName ?? '');
+  const possibleModels = SHARED_DRIVER_NAMES.get(name);
+  return { name, variants: possibleModels ? identifyChip(type, possibleModels) : variants, unrecognizedName };
 }
 
 function summarizeCapacity(components: readonly Component[], type: 'ram' | 'storage'): RigCapacity {

@@ -15,8 +15,6 @@ export interface EntryLabel {
 export interface Candidate {
   entry: ChipEntry;
   name: ModelName;
-  /** The words after the suffix: "oem", "+". */
-  qualifiers: readonly string[];
 }
 
 interface ChipIndex {
@@ -31,11 +29,15 @@ const MODEL_NUMBER = /\d\d(?:\d+(?!\d|MB)|-100)/;
 /** The key of names without a model number: "Radeon VII". */
 export const NO_NUMBER = 0;
 
+export function getModelNumber(label: string): number {
+  return Number(MODEL_NUMBER.exec(label)?.[0].replace('-', '') ?? NO_NUMBER);
+}
+
 export const getChipIndex = memoize((type: ChipType): ChipIndex => {
   const entries: readonly ChipEntry[] = type === 'cpu' ? getCpuEntries() : getGpuEntries();
   const labelsByNumber = new Map<number, EntryLabel[]>();
   const addLabel = (entry: ChipEntry, label: string): void => {
-    const number = Number(MODEL_NUMBER.exec(label)?.[0].replace('-', '') ?? NO_NUMBER);
+    const number = getModelNumber(label);
     const labels = labelsByNumber.get(number);
     if (labels) labels.push({ entry, label });
     else labelsByNumber.set(number, [{ entry, label }]);
@@ -57,8 +59,7 @@ export function getCandidates(type: ChipType, number: number): readonly Candidat
     labels.map(({ entry, label }) => {
       const tokens = tokenize(label);
       const numberIndex = tokens.findIndex((token) => token.value === number);
-      const name = readModelName(type, tokens, numberIndex, 0);
-      return { entry, name, qualifiers: tokens.slice(name.end).flatMap((token) => token.text || []) };
+      return { entry, name: readModelName(type, tokens, numberIndex, 0) };
     });
   candidatesByNumber.set(number, candidates);
   return candidates;

@@ -2,9 +2,18 @@ import type { ChipType } from '@/src/data/catalog/types';
 
 /**
  * `spellings` are comma-separated sets of words that name the family. `members` matches the catalog names of
- * its members; it is absent for a family from before 2006, which any catalog part outperforms.
+ * its members; it is absent for a family that has none there.
  */
-export type FamilyRow = [name: string, manufacturer: string, spellings: string, members?: RegExp];
+type FamilyRow = [name: string, manufacturer: string, spellings: string, members?: RegExp];
+
+/** Families that began before 2006. Their weakest members are older, and slower, than any catalog part. */
+export const EARLY_FAMILIES: ReadonlySet<string> = new Set([
+  'Pentium',
+  'Pentium 4',
+  'Celeron',
+  'Athlon',
+  'Athlon 64',
+]);
 
 /** The first row whose words all occur wins, so a specific family precedes a general one. */
 export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
@@ -17,24 +26,25 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['Core Ultra 7', 'Intel', 'ultra 7', /^Core Ultra 7/],
     ['Core Ultra 9', 'Intel', 'ultra 9', /^Core Ultra 9/],
     ['Core Ultra', 'Intel', 'core ultra', /^Core Ultra/],
+    ['Core i', 'Intel', 'core i,intel i', /^Core i\d-/],
     ['Core 2 Quad', 'Intel', 'core quad,2 quad,intel quad', /^Core 2 Quad/],
     ['Core 2 Extreme', 'Intel', 'core 2 extreme', /^Core 2 Extreme/],
     ['Core 2 Duo', 'Intel', 'core 2,duo,core ii', /^Core 2 Duo/],
-    ['Pentium 4', 'Intel', 'pentium 4,pentium iv,p4'],
+    ['Pentium 4', 'Intel', 'pentium 4,pentium iv,p4', /^Pentium 4 /],
     ['Pentium III', 'Intel', 'pentium iii,pentium 3,p3,piii'],
-    ['Pentium II', 'Intel', 'pentium ii,pentium 2'],
+    ['Pentium II', 'Intel', 'pentium ii,pentium 2,pii'],
     ['Pentium D', 'Intel', 'pentium d', /^Pentium D /],
     ['Pentium Gold', 'Intel', 'pentium gold', /^Pentium Gold/],
     ['Pentium G', 'Intel', 'pentium g', /^Pentium G\d/],
-    ['Pentium', 'Intel', 'pentium'],
-    ['Celeron', 'Intel', 'celeron'],
+    ['Pentium', 'Intel', 'pentium', /^Pentium/],
+    ['Celeron', 'Intel', 'celeron', /^Celeron/],
     ['Atom', 'Intel', 'atom'],
     ['Xeon', 'Intel', 'xeon', /^Xeon/],
     ['Ryzen Threadripper', 'AMD', 'threadripper', /^Ryzen Threadripper/],
-    ['Ryzen 3', 'AMD', 'ryzen 3,r3', /^Ryzen 3/],
-    ['Ryzen 5', 'AMD', 'ryzen 5,r5', /^Ryzen 5/],
-    ['Ryzen 7', 'AMD', 'ryzen 7,r7', /^Ryzen 7/],
-    ['Ryzen 9', 'AMD', 'ryzen 9,r9', /^Ryzen 9/],
+    ['Ryzen 3', 'AMD', 'ryzen 3,ryzen r3,amd r3', /^Ryzen 3/],
+    ['Ryzen 5', 'AMD', 'ryzen 5,ryzen r5,amd r5', /^Ryzen 5/],
+    ['Ryzen 7', 'AMD', 'ryzen 7,ryzen r7,amd r7', /^Ryzen 7/],
+    ['Ryzen 9', 'AMD', 'ryzen 9,ryzen r9,amd r9', /^Ryzen 9/],
     ['Ryzen', 'AMD', 'ryzen,zen', /^Ryzen \d/],
     ['FX', 'AMD', 'fx,bulldozer,piledriver', /^FX-/],
     ['Phenom II X6', 'AMD', 'phenom x6', /^Phenom II X6/],
@@ -48,8 +58,8 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['Athlon II', 'AMD', 'athlon ii', /^Athlon II X/],
     ['Athlon 64 X2', 'AMD', 'athlon x2,amd x2', /^Athlon 64 X2/],
     ['Athlon XP', 'AMD', 'athlon xp,amd xp'],
-    ['Athlon 64', 'AMD', 'athlon 64'],
-    ['Athlon', 'AMD', 'athlon'],
+    ['Athlon 64', 'AMD', 'athlon 64', /^Athlon 64/],
+    ['Athlon', 'AMD', 'athlon', /^Athlon/],
     ['Sempron', 'AMD', 'sempron'],
     ['Duron', 'AMD', 'duron'],
     ['A4', 'AMD', 'a4', /^A4-/],

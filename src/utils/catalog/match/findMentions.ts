@@ -1,5 +1,6 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
+import { findNameContext } from './findNameContext';
 import { findPhrase } from './findPhrase';
 import { type ModelName, readModelName } from './readModelName';
 import { readWordRun, type WordRun } from './readWordRun';
@@ -7,9 +8,6 @@ import { resolveNumberedName } from './resolveNumberedName';
 import { resolveWordRun } from './resolveWordRun';
 import { getToken, isModelNumber, type Token } from './text/token';
 import type { Mention } from './types';
-
-/** A number takes the previous name's prefix across at most this many tokens: "GTX 1080 (8GB) / 2060". */
-const MAX_INHERIT_DISTANCE = 5;
 
 function findFamilies(type: ChipType, tokens: readonly Token[], start: number, end: number): Mention[] {
   const mentions: Mention[] = [];
@@ -57,14 +55,14 @@ export function findMentions(type: ChipType, tokens: readonly Token[]): Mention[
   tokens.forEach((token, index) => {
     if (index < gapStart || !isModelNumber(token)) return;
     const name = readModelName(type, tokens, index, gapStart);
-    const { kind } = getToken(tokens, name.start - 1);
-    const continuesList =
-      (kind === 'or' || kind === 'comma') && name.start - gapStart <= MAX_INHERIT_DISTANCE;
-    const referent = resolveNumberedName(name, continuesList ? previous : null, tokens);
+    const context = name.words.length === 0 ? findNameContext(name, previous, tokens) : null;
+    // After a model, a lone number is the end of a range or part of a product code: "GeForce 6100-6800".
+    if (previous?.manufacturer && !context && name.end - name.start === 1) return;
+    const referent = resolveNumberedName(name, context, tokens);
     if (!referent) return;
     if (name.start > gapStart) mentions.push(...findUnnumberedMentions(type, tokens, gapStart, name.start));
     mentions.push({ referent, start: name.start, end: name.end });
-    if (name.words.length > 0) previous = name;
+    previous = context ? { ...name, words: context.words, manufacturer: context.manufacturer } : name;
     gapStart = name.end;
   });
   return gapStart < tokens.length

@@ -10,14 +10,15 @@ export interface Statement {
 
 /** "GTX 1060 graphics card (VRAM 6GB)" is the longest common gap between a name and its quantity. */
 const MAX_GAP = 5;
+const NO_VALUES: ReadonlyMap<Mention | null, number> = new Map();
 
-/** Words, brackets and commas may separate a name from its quantity; "or" and a sentence end may not. */
+/** Words, brackets and commas may separate a name from its quantity; "or", "or better" and a sentence end may not. */
 function isInSameAlternative(tokens: readonly Token[], start: number, end: number): boolean {
   return (
     end - start <= MAX_GAP &&
     tokens
       .slice(start, end)
-      .every(({ kind, text }) => kind !== 'or' && kind !== 'stop' && text !== 'equivalent')
+      .every(({ kind, text }) => kind !== 'or' && kind !== 'stop' && text !== 'equivalent' && text !== '+')
   );
 }
 
@@ -49,6 +50,6 @@ export function findStatements(
 }
 
 /** Maps each name to the value of the statement that it owns. */
-export function getOwnedValues(statements: readonly Statement[]): Map<Mention | null, number> {
-  return new Map(statements.map(({ owner, value }) => [owner, value]));
+export function getOwnedValues(statements: readonly Statement[]): ReadonlyMap<Mention | null, number> {
+  return statements.length === 0 ? NO_VALUES : new Map(statements.map(({ owner, value }) => [owner, value]));
 }

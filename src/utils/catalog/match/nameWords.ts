@@ -1,5 +1,6 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
+import { CORE_GENERATIONS } from './families';
 import { memoize } from './memoize';
 
 export interface NameWord {
@@ -30,7 +31,8 @@ const NAME_WORDS: Record<ChipType, NameWordRow[]> = {
     ['line', null, '2 3 4 5 7 9 iii iv r3 r5 r7 r9'],
     ['hint', 'Intel', 'core duo ultra p3 p4 piii e3 e5 e7 m3 m5 m7 w3 w5 w7 w9 x5 x7'],
     ['hint', null, 'quad dual extreme gold silver elite pro ai max hx ii 64 x1 x2 x3 x4 x6 x8 e1 e2'],
-    ['filler', null, 'cpu series laptop'],
+    ['filler', null, 'cpu series laptop bridge lake'],
+    ['filler', 'Intel', [...CORE_GENERATIONS.keys()].join(' ')],
   ],
   gpu: [
     ['manufacturer', 'NVIDIA', 'nvidia'],
@@ -103,3 +105,6 @@ export const LINE_SUBSTITUTES: Readonly<Record<string, readonly string[]>> = {
   '5': ['i5'],
   '7': ['i7'],
 };
+
+/** A GPU with one of these words is meant only when one is stated: "GeForce 400" is no GeForce2 MX 400. */
+export const MARKED_LINE_WORDS: ReadonlySet<string> = new Set('2 3 4 mx ti go xpress custom'.split(' '));

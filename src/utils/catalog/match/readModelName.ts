@@ -17,6 +17,8 @@ export interface ModelName {
   /** "tisuper" in "4070 Ti Super". */
   suffix: string;
   formFactor: FormFactor;
+  /** The word after the suffix, which tells a few entries apart: "ddr" in "GT 1030 (DDR4)", "+" in "3800+". */
+  qualifier: string;
   /** Token range, `end` exclusive. */
   start: number;
   end: number;
@@ -97,6 +99,13 @@ function readFormFactor(type: ChipType, tokens: readonly Token[], start: number)
   return formFactor;
 }
 
+function readQualifier(tokens: readonly Token[], index: number): string {
+  const { kind, text } = getToken(tokens, getToken(tokens, index).kind === 'open' ? index + 1 : index);
+  // The "+" that stands for "or better" is not joined, unlike the one in "9800 GTX+".
+  if (text === '+') return getToken(tokens, index).isJoined ? text : '';
+  return kind === 'word' || kind === 'number' ? text : '';
+}
+
 /** Reads the name around the model number at `index`, using no token before `minStart`. */
 export function readModelName(
   type: ChipType,
@@ -122,6 +131,7 @@ export function readModelName(
     number: getToken(tokens, index).value,
     suffix,
     formFactor,
+    qualifier: readQualifier(tokens, end),
     start,
     end,
   };

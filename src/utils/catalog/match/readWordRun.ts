@@ -23,13 +23,17 @@ function getGeneration({ kind, text, value }: Token): number | null {
   return kind === 'generation' ? value : (CORE_GENERATIONS.get(text) ?? null);
 }
 
-function findGenerationAfter(tokens: readonly Token[], start: number): number | null {
-  for (const token of tokens.slice(start, start + GENERATION_DISTANCE)) {
+function includeTrailingGeneration(run: WordRun, tokens: readonly Token[]): WordRun {
+  for (let index = run.end; index < run.end + GENERATION_DISTANCE; index += 1) {
+    const token = getToken(tokens, index);
     if (token.kind === 'or' || token.kind === 'stop') break;
     const generation = getGeneration(token);
-    if (generation !== null) return generation;
+    // In "Ryzen 5, 8th gen Core i5" the generation opens the next name.
+    if (generation === null || getNameWords('cpu').get(getToken(tokens, index + 1).text)?.manufacturer)
+      continue;
+    return { ...run, generation, end: index + 1 };
   }
-  return null;
+  return run;
 }
 
 /** Reads the run that starts at `start`; its `end` equals `start` when no name word is there. */
@@ -45,23 +49,17 @@ export function readWordRun(
     const token = getToken(tokens, index);
     const nameWord = nameWords.get(token.text);
     const generation = type === 'cpu' ? getGeneration(token) : null;
-    // "Intel Core 2.4 GHz i5", "Sandy Bridge i5".
-    if (
-      index > start &&
-      (token.kind === 'clockGhz' ||
-        token.kind === 'cores' ||
-        token.text === 'bridge' ||
-        token.text === 'lake')
-    )
-      continue;
+    // "Intel Core 2.4 GHz i5".
+    if (index > start && (token.kind === 'clockGhz' || token.kind === 'cores')) continue;
     if (!nameWord && generation === null && !getFamilyWords(type).has(token.text)) break;
     if (run.manufacturer && nameWord?.manufacturer && nameWord.manufacturer !== run.manufacturer) break;
     if (CORE_TIERS.includes(token.text) && run.words.some((word) => CORE_TIERS.includes(word))) break;
-    run.manufacturer ??= CORE_GENERATIONS.has(token.text) ? 'Intel' : (nameWord?.manufacturer ?? null);
+    run.manufacturer ??= nameWord?.manufacturer ?? null;
     run.generation ??= generation;
     if (generation === null && !run.words.includes(token.text)) run.words.push(token.text);
     run.end = index + 1;
   }
-  if (type === 'cpu' && run.end > start) run.generation ??= findGenerationAfter(tokens, run.end);
-  return run;
+  return type === 'cpu' && run.end > start && run.generation === null
+    ? includeTrailingGeneration(run, tokens)
+    : run;
 }

@@ -2,7 +2,7 @@ import type { ChipType } from '@/src/data/catalog/types';
 
 import { getChipIndex } from './chipIndex';
 import { createFamily } from './createFamily';
-import { FAMILY_ROWS } from './families';
+import { EARLY_FAMILIES, FAMILY_ROWS } from './families';
 import { createLazy, memoize } from './memoize';
 import type { Referent } from './types';
 
@@ -14,7 +14,10 @@ const getFamilies = memoize((type: ChipType) =>
             (entry) => entry.manufacturer === manufacturer && members.test(entry.name),
           )
         : [];
-      return createFamily(name, manufacturer, entries);
+      return {
+        ...createFamily(name, manufacturer, entries),
+        predatesCatalog: !members || EARLY_FAMILIES.has(name),
+      };
     });
     return spellings.split(',').map((spelling) => ({ words: spelling.split(' '), getFamily }));
   }),

@@ -2,24 +2,34 @@ import type { ChipEntry } from '@/src/data/catalog/types';
 
 import { type Candidate, getCandidates } from './chipIndex';
 import { listReadings } from './listReadings';
-import { getNameWords, LINE_SUBSTITUTES } from './nameWords';
+import { getNameWords, LINE_SUBSTITUTES, MARKED_LINE_WORDS } from './nameWords';
 import type { ModelName } from './readModelName';
 import { getModelName, sortWeakestFirst } from './variants';
 
 /** The lines that people name by number alone: "a 1060", "Aorus Master 5090". */
 const BARE_NUMBER_LINES = ['gtx', 'rtx', 'rx', 'i3', 'i5', 'i7', 'i9', 'ryzen'];
 /** "ATI 5700" is never the RX 5700: the brand was retired years before these numbers were reused. */
-const LAST_ATI_YEAR = 2015;
+const FIRST_REUSED_NUMBER = 5000;
+/** A bare CPU number up to this may be a clock in MHz. */
+const MAX_CLOCK_LIKE_NUMBER = 3000;
 
-function hasFormFactor({ formFactor }: ModelName, { entry, name }: Candidate): boolean {
-  if (formFactor === 'unstated') return name.formFactor !== 'maxq';
+function hasFormFactor(
+  stated: ModelName,
+  { entry, name }: Candidate,
+  candidates: readonly Candidate[],
+): boolean {
+  if (stated.formFactor === name.formFactor) return true;
   // NVIDIA's "Laptop GPU" names cover every power limit, Max-Q included.
-  if (formFactor === 'maxq') return name.formFactor === 'maxq' || entry.name.includes('Laptop GPU');
+  if (stated.formFactor === 'maxq') return entry.name.includes('Laptop GPU');
+  if (name.formFactor === 'maxq') return false;
+  if (stated.formFactor === 'laptop')
+    return entry.segment !== 'desktop' && (entry.segment !== 'workstation' || name.suffix === 'm');
+  // An "RTX 4050" exists only in laptops, but "HD 2600" also begins the names of desktop cards.
   return (
-    name.formFactor === 'laptop' ||
-    (name.formFactor === 'unstated' &&
-      entry.segment !== 'desktop' &&
-      (entry.segment !== 'workstation' || name.suffix === 'm'))
+    name.suffix !== '' ||
+    !candidates.some(
+      (other) => other.entry.segment === 'desktop' && other.entry.manufacturer === entry.manufacturer,
+    )
   );
 }
 
@@ -29,16 +39,18 @@ export function listForeignLines(stated: ModelName, { name }: Candidate): string
   return stated.words.filter((word) => !name.words.includes(word) && nameWords.get(word)?.role === 'line');
 }
 
-export function hasManufacturer({ manufacturer, words }: ModelName, { entry }: Candidate): boolean {
-  if (
-    entry.releaseYear > LAST_ATI_YEAR &&
-    words.includes('ati') &&
-    !words.includes('rx') &&
-    entry.type === 'gpu' &&
-    entry.name.includes('00')
-  )
-    return false;
-  return manufacturer === null || manufacturer === entry.manufacturer;
+/** Tells whether the brand words of `stated` allow the candidate. */
+export function hasBrand(
+  { type, manufacturer, words, number }: ModelName,
+  { entry, name }: Candidate,
+): boolean {
+  if (manufacturer !== null && manufacturer !== entry.manufacturer) return false;
+  if (type === 'cpu') return true;
+  const isReusedAtiNumber =
+    number >= FIRST_REUSED_NUMBER && words.includes('ati') && name.words.includes('rx');
+  if (isReusedAtiNumber) return words.includes('rx');
+  const markedWords = name.words.filter((word) => MARKED_LINE_WORDS.has(word));
+  return markedWords.length === 0 || markedWords.some((word) => words.includes(word));
 }
 
 const countSharedWords = (stated: ModelName, { name }: Candidate): number =>
@@ -55,70 +67,64 @@ function hasLine(stated: ModelName, candidate: Candidate, candidates: readonly C
   );
 }
 
+function isKnownByNumber({ entry, name }: Candidate): boolean {
+  if (entry.type === 'cpu' && name.number <= MAX_CLOCK_LIKE_NUMBER) return false;
+  return entry.segment === 'desktop' && name.words.some((word) => BARE_NUMBER_LINES.includes(word));
+}
+
 function isMatch(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
   const { entry, name } = candidate;
-  if (
-    name.suffix !== stated.suffix ||
-    !hasManufacturer(stated, candidate) ||
-    !hasFormFactor(stated, candidate)
-  )
-    return false;
+  if (name.suffix !== stated.suffix || !hasBrand(stated, candidate)) return false;
+  if (!hasFormFactor(stated, candidate, candidates)) return false;
   // A letter and a number identify a part whatever its line is called: "Core 2 Duo Q6600".
   if (stated.letter) return stated.letter === name.letter;
   if (!hasLine(stated, candidate, candidates)) return false;
   const sharesWord = countSharedWords(stated, candidate) > 0;
   if (name.letter) return sharesWord && (entry.segment === 'desktop' || entry.segment === 'integrated');
-  if (stated.suffix || (stated.manufacturer && entry.segment !== 'workstation')) return true;
-  if (entry.segment === 'workstation') return sharesWord;
-  return (
-    sharesWord || (entry.segment === 'desktop' && name.words.some((word) => BARE_NUMBER_LINES.includes(word)))
-  );
+  if (sharesWord || stated.suffix || (name.qualifier && name.qualifier === stated.qualifier)) return true;
+  return stated.manufacturer ? entry.segment !== 'workstation' : isKnownByNumber(candidate);
 }
 
 /** Returns the criteria that order matching candidates, most significant first; greater is better. */
-function getRank(stated: ModelName, qualifier: string, candidate: Candidate): number[] {
-  const { entry, name, qualifiers } = candidate;
+function getRank(stated: ModelName, candidate: Candidate): number[] {
+  const { entry, name } = candidate;
   const sharedWordCount = countSharedWords(stated, candidate);
   return [
     sharedWordCount,
     Number(name.formFactor === stated.formFactor),
-    Number(qualifiers.includes(qualifier)),
+    Number(name.qualifier === stated.qualifier),
     Number(name.letter === stated.letter),
     Number(sharedWordCount === name.words.length),
     Number(entry.segment === 'desktop'),
-    -qualifiers.length,
+    Number(name.qualifier === ''),
     Number(!name.words.includes('pro')),
     entry.releaseYear,
   ];
 }
 
-function resolveReading(stated: ModelName, qualifier: string): ChipEntry[] {
+function getBetterCandidate(stated: ModelName, left: Candidate, right: Candidate): Candidate {
+  const rightRank = getRank(stated, right);
+  const differences = getRank(stated, left).map((value, index) => value - (rightRank[index] ?? 0));
+  return (differences.find((difference) => difference !== 0) ?? 0) < 0 ? right : left;
+}
+
+function resolveReading(stated: ModelName): ChipEntry[] {
   const candidates = getCandidates(stated.type, stated.number);
   const matches = candidates.filter((candidate) => isMatch(stated, candidate, candidates));
-  if (matches.length < 2) return matches.map(({ entry }) => entry);
-  const ranked = matches.map((candidate) => ({
-    entry: candidate.entry,
-    rank: getRank(stated, qualifier, candidate),
-  }));
-  const best = ranked.reduce((left, right) => {
-    const index = left.rank.findIndex((value, rankIndex) => value !== right.rank[rankIndex]);
-    return (right.rank[index] ?? 0) > (left.rank[index] ?? 0) ? right : left;
-  }).entry;
   const entries = matches.map(({ entry }) => entry);
+  if (entries.length < 2) return entries;
+  const best = matches.reduce((left, right) => getBetterCandidate(stated, left, right)).entry;
   // A bare "7600" is a Core i5 or a Ryzen 5.
-  if (stated.words.length === 0 && entries.some(({ manufacturer }) => manufacturer !== best.manufacturer))
-    return [];
+  const isBare = stated.words.length === 0 && stated.qualifier !== '+';
+  if (isBare && entries.some(({ manufacturer }) => manufacturer !== best.manufacturer)) return [];
   const modelName = getModelName(best);
   return sortWeakestFirst(entries.filter((entry) => getModelName(entry) === modelName));
 }
 
-/**
- * Returns the memory variants of the model that `stated` names, weakest first, or none.
- * `qualifier` is the word after the name, which may tell two entries apart ("OEM").
- */
-export function resolveModel(stated: ModelName, qualifier: string): ChipEntry[] {
+/** Returns the memory variants of the model that `stated` names, weakest first, or none. */
+export function resolveModel(stated: ModelName): ChipEntry[] {
   for (const reading of listReadings(stated)) {
-    const variants = resolveReading(reading, qualifier);
+    const variants = resolveReading(reading);
     if (variants.length > 0) return variants;
   }
   return [];

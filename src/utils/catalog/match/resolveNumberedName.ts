@@ -1,5 +1,4 @@
-import type { ChipType } from '@/src/data/catalog/types';
-
+import type { NameContext } from './findNameContext';
 import { memoize } from './memoize';
 import { getNameWords } from './nameWords';
 import type { ModelName } from './readModelName';
@@ -10,20 +9,12 @@ import { getToken, type Token } from './text/token';
 import type { Referent } from './types';
 import { createModel, createUnrecognized } from './variants';
 
-interface NameQuery {
-  name: ModelName;
-  /** The word after the name. */
-  qualifier: string;
-}
-
-/** These families also have recent members, so only a clock-like number or rating ("2800+") marks an old one. */
-const LONG_LIVED_FAMILIES = ['Pentium', 'Celeron', 'Atom', 'Athlon'];
-
-/** "Athlon XP 2000+" and "GeForce4 Ti 4200" are not in the catalog, but their whole family predates it. */
-function resolveObsoleteFamily({ type, words, letter, suffix }: ModelName): Referent | null {
+/** "Pentium III 800" and "Athlon XP 2700+" are not in the catalog, but their family predates it. */
+function resolveEarlyFamily({ type, words, letter, suffix }: ModelName): Referent | null {
   const family = resolveFamily(type, words);
-  if (!family || family.entries.length > 0) return null;
-  return LONG_LIVED_FAMILIES.includes(family.name) && (letter || suffix) ? null : family;
+  if (!family?.predatesCatalog) return null;
+  // A letter or suffix marks a later member of a long-lived family: "Pentium G9999".
+  return family.entries.length > 0 && (letter || suffix) ? null : family;
 }
 
 /** A round number is a series ("HD 4800"), and so is one whose models all have a suffix ("GeForce 8800"). */
@@ -33,52 +24,48 @@ function resolveImpliedSeries(name: ModelName): Referent | null {
   return resolveSeries(name, name.type === 'cpu' && span < 1000 ? 1 : span);
 }
 
+/** Only a round number makes a series, because drivers append the word to models too: "Radeon RX 580 Series". */
+function resolveStatedSeries(name: ModelName): Referent | null {
+  const span = getSeriesSpan(name.number);
+  return name.qualifier === 'series' && span > 1 && (name.suffix === '' || name.suffix === 'm')
+    ? resolveSeries(name, span)
+    : null;
+}
+
 const resolveName = memoize(
-  ({ name, qualifier }: NameQuery): Referent | null => {
-    const span = getSeriesSpan(name.number);
-    // Drivers append "Series" to single models too: "Radeon RX 580 Series".
-    const statedSeries =
-      qualifier === 'series' && span > 1 && name.suffix.length < 2 ? resolveSeries(name, span) : null;
-    return (
-      statedSeries ??
-      createModel(resolveModel(name, qualifier)) ??
-      resolveObsoleteFamily(name) ??
-      resolveImpliedSeries(name)
-    );
-  },
-  ({ name, qualifier }) =>
-    `${name.type} ${name.words.join()} ${name.letter}${name.number}${name.suffix} ${name.formFactor} ${qualifier}`,
+  (name: ModelName): Referent | null =>
+    resolveStatedSeries(name) ??
+    createModel(resolveModel(name)) ??
+    resolveEarlyFamily(name) ??
+    resolveImpliedSeries(name),
+  (name) =>
+    `${name.type} ${name.words.join()} ${name.letter}${name.number}${name.suffix} ${name.formFactor} ${name.qualifier}`,
 );
 
 /** A GPU name in a CPU text, or the reverse: "Ryzen 7 8845HS w/ Radeon 780M". */
 function isOtherType({ type, manufacturer, start }: ModelName, tokens: readonly Token[]): boolean {
-  const otherType: ChipType = type === 'cpu' ? 'gpu' : 'cpu';
+  if (manufacturer !== null) return false;
+  const nameWord = getNameWords(type === 'cpu' ? 'gpu' : 'cpu').get(getToken(tokens, start - 1).text);
+  return nameWord?.role === 'line';
+}
+
+/** A letter or suffix makes a number recognizable even when the context is another maker's: "GTX 1660 / 5600 XT". */
+function resolveInContext(name: ModelName, { manufacturer, words }: NameContext): Referent | null {
   return (
-    manufacturer === null && getNameWords(otherType).get(getToken(tokens, start - 1).text)?.role === 'line'
+    resolveName({ ...name, manufacturer, words }) ?? (name.letter || name.suffix ? resolveName(name) : null)
   );
 }
 
-/**
- * Returns what `name` refers to, or `null` when its number is not a model at all.
- * A number without name words takes those of `previous`: "GTX 970/1650".
- */
+/** Returns what `name` refers to, or `null` when nothing suggests that its number is a model. */
 export function resolveNumberedName(
   name: ModelName,
-  previous: ModelName | null,
+  context: NameContext | null,
   tokens: readonly Token[],
 ): Referent | null {
   if (isOtherType(name, tokens)) return null;
-  const next = getToken(tokens, getToken(tokens, name.end).kind === 'open' ? name.end + 1 : name.end);
-  const qualifier = next.kind === 'word' ? next.text : '';
-  const inherits = previous !== null && name.words.length === 0;
-  const referent =
-    (inherits
-      ? resolveName({
-          name: { ...name, words: previous.words, manufacturer: previous.manufacturer },
-          qualifier,
-        })
-      : null) ?? resolveName({ name, qualifier });
+  const referent = context ? resolveInContext(name, context) : resolveName(name);
   if (referent) return referent;
-  if (name.manufacturer === null && !name.letter && !name.words.includes('hd')) return null;
-  return createUnrecognized(name.manufacturer);
+  const looksLikeModel =
+    name.manufacturer !== null || name.letter !== '' || name.suffix !== '' || name.words.includes('hd');
+  return looksLikeModel ? createUnrecognized(name.manufacturer ?? context?.manufacturer ?? null) : null;
 }

@@ -1,11 +1,11 @@
 import { type Candidate, getCandidates, getChipIndex } from './chipIndex';
 import { createFamily } from './createFamily';
 import type { ModelName } from './readModelName';
-import { hasManufacturer, listForeignLines } from './resolveModel';
+import { hasBrand, listForeignLines } from './resolveModel';
 import type { Referent } from './types';
 
 /** Everything from the model number on: "970 Ti" in "GeForce GTX 970 Ti". */
-const FROM_MODEL_NUMBER = /\d{3}.*/;
+export const FROM_MODEL_NUMBER = /\d{3}.*/;
 /** A word with the gap after it: "i5-" in "Core i5-". */
 const NAME_PART = /\w+[ -]/g;
 
@@ -23,7 +23,7 @@ function isMember(stated: ModelName, candidate: Candidate): boolean {
       ? entry.segment === 'laptop'
       : entry.segment === 'desktop' || entry.segment === 'integrated') &&
     name.letter === stated.letter &&
-    hasManufacturer(stated, candidate) &&
+    hasBrand(stated, candidate) &&
     listForeignLines(stated, candidate).length === 0
   );
 }

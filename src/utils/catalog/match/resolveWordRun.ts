@@ -1,8 +1,9 @@
+import { getModelNumber } from './chipIndex';
 import { findGenericEntry } from './findPhrase';
 import { memoize } from './memoize';
 import type { WordRun } from './readWordRun';
 import { resolveFamily } from './resolveFamily';
-import { resolveSeries } from './resolveSeries';
+import { FROM_MODEL_NUMBER, resolveSeries } from './resolveSeries';
 import { getToken, type Token } from './text/token';
 import type { Referent } from './types';
 import { createModel, createUnrecognized } from './variants';
@@ -54,6 +55,7 @@ function resolveRange(
       number,
       suffix: '',
       formFactor: 'unstated',
+      qualifier: '',
       start: 0,
       end: 0,
     },
@@ -61,13 +63,17 @@ function resolveRange(
   );
 }
 
-/** A generation without a tier ("Intel 8th gen", "Haswell") starts at the Core i3. */
-function resolveGeneration(run: WordRun, generation: number): Referent | null {
-  const words =
-    run.manufacturer === 'Intel' && !resolveFamily('cpu', run.words) ? [...run.words, 'i3'] : run.words;
-  return (
-    resolveRange({ ...run, words }, { number: generation * 1000, span: 1000 }) ?? resolveFamily('cpu', words)
-  );
+/** Returns the members of a family from `generation` on. Without a tier ("Intel 8th gen") every Core counts. */
+function resolveGeneration({ manufacturer, words }: WordRun, generation: number): Referent | null {
+  const family =
+    resolveFamily('cpu', words) ?? (manufacturer === 'Intel' ? resolveFamily('cpu', ['core', 'i']) : null);
+  if (!family || generation === 1) return family;
+  const firstNumber = generation * 1000;
+  const entries = family.entries.filter(({ name }) => getModelNumber(name) >= firstNumber);
+  const [weakest] = entries;
+  return weakest
+    ? { ...family, name: weakest.name.replace(FROM_MODEL_NUMBER, String(firstNumber)), entries }
+    : createUnrecognized(manufacturer);
 }
 
 const resolveRun = memoize(

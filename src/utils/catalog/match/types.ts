@@ -8,9 +8,10 @@ export interface Referent {
   manufacturer: string | null;
   /**
    * The memory variants of a model or the mainstream desktop members of a family, weakest first.
-   * Empty for a family that is older than the catalog.
    */
   entries: readonly ChipEntry[];
+  /** The family also has members that are older, and slower, than any catalog part. */
+  predatesCatalog?: boolean;
   /** The entry that has the family's own name, as a driver reports it: "UHD Graphics". */
   namesake?: ChipEntry;
 }

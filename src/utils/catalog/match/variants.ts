@@ -2,8 +2,8 @@ import type { ChipEntry } from '@/src/data/catalog/types';
 
 import type { Referent } from './types';
 
-/** " 6GB" in "GeForce GTX 1060 6GB". */
-const MEMORY_SIZE = / [\d.]+ ?[GM]B\b/;
+/** " 6GB" in "GeForce GTX 1060 6GB", " 512" in "GeForce 8800 GTS 512". */
+const MEMORY_SIZE = / (?:[\d.]+[GM]B|512)$/;
 /** Drivers report slightly less than the nominal size: 6,052 MB for 6 GB. */
 const SIZE_TOLERANCE = 0.08;
 

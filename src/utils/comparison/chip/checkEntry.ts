@@ -4,10 +4,10 @@ import { checkScore } from './checkScore';
 import { checkAlternativeSizes, checkVram } from './checkVram';
 import { createMet, createNotMet, createUnknown, getWorseOutcome, type Outcome } from './outcome';
 import { getFactValue } from '../requirement/factValues';
-import type { ChipRequirement, Fact, FeatureKind, NumericFactKind } from '../requirement/types';
+import type { ChipRequirement, Fact, NumericFactKind } from '../requirement/types';
 import type { NumericReasonCode } from '../types';
 
-const REASON_CODES: Record<NumericFactKind, NumericReasonCode> = {
+const REASON_CODES: Record<Exclude<NumericFactKind, 'vulkan'>, NumericReasonCode> = {
   cores: 'too_few_cores',
   threads: 'too_few_threads',
   clockGhz: 'lower_clock',
@@ -22,22 +22,16 @@ function checkNumber(entry: ChipEntry, kind: NumericFactKind, required: number):
   const actual = getFactValue(entry, kind) ?? 0;
   const ratio = required > 0 ? actual / required : null;
   if (actual >= required) return createMet(ratio);
+  if (kind === 'vulkan') return createNotMet({ code: 'no_vulkan' });
   const reason = { code: REASON_CODES[kind], required, actual };
   // A newer core does more per clock, so a lower clock alone decides nothing.
   return kind === 'clockGhz' ? createUnknown(reason, ratio) : createNotMet(reason, ratio);
 }
 
-function checkFeature(entry: GpuEntry, kind: FeatureKind, { alternatives }: ChipRequirement): Outcome {
-  if (kind === 'rayTracing')
-    return entry.hasRayTracing ? createMet() : createNotMet({ code: 'no_ray_tracing' });
-  if (kind === 'vulkan')
-    return entry.vulkanVersion === null ? createNotMet({ code: 'no_vulkan' }) : createMet();
+function checkDedicated(entry: GpuEntry, isCertain: boolean, { alternatives }: ChipRequirement): Outcome {
   const listsIntegrated = alternatives.some(({ entries }) => entries[0]?.segment === 'integrated');
   if (entry.vramGb !== null || listsIntegrated) return createMet();
-  // An integrated GPU that outscores the listed cards may be newer than the warning against its kind.
-  return alternatives.length > 0
-    ? createUnknown({ code: 'not_dedicated' })
-    : createNotMet({ code: 'not_dedicated' });
+  return isCertain ? createNotMet({ code: 'not_dedicated' }) : createUnknown({ code: 'not_dedicated' });
 }
 
 function checkFact(
@@ -46,10 +40,17 @@ function checkFact(
   requirement: ChipRequirement,
   ramGb: number | null,
 ): Outcome {
-  if (entry.type === 'gpu' && fact.kind === 'vramGb')
-    return checkVram(entry, fact.value, ramGb, requirement.alternatives);
-  if ('value' in fact) return checkNumber(entry, fact.kind, fact.value);
-  return entry.type === 'gpu' ? checkFeature(entry, fact.kind, requirement) : createMet();
+  if (entry.type === 'cpu') return 'value' in fact ? checkNumber(entry, fact.kind, fact.value) : createMet();
+  switch (fact.kind) {
+    case 'vramGb':
+      return checkVram(entry, fact.value, ramGb, requirement.alternatives);
+    case 'rayTracing':
+      return entry.hasRayTracing ? createMet() : createNotMet({ code: 'no_ray_tracing' });
+    case 'dedicated':
+      return checkDedicated(entry, fact.isCertain, requirement);
+    default:
+      return checkNumber(entry, fact.kind, fact.value);
+  }
 }
 
 /** Compares one catalog entry with a line. The first check with the worst status gives the reason and ratio. */

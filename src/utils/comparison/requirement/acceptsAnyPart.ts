@@ -1,83 +1,41 @@
 import type { Token } from '@/src/utils/catalog/match/text/token';
 
 /** Words of a line that asks for nothing a catalog part could lack: "Any", "x64 with SSE2". */
-const UNDEMANDING_WORDS = new Set([
-  'any',
-  'integrated',
-  'x64',
-  'x86',
-  'sse',
-  'mmx',
-  'directx',
-  'opengl',
-  'webgl',
-  'vga',
-  'svga',
-  '3d',
-  'potato',
-  'toaster',
-  'basic',
-  'standard',
-]);
+const UNDEMANDING_WORDS = new Set(
+  'any all integrated x64 x86 sse mmx directx opengl webgl vga svga 3d accelerated basic standard'.split(' '),
+);
 /** Words that ask for something the catalog cannot check: "any modern GPU", "x64 with AVX2". */
-const DEMANDING_WORDS = new Set([
-  'modern',
-  'recent',
-  'new',
-  'newer',
-  'latest',
-  'current',
-  'year',
-  'years',
-  'gaming',
-  'decent',
-  'good',
-  'fast',
-  'powerful',
-  'end',
-  'mid',
-  'midrange',
-  'range',
-  'vr',
-  'avx',
-  'cuda',
-  'mesh',
-  'dlss',
-]);
+const DEMANDING_WORDS = new Set(
+  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range vr avx cuda mesh dlss'.split(
+    ' ',
+  ),
+);
 /** A line of these words alone offers every maker: "Intel or AMD processor". */
-const NEUTRAL_WORDS = new Set([
-  'intel',
-  'amd',
-  'ati',
-  'nvidia',
-  'geforce',
-  'radeon',
-  'cpu',
-  'gpu',
-  'graphics',
-  'video',
-  'card',
-  'compatible',
-  'equivalent',
-  '+',
-]);
+const NEUTRAL_WORDS = new Set(
+  'intel amd ati nvidia geforce radeon cpu gpu graphics video card compatible supported equivalent a the with latest driver +'.split(
+    ' ',
+  ),
+);
 const FIRST_CATALOG_YEAR = 2006;
 
 function isDemanding({ kind, text, value }: Token): boolean {
+  if (kind === 'number') return value > FIRST_CATALOG_YEAR;
+  return kind === 'generation' || kind === 'reference' || DEMANDING_WORDS.has(text);
+}
+
+function offersEveryMaker(tokens: readonly Token[]): boolean {
   return (
-    kind === 'generation' || DEMANDING_WORDS.has(text) || (kind === 'number' && value > FIRST_CATALOG_YEAR)
+    tokens.some(({ text }) => text === 'amd' || text === 'ati' || text === 'radeon') &&
+    tokens.some(({ text }) => text === 'intel' || text === 'nvidia' || text === 'geforce') &&
+    tokens.every(({ kind, text }) => kind !== 'number' && (kind !== 'word' || NEUTRAL_WORDS.has(text)))
   );
 }
 
 /** Tells whether a line with no model and no fact is met by every recognized part. */
 export function acceptsAnyPart(tokens: readonly Token[]): boolean {
   if (tokens.some(isDemanding)) return false;
-  if (tokens.some(({ kind, text }) => kind === 'measure' || UNDEMANDING_WORDS.has(text))) return true;
-  const offersAmd = tokens.some(({ text }) => text === 'amd' || text === 'ati' || text === 'radeon');
-  const offersOther = tokens.some(({ text }) => text === 'intel' || text === 'nvidia' || text === 'geforce');
   return (
-    offersAmd &&
-    offersOther &&
-    tokens.every(({ kind, text }) => kind !== 'number' && (kind !== 'word' || NEUTRAL_WORDS.has(text)))
+    tokens.some(({ kind, text }) => kind === 'measure' || UNDEMANDING_WORDS.has(text)) ||
+    offersEveryMaker(tokens)
   );
 }

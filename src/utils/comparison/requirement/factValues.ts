@@ -21,6 +21,7 @@ export function getFactValue(entry: ChipEntry, kind: NumericFactKind): number | 
   if (kind === 'vramGb') return entry.vramGb;
   if (kind === 'directX') return getDirectXVersion(entry);
   if (kind === 'featureLevel') return entry.directXFeatureLevel;
+  if (kind === 'vulkan') return entry.vulkanVersion ?? 0;
   if (kind === 'openGl') return entry.openGlVersion;
   return kind === 'shaderModel' ? entry.shaderModel : null;
 }

@@ -1,48 +1,51 @@
 import type { Statement } from '@/src/utils/catalog/match/findStatements';
-import { getToken, type Token } from '@/src/utils/catalog/match/text/token';
+import { getToken } from '@/src/utils/catalog/match/text/token';
 import type { Mention } from '@/src/utils/catalog/match/types';
 
 import { getFactValue } from './factValues';
-
-export interface Line {
-  tokens: readonly Token[];
-  mentions: readonly Mention[];
-}
+import type { Line } from './readLine';
 
 type CountedKind = 'vramGb' | 'cores' | 'threads';
 
 const NEIGHBOUR_DISTANCE = 3;
 
+/** Looks for `word` near the statement, within its own sentence and after its owner. */
 function hasNeighbour({ tokens }: Line, { index, owner }: Statement, word: string): boolean {
   const start = Math.max(index - NEIGHBOUR_DISTANCE, owner && owner.end <= index ? owner.end : 0);
-  return tokens.slice(start, index + NEIGHBOUR_DISTANCE + 1).some(({ text }) => text === word);
+  for (let position = start; position <= index + NEIGHBOUR_DISTANCE; position += 1) {
+    const { kind, text } = getToken(tokens, position);
+    if (position > index && kind !== 'word') return false;
+    if (text === word) return true;
+  }
+  return false;
 }
 
-/** The wording sets the only quantity of a line apart from the model beside it. */
+/** "at least 4 GB", "1GB+". */
+function isLowerBound(line: Line, statement: Statement): boolean {
+  const next = getToken(line.tokens, statement.index + 1);
+  return (next.text === '+' && next.isJoined) || hasNeighbour(line, statement, 'minimum');
+}
+
+/** Tells whether the wording sets the only quantity of a line apart from the name beside it. */
 function isWordedForLine(line: Line, statement: Statement, owner: Mention, kind: CountedKind): boolean {
   const { tokens, mentions } = line;
-  // "Quad-core Intel Core i5", "Radeon HD 5000 series 1 GB".
+  // "Intel Core i5 quad-core", "Radeon HD 5000 series 1 GB".
   if (mentions.length === 1 && owner.referent.kind === 'family') return true;
   // "2 GB GTX 660 / HD 7850", "6-core Ryzen 5 1600".
-  if (statement.index < owner.start)
-    return owner === mentions[0] && (mentions.length > 1 || kind !== 'vramGb');
+  if (statement.index < owner.end) return owner === mentions[0] && (mentions.length > 1 || kind !== 'vramGb');
   if (owner !== mentions[mentions.length - 1]) return false;
-  if (
-    hasNeighbour(line, statement, 'with') ||
-    (getToken(tokens, statement.index + 1).isJoined && getToken(tokens, statement.index + 1).text === '+')
-  )
-    return true;
+  if (hasNeighbour(line, statement, 'with')) return true;
   const followsComma = tokens.slice(owner.end, statement.index).some((token) => token.kind === 'comma');
   if (kind !== 'vramGb') return followsComma;
-  // "GTX 1060 / RX 580 - 6GB VRAM" and "GTX 970, 4 GB VRAM", but not "RTX 3060 (VRAM 12GB)".
-  return hasNeighbour(line, statement, 'vram') && (mentions.length > 1 || followsComma);
+  // "GTX 660 / HD 7850, 2 GB", "GTX 1060 / RX 580 (6GB VRAM)" and "GTX 970, 4 GB VRAM", but not "RTX 3060 (12GB VRAM)".
+  const signs = [followsComma, mentions.length > 1, hasNeighbour(line, statement, 'vram')];
+  return signs.filter(Boolean).length >= 2;
 }
 
-function isReachedByEveryModel({ mentions }: Line, { value }: Statement, kind: CountedKind): boolean {
+function isReachedByEveryPart({ mentions }: Line, { value }: Statement, kind: CountedKind): boolean {
   return mentions.every(
-    ({ referent }) =>
-      referent.entries.length === 0 ||
-      referent.entries.some((entry) => (getFactValue(entry, kind) ?? value) >= value),
+    ({ referent: { entries } }) =>
+      entries.length === 0 || entries.some((entry) => (getFactValue(entry, kind) ?? value) >= value),
   );
 }
 
@@ -50,20 +53,20 @@ function isForWholeLine(line: Line, statement: Statement, ownedCount: number, ki
   const { owner } = statement;
   if (!owner) return true;
   if (ownedCount > 1) return false;
-  if (owner === line.mentions[line.mentions.length - 1] && hasNeighbour(line, statement, 'minimum'))
-    return true;
-  return isWordedForLine(line, statement, owner, kind) && isReachedByEveryModel(line, statement, kind);
+  if (isLowerBound(line, statement)) return true;
+  return isWordedForLine(line, statement, owner, kind) && isReachedByEveryPart(line, statement, kind);
 }
 
 /**
- * Returns the lowest of the `statements` that bind the whole line, or `null` when each only describes
+ * Returns the lowest value of `kind` that binds the whole line. There is none when each only describes
  * the alternative beside it, as in "GTX 1060 6GB or RX 580 8GB".
  */
-export function getLineValue(line: Line, statements: readonly Statement[], kind: CountedKind): number | null {
-  if (statements.length === 0) return null;
+export function getLineValue(line: Line, kind: CountedKind): number | undefined {
+  const statements = line.statements[kind];
+  if (statements.length === 0) return undefined;
   const ownedCount = statements.filter(({ owner }) => owner).length;
-  const values = statements
-    .filter((statement) => isForWholeLine(line, statement, ownedCount, kind))
-    .map(({ value }) => value);
-  return values.length > 0 ? values.reduce((left, right) => Math.min(left, right)) : null;
+  const binding = statements.filter((statement) => isForWholeLine(line, statement, ownedCount, kind));
+  return binding.length > 0
+    ? binding.reduce((lowest, { value }) => Math.min(lowest, value), Infinity)
+    : undefined;
 }

@@ -1,38 +1,51 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
-import { findStatements, getOwnedValues } from '@/src/utils/catalog/match/findStatements';
-import type { Referent } from '@/src/utils/catalog/match/types';
+import { getOwnedValues } from '@/src/utils/catalog/match/findStatements';
+import type { Mention, Referent } from '@/src/utils/catalog/match/types';
 import { selectVariants } from '@/src/utils/catalog/match/variants';
 
 import { getFactValue } from './factValues';
-import type { Line } from './getLineValue';
+import type { Line } from './readLine';
 import type { Alternative, NumericFactKind } from './types';
 
 /** Lines round clocks: 2.66 GHz appears as "2.7 GHz". */
 const CLOCK_TOLERANCE_GHZ = 0.05;
 
-/** Returns the `entries` that reach `value`, or all of them when none does. */
-function keepReaching(
+/** Drops the `entries` that are weaker than the first to reach `value`; keeps all when none does. */
+function skipBelow(
   entries: readonly ChipEntry[],
   kind: NumericFactKind,
-  value: number | undefined,
+  value: number,
 ): readonly ChipEntry[] {
-  if (value === undefined) return entries;
-  const minValue = kind === 'clockGhz' ? value - CLOCK_TOLERANCE_GHZ : value;
-  const index = entries.findIndex((entry) => (getFactValue(entry, kind) ?? value) >= minValue);
+  if (value <= 0 || entries.length < 2) return entries;
+  const index = entries.findIndex((entry) => (getFactValue(entry, kind) ?? value) >= value);
   return index > 0 ? entries.slice(index) : entries;
 }
 
+/** "Core 2 Duo 3.0 GHz" starts at the weakest member with that clock; "Pentium 233 MHz" before any catalog part. */
+function selectMembers(
+  { entries, predatesCatalog }: Referent,
+  coreCount = 0,
+  clockGhz = 0,
+): readonly ChipEntry[] {
+  const [weakest] = entries;
+  const isOlderMember =
+    coreCount < 2 && clockGhz < ((weakest && getFactValue(weakest, 'clockGhz')) ?? Infinity);
+  if (predatesCatalog && isOlderMember) return [];
+  return skipBelow(skipBelow(entries, 'cores', coreCount), 'clockGhz', clockGhz - CLOCK_TOLERANCE_GHZ);
+}
+
 function createAlternative(
-  { kind, name, manufacturer, entries: allEntries }: Referent,
+  referent: Referent,
   entries: readonly ChipEntry[],
   sizeGb: number | null,
 ): Alternative {
-  const [weakest] = entries;
-  const isFamily = kind === 'family';
-  const isOneVariant = !isFamily && entries.length === 1 && allEntries.length > 1;
+  const weakest = entries[0];
+  const isFamily = referent.kind === 'family';
+  const isOneVariant = !isFamily && entries.length === 1;
+  const name = isOneVariant && weakest ? weakest.name : referent.name;
   return {
-    name: (isOneVariant && weakest?.name) || name,
-    manufacturer,
+    name,
+    manufacturer: referent.manufacturer,
     isFamily,
     entries,
     perfScore: weakest?.perfScore ?? 0,
@@ -40,40 +53,32 @@ function createAlternative(
   };
 }
 
-/** "Core i5 (i5-4460 or better)" and "FX-Series FX-4350" name one alternative, not two. */
-function introducesModel(family: Referent, next: Referent | undefined): boolean {
-  return next?.kind === 'model' && next.name.startsWith(family.name);
+/** "Core i5 (i5-4460 or better)" and "GeForce 6 series (6800 GT)" name one alternative, not two. */
+function introducesModel({ tokens }: Line, family: Mention, next: Mention | undefined): boolean {
+  if (next?.referent.kind !== 'model') return false;
+  const { name, entries } = next.referent;
+  const isMember =
+    name.startsWith(family.referent.name) || entries.some((entry) => family.referent.entries.includes(entry));
+  return isMember && !tokens.slice(family.end, next.start).some(({ kind }) => kind === 'or');
 }
 
-/** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line. */
-export function listAlternatives({ tokens, mentions }: Line, vramGb: number | undefined): Alternative[] {
-  if (mentions.length === 0) return [];
-  const hasFamily = mentions.some(({ referent }) => referent.kind === 'family');
-  const sizesGb = getOwnedValues(findStatements(tokens, mentions, 'sizeGb'));
-  const clocksGhz = hasFamily ? getOwnedValues(findStatements(tokens, mentions, 'clockGhz')) : null;
-  const coreCounts = hasFamily ? getOwnedValues(findStatements(tokens, mentions, 'cores')) : null;
-
-  return mentions.flatMap((mention, index) => {
+/** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line, or 0. */
+export function listAlternatives(line: Line, vramGb: number): Alternative[] {
+  const { mentions, statements } = line;
+  const sizesGb = getOwnedValues(statements.vramGb);
+  const coreCounts = getOwnedValues(statements.cores);
+  const clocksGhz = getOwnedValues(statements.clockGhz);
+  const alternatives: Alternative[] = [];
+  mentions.forEach((mention, index) => {
     const { referent } = mention;
     const sizeGb = sizesGb.get(mention) ?? null;
     if (referent.kind === 'model') {
-      return createAlternative(
-        referent,
-        keepReaching(selectVariants(referent.entries, sizeGb), 'vramGb', vramGb),
-        sizeGb,
-      );
+      const variants = skipBelow(selectVariants(referent.entries, sizeGb), 'vramGb', vramGb);
+      alternatives.push(createAlternative(referent, variants, sizeGb));
+    } else if (referent.kind === 'family' && !introducesModel(line, mention, mentions[index + 1])) {
+      const members = selectMembers(referent, coreCounts.get(mention), clocksGhz.get(mention));
+      alternatives.push(createAlternative(referent, members, sizeGb));
     }
-    const next = mentions[index + 1];
-    const isIntroduction =
-      introducesModel(referent, next?.referent) &&
-      !tokens.slice(mention.end, next?.start).some(({ kind }) => kind === 'or');
-    if (referent.kind === 'unrecognized' || isIntroduction) return [];
-    // "Core 2 Duo 3.0 GHz" starts at the weakest member with that clock.
-    const members = keepReaching(
-      keepReaching(referent.entries, 'cores', coreCounts?.get(mention)),
-      'clockGhz',
-      clocksGhz?.get(mention),
-    );
-    return createAlternative(referent, members, sizeGb);
   });
+  return alternatives;
 }

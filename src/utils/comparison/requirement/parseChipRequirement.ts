@@ -1,21 +1,18 @@
 import type { ChipType } from '@/src/data/catalog/types';
-import { findMentions } from '@/src/utils/catalog/match/findMentions';
 import { memoize } from '@/src/utils/catalog/match/memoize';
-import { splitExclusions } from '@/src/utils/catalog/match/text/splitExclusions';
-import { tokenize } from '@/src/utils/catalog/match/text/tokenize';
 
 import { acceptsAnyPart } from './acceptsAnyPart';
 import { listAlternatives } from './listAlternatives';
 import { readFacts } from './readFacts';
+import { readLine } from './readLine';
 import type { ChipRequirement } from './types';
 
 function parseLine(type: ChipType, text: string): ChipRequirement {
-  const { included: tokens, excluded } = splitExclusions(tokenize(text));
-  const mentions = findMentions(type, tokens);
-  const line = { tokens, mentions };
-  const facts = readFacts(type, line, excluded);
+  const line = readLine(type, text);
+  const { tokens, mentions } = line;
+  const facts = readFacts(type, line);
   const vramFact = facts.find(({ kind }) => kind === 'vramGb');
-  const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : undefined);
+  const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : 0);
   return {
     alternatives,
     names: [...new Set(alternatives.map(({ name }) => name))],

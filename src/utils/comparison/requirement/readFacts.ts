@@ -1,89 +1,106 @@
 import type { ChipType } from '@/src/data/catalog/types';
-import { findStatements } from '@/src/utils/catalog/match/findStatements';
-import {
-  getToken,
-  type QuantityKind,
-  type Token,
-  type TokenKind,
-} from '@/src/utils/catalog/match/text/token';
+import { getToken, type Token } from '@/src/utils/catalog/match/text/token';
 
 import { getFactValue } from './factValues';
-import { getLineValue, type Line } from './getLineValue';
+import { getLineValue } from './getLineValue';
+import type { Line } from './readLine';
 import type { Fact, NumericFactKind } from './types';
 
-const VERSION_KINDS = ['directX', 'featureLevel', 'openGl', 'shaderModel'] as const;
 /** The catalog does not tell DirectX 9.0 to 9.3 apart. */
 const FIRST_EXACT_DIRECTX = 10;
+/** Lines round the memory of a listed card up by at most this: 896 MB is "1 GB". */
+const ROUNDED_SIZE_RATIO = 0.85;
+const MAX_BARE_CLOCK_GHZ = 5;
+/** Words that make an exclusion a warning: "integrated graphics may not work". */
+const HEDGING_WORDS = new Set([
+  'may',
+  'might',
+  'should',
+  'recommended',
+  'officially',
+  'guaranteed',
+  'tested',
+]);
 
-/** Several values of one kind are alternatives ("DX11, DX12 capable"), so the lowest is required. */
-function getLowestValues(tokens: readonly Token[]): Map<TokenKind, number> {
-  const lowestValues = new Map<TokenKind, number>();
-  tokens.forEach(({ kind, value }) => {
-    if (value > 0 && kind !== 'number')
-      lowestValues.set(kind, Math.min(value, lowestValues.get(kind) ?? value));
-  });
-  return lowestValues;
-}
-
-/** A listed model runs the game by definition, so "DirectX 11" beside a DirectX 10 card asks for 10. */
-function limitToListedModels({ mentions }: Line, kind: NumericFactKind, value: number): number {
-  return mentions.reduce((limit, { referent }) => {
-    const [entry] = referent.kind === 'model' ? referent.entries : [];
-    return Math.min(limit, (entry && getFactValue(entry, kind)) ?? limit);
+/**
+ * A listed part runs the game by definition, so "DirectX 11" beside a DirectX 10 card asks for 10.
+ * Memory is the exception, because most cards were sold in more sizes than the catalog has.
+ */
+function limitToListedParts({ mentions }: Line, kind: NumericFactKind, value: number): number {
+  return mentions.reduce((limit, { referent: { entries } }) => {
+    if (entries.length === 0 || entries.some((entry) => (getFactValue(entry, kind) ?? limit) >= limit))
+      return limit;
+    const listedValue = Math.max(...entries.map((entry) => getFactValue(entry, kind) ?? 0));
+    return kind === 'vramGb' && listedValue < value * ROUNDED_SIZE_RATIO ? limit : listedValue;
   }, value);
 }
 
-function readCount(line: Line, tokenKind: QuantityKind, kind: 'vramGb' | 'cores' | 'threads'): Fact[] {
-  const value = getLineValue(line, findStatements(line.tokens, line.mentions, tokenKind), kind);
-  if (!value) return [];
-  return [{ kind, value: kind === 'vramGb' ? value : limitToListedModels(line, kind, value) }];
+function addFact(facts: Fact[], line: Line, kind: NumericFactKind, value: number | undefined): void {
+  if (value) facts.push({ kind, value: limitToListedParts(line, kind, value) });
+}
+
+/** "2.4" in "Dual core 2.4". */
+function isBareClock({ kind, text, value }: Token): boolean {
+  return kind === 'number' && text.length > 2 && value <= MAX_BARE_CLOCK_GHZ;
 }
 
 function readCpuFacts(line: Line): Fact[] {
-  const lowestValues = getLowestValues(line.tokens);
   const facts: Fact[] = [];
-  if (lowestValues.has('cores')) facts.push(...readCount(line, 'cores', 'cores'));
-  if (lowestValues.has('threads')) facts.push(...readCount(line, 'threads', 'threads'));
+  addFact(facts, line, 'cores', getLineValue(line, 'cores'));
+  addFact(facts, line, 'threads', getLineValue(line, 'threads'));
   // Clocks of different architectures do not compare, so beside a name the clock only describes it.
-  const clockGhz = line.mentions.length === 0 && lowestValues.get('clockGhz');
-  if (clockGhz) facts.push({ kind: 'clockGhz', value: clockGhz });
+  if (line.mentions.length === 0)
+    addFact(facts, line, 'clockGhz', line.lowestValues.clockGhz ?? line.tokens.find(isBareClock)?.value);
   return facts;
+}
+
+const roundOldDirectX = (version: number | undefined): number | undefined =>
+  version && version < FIRST_EXACT_DIRECTX ? Math.floor(version) : version;
+
+/** In "DirectX 9 / OpenGL 4.1" either API will do, and Windows games default to DirectX. */
+function offersEitherApi({ kind }: Token, index: number, tokens: readonly Token[]): boolean {
+  if (kind !== 'or') return false;
+  const nearbyKinds = tokens.slice(Math.max(0, index - 2), index + 2).map((token) => token.kind);
+  return nearbyKinds.includes('directX') && nearbyKinds.includes('openGl');
 }
 
 /** "Dedicated" asks for a card, except where it describes memory: "512 MB dedicated video memory". */
 function isDedicatedCard({ text }: Token, index: number, tokens: readonly Token[]): boolean {
-  if (text !== 'dedicated') return false;
-  return (
-    getToken(tokens, index - 1).kind !== 'sizeGb' &&
-    !tokens.slice(index + 1, index + 3).some((token) => token.text === 'vram')
-  );
+  if (text !== 'dedicated' || getToken(tokens, index - 1).kind === 'sizeGb') return false;
+  const describesMemory = tokens.slice(index + 1, index + 3).some((token) => token.text === 'vram');
+  return !describesMemory || !tokens.some(({ kind }) => kind === 'sizeGb');
 }
 
-function readGpuFacts(line: Line, excluded: readonly Token[]): Fact[] {
-  const { tokens } = line;
-  const lowestValues = getLowestValues(tokens);
-  const facts = lowestValues.has('sizeGb') ? readCount(line, 'sizeGb', 'vramGb') : [];
-  // "DirectX 11 with feature level 10" runs on DirectX 10 hardware.
-  if (lowestValues.has('featureLevel')) lowestValues.delete('directX');
-  for (const kind of lowestValues.size > 0 ? VERSION_KINDS : []) {
-    const stated = lowestValues.get(kind);
-    if (stated === undefined) continue;
-    const isOldDirectX = (kind === 'directX' || kind === 'featureLevel') && stated < FIRST_EXACT_DIRECTX;
-    facts.push({ kind, value: limitToListedModels(line, kind, isOldDirectX ? Math.floor(stated) : stated) });
-  }
+function readDedicatedFact({ tokens, excluded, mentions, words }: Line): Fact | null {
+  const isExcluded = excluded.some(({ text }) => text === 'integrated');
+  if (!isExcluded && !(words.has('dedicated') && !words.has('integrated') && tokens.some(isDedicatedCard)))
+    return null;
+  // An integrated GPU that outscores the listed cards may be newer than the warning against its kind.
+  return {
+    kind: 'dedicated',
+    isCertain: mentions.length === 0 && !excluded.some(({ text }) => HEDGING_WORDS.has(text)),
+  };
+}
 
-  const words = tokens.map(({ text }) => text);
-  if (words.includes('raytracing')) facts.push({ kind: 'rayTracing' });
+function readGpuFacts(line: Line): Fact[] {
+  const { tokens, words } = line;
+  const { directX, featureLevel, openGl, vulkan, shaderModel } = line.lowestValues;
+  const facts: Fact[] = [];
+  addFact(facts, line, 'vramGb', getLineValue(line, 'vramGb'));
+  // "DirectX 11 with feature level 10" runs on DirectX 10 hardware.
+  addFact(facts, line, featureLevel ? 'featureLevel' : 'directX', roundOldDirectX(featureLevel ?? directX));
+  if (openGl && !tokens.some(offersEitherApi)) addFact(facts, line, 'openGl', openGl);
+  addFact(facts, line, 'shaderModel', shaderModel);
   // Beside another API, Vulkan is one renderer of several.
-  if (words.includes('vulkan') && !lowestValues.has('directX') && !lowestValues.has('openGl'))
-    facts.push({ kind: 'vulkan' });
-  const isDedicated =
-    words.includes('dedicated') && !words.includes('integrated') && tokens.some(isDedicatedCard);
-  if (isDedicated || excluded.some(({ text }) => text === 'integrated')) facts.push({ kind: 'dedicated' });
+  const namesOtherApi = Boolean(directX ?? openGl) || words.has('directx') || words.has('opengl');
+  if (!namesOtherApi) addFact(facts, line, 'vulkan', words.has('vulkan') ? 1 : vulkan);
+  if (words.has('raytracing')) facts.push({ kind: 'rayTracing' });
+  const dedicatedFact = readDedicatedFact(line);
+  if (dedicatedFact) facts.push(dedicatedFact);
   return facts;
 }
 
-/** Returns the facts that bind the whole `line`. `excluded` holds the tokens of its negated clauses. */
-export function readFacts(type: ChipType, line: Line, excluded: readonly Token[]): Fact[] {
-  return type === 'cpu' ? readCpuFacts(line) : readGpuFacts(line, excluded);
+/** Returns the facts that bind the whole `line`. */
+export function readFacts(type: ChipType, line: Line): Fact[] {
+  return type === 'cpu' ? readCpuFacts(line) : readGpuFacts(line);
 }

@@ -14,11 +14,22 @@ export interface Alternative {
 }
 
 export type NumericFactKind =
-  'cores' | 'threads' | 'clockGhz' | 'vramGb' | 'directX' | 'featureLevel' | 'openGl' | 'shaderModel';
-export type FeatureKind = 'rayTracing' | 'vulkan' | 'dedicated';
+  | 'cores'
+  | 'threads'
+  | 'clockGhz'
+  | 'vramGb'
+  | 'directX'
+  | 'featureLevel'
+  | 'openGl'
+  | 'vulkan'
+  | 'shaderModel';
 
 /** Something that the whole line asks of a part. */
-export type Fact = { kind: NumericFactKind; value: number } | { kind: FeatureKind };
+export type Fact =
+  | { kind: NumericFactKind; value: number }
+  | { kind: 'rayTracing' }
+  /** Without `isCertain` an integrated GPU is Unknown instead of Not met. */
+  | { kind: 'dedicated'; isCertain: boolean };
 
 /** The interpretation of one CPU or GPU line. */
 export interface ChipRequirement {

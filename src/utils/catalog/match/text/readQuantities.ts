@@ -1,3 +1,15 @@
+import {
+  CORE_BRAND_WORDS,
+  COUNT_MODIFIERS,
+  COUNT_WORDS,
+  LABEL_MODIFIERS,
+  LABELS,
+  MEMORY_SIZES_MB,
+  SCREEN_HEIGHTS,
+  SHORT_GB_UNITS,
+  type Unit,
+  UNITS,
+} from './quantityWords';
 import { getToken, type QuantityKind, type Token } from './token';
 
 interface Quantity {
@@ -6,69 +18,30 @@ interface Quantity {
   tokenCount: number;
 }
 
-/** Unit word → the kind it measures and its factor to that kind's base unit. */
-const UNITS = new Map<string, [QuantityKind, number]>([
-  ['gb', ['sizeGb', 1]],
-  ['mb', ['sizeGb', 1 / 1024]],
-  ['ghz', ['clockGhz', 1]],
-  ['mhz', ['clockGhz', 1 / 1000]],
-  ['thread', ['threads', 1]],
-  ['bit', ['measure', 1]],
-  ['bits', ['measure', 1]],
-  ['hz', ['measure', 1]],
-  ['fps', ['measure', 1]],
-]);
-/** Label word → the kind it names and the highest version that exists. */
-const VERSION_LABELS = new Map<string, [QuantityKind, number]>([
-  ['directx', ['directX', 12.2]],
-  ['featurelevel', ['featureLevel', 12.2]],
-  ['opengl', ['openGl', 4.6]],
-  ['shader', ['shaderModel', 6.9]],
-  ['windows', ['measure', 2003]],
-]);
-const CORE_COUNTS = new Map([
-  ['single', 1],
-  ['dual', 2],
-  ['multi', 2],
-  ['triple', 3],
-  ['quad', 4],
-  ['hexa', 6],
-  ['octa', 8],
-]);
-/** After these words "core" is Intel's brand: "Pentium 4 Core i3". */
-const CORE_BRAND_WORDS = new Set(['i3', 'i5', 'i7', 'i9', 'duo', 'ultra']);
-/** Words between a count and its noun: "4 physical cores", "8th gen". */
-const COUNT_MODIFIERS = new Set([
-  'physical',
-  'hardware',
-  'cpu',
-  'logical',
-  'x',
-  'th',
-  'st',
-  'nd',
-  'rd',
-  'a',
-  'e',
-  'х',
-  '+',
-]);
-const VERSION_MODIFIERS = new Set(['v', 'version', 'ver', 'level', ':']);
-/** Words that mean GB after a small number ("12G", "2 Go") and MB after a memory size ("512M"). */
-const SHORT_SIZE_UNITS = new Set(['g', 'go', 'm', 'vram']);
-/** No model has one of these numbers, so they are megabytes even without a unit. */
-const MEMORY_SIZES_MB = new Set([128, 256, 512, 1024, 2048, 4096]);
-const SCREEN_HEIGHTS = new Set([480, 720, 900, 1080, 1440, 2160]);
 const MAX_COUNT = 48;
-const MAX_CLOCK_GHZ = 10;
+const MAX_CLOCK_GHZ = 7;
+const MIN_SCREEN_SIZE = 200;
+const DIRECTX_ULTIMATE_LEVEL = 12.2;
 
-function readUnit({ text, value }: Token, [kind, factor]: [QuantityKind, number]): Quantity {
-  // "1,024 MB" has a thousands separator, "2.4 MHz" and "2400 GHz" have the wrong unit.
-  if (factor < 1 && value < MAX_CLOCK_GHZ && text.length > 2)
-    return { kind, value: kind === 'sizeGb' ? Math.floor(value * 2) / 2 : value, tokenCount: 2 };
-  if (kind === 'clockGhz' && value > MAX_CLOCK_GHZ) return { kind, value: value / 1000, tokenCount: 2 };
-  if (kind === 'sizeGb' && MEMORY_SIZES_MB.has(value)) return { kind, value: value / 1024, tokenCount: 2 };
-  return { kind, value: value * factor, tokenCount: 2 };
+/** Converts to the base unit, correcting a unit that the value rules out. */
+function convertValue({ text, value }: Token, { kind, factor }: Unit): number {
+  // "2.4 MHz", "2400 GHz".
+  if (kind === 'clockGhz') return value > MAX_CLOCK_GHZ ? value / 1000 : value;
+  if (kind !== 'sizeGb') return value;
+  // "512 GB".
+  if (MEMORY_SIZES_MB.has(value)) return value / 1024;
+  // "1,024 MB".
+  const hasThousandsSeparator = factor < 1 && value < 10 && text.length === 5;
+  return hasThousandsSeparator ? Math.round(value * 1000) * factor : value * factor;
+}
+
+/** Reads "4 GB" and "2.0+ GHz", but not the name "HD 7970 GHz Edition". */
+function readUnit(tokens: readonly Token[], index: number): Quantity | null {
+  const tokenCount = getToken(tokens, index + 1).text === '+' ? 3 : 2;
+  const unit = UNITS.get(getToken(tokens, index + tokenCount - 1).text);
+  if (!unit) return null;
+  const value = convertValue(getToken(tokens, index), unit);
+  return unit.kind === 'clockGhz' && value > MAX_CLOCK_GHZ ? null : { kind: unit.kind, value, tokenCount };
 }
 
 /** Reads "4 cores", "quad core", "8 logical cores" and "6th gen". */
@@ -85,62 +58,75 @@ function readCount(tokens: readonly Token[], index: number, value: number): Quan
   return isBrand ? null : { kind: 'cores', value, tokenCount };
 }
 
-/** Reads "1920x1080", and the cores × MHz notation "4 * 3800". */
+/** Reads "1920x1080", and the cores × MHz notation "4 * 3800". "X800 X1300" are two names. */
 function readProduct(tokens: readonly Token[], index: number): Quantity | null {
-  const operator = getToken(tokens, index + 1);
-  const factor = getToken(tokens, index + 2);
-  if (factor.value < 200 || UNITS.has(getToken(tokens, index + 3).text)) return null;
-  const isResolution =
-    operator.text === 'x' && operator.isJoined === factor.isJoined && getToken(tokens, index).value >= 320;
-  return isResolution || operator.text === '*' ? { kind: 'measure', value: 0, tokenCount: 3 } : null;
+  const operator = getToken(tokens, index + 1).text;
+  if (operator !== 'x' && operator !== '*') return null;
+  if (getToken(tokens, index + 2).value < MIN_SCREEN_SIZE || UNITS.has(getToken(tokens, index + 3).text))
+    return null;
+  const { value, isJoined } = getToken(tokens, index);
+  const isPartOfName = isJoined && getToken(tokens, index - 1).kind === 'word';
+  const isResolution = value >= MIN_SCREEN_SIZE && !isPartOfName;
+  return isResolution || operator === '*' ? { kind: 'measure', value: 0, tokenCount: 3 } : null;
 }
 
-function readFromNumber(tokens: readonly Token[], index: number, number: Token): Quantity | null {
-  const { value } = number;
+function readSmallNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const next = getToken(tokens, index + 1);
-  const unit = UNITS.get(next.text);
-  if (unit) return readUnit(number, unit);
-  const unitAfterPlus = next.text === '+' && UNITS.get(getToken(tokens, index + 2).text);
-  if (unitAfterPlus) return { ...readUnit(number, unitAfterPlus), tokenCount: 3 };
-  const product = (next.text === 'x' || next.text === '*') && readProduct(tokens, index);
-  if (product) return product;
-  if (next.text === 'p' && SCREEN_HEIGHTS.has(value)) return { kind: 'measure', value, tokenCount: 2 };
-  const hasShortUnit = SHORT_SIZE_UNITS.has(next.text);
-  if (MEMORY_SIZES_MB.has(value) && next.text !== 'sp')
-    return { kind: 'sizeGb', value: value / 1024, tokenCount: hasShortUnit ? 2 : 1 };
-  if (value > MAX_COUNT) return null;
-  return hasShortUnit ? { kind: 'sizeGb', value, tokenCount: 2 } : readCount(tokens, index, value);
+  if (SHORT_GB_UNITS.has(next.text)) return { kind: 'sizeGb', value, tokenCount: 2 };
+  if (next.kind !== 'number' || !next.isJoined || next.value <= value || next.value > MAX_COUNT)
+    return readCount(tokens, index, value);
+  // A range asks for its lower bound: "2-4 GB".
+  const upperBound = readUnit(tokens, index + 1) ?? readCount(tokens, index + 1, next.value);
+  return upperBound && { kind: upperBound.kind, value, tokenCount: upperBound.tokenCount + 1 };
 }
 
-function readFromWord(tokens: readonly Token[], index: number, word: Token): Quantity | null {
-  const coreCount = CORE_COUNTS.get(word.text);
-  if (coreCount) return readCount(tokens, index, coreCount);
-  const label = VERSION_LABELS.get(word.text);
+/** Reads "1080p", and megabytes without their unit: "512M", "256 VRAM", "8800 GT 512". */
+function readLargeNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
+  const { kind, text, isJoined } = getToken(tokens, index + 1);
+  if (text === 'p' && SCREEN_HEIGHTS.has(value)) return { kind: 'measure', value, tokenCount: 2 };
+  if (!MEMORY_SIZES_MB.has(value)) return null;
+  if (text === 'm') return { kind: 'sizeGb', value: value / 1024, tokenCount: 2 };
+  return kind === 'word' && isJoined && text !== '+'
+    ? null
+    : { kind: 'sizeGb', value: value / 1024, tokenCount: 1 };
+}
+
+/** Reads "DirectX 11", "DirectX 12 Ultimate" and "OpenGL version 3.3". */
+function readLabel(tokens: readonly Token[], index: number, text: string): Quantity | null {
+  const label = LABELS.get(text);
   if (!label) return null;
-  const [kind, maxVersion] = label;
-  const tokenCount = VERSION_MODIFIERS.has(getToken(tokens, index + 1).text) ? 3 : 2;
-  const version = getToken(tokens, index + tokenCount - 1);
+  const tokenCount = LABEL_MODIFIERS.has(getToken(tokens, index + 1).text) ? 3 : 2;
+  const number = getToken(tokens, index + tokenCount - 1);
   const next = getToken(tokens, index + tokenCount).text;
-  if (version.kind !== 'number' || version.value > maxVersion || UNITS.has(next)) return null;
-  if (kind === 'directX' && next === 'ultimate')
-    return { kind: 'featureLevel', value: 12.2, tokenCount: tokenCount + 1 };
-  return {
-    kind: kind === 'directX' && version.text.includes('_') ? 'featureLevel' : kind,
-    value: version.value,
-    tokenCount,
-  };
+  if (number.kind !== 'number' || number.value > label.maxValue || UNITS.has(next)) return null;
+  if (label.kind !== 'directX') return { kind: label.kind, value: number.value, tokenCount };
+  if (next === 'ultimate')
+    return { kind: 'featureLevel', value: DIRECTX_ULTIMATE_LEVEL, tokenCount: tokenCount + 1 };
+  return { kind: number.text.includes('_') ? 'featureLevel' : 'directX', value: number.value, tokenCount };
+}
+
+function readQuantity(
+  tokens: readonly Token[],
+  index: number,
+  { kind, text, value }: Token,
+): Quantity | null {
+  if (kind === 'number') {
+    const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
+    return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
+  }
+  const count = COUNT_WORDS.get(text);
+  return count ? readCount(tokens, index, count) : readLabel(tokens, index, text);
 }
 
 /** Replaces each number that has a unit or label with one quantity token, so it is never read as a model. */
 export function readQuantities(tokens: readonly Token[]): Token[] {
   const result: Token[] = [];
-  let index = 0;
-  while (index < tokens.length) {
-    const token = getToken(tokens, index);
-    const quantity =
-      token.kind === 'number' ? readFromNumber(tokens, index, token) : readFromWord(tokens, index, token);
+  let nextIndex = 0;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    const quantity = readQuantity(tokens, index, token);
     result.push(quantity ? { kind: quantity.kind, text: '', value: quantity.value, isJoined: false } : token);
-    index += quantity ? quantity.tokenCount : 1;
-  }
+    if (quantity) nextIndex = index + quantity.tokenCount;
+  });
   return result;
 }

@@ -4,7 +4,7 @@ import { getCanonicalWords } from './spellings';
 
 /** A brand written together with the next word of the name: "geforcegtx", "phenomii". */
 const JOINED_BRAND =
-  /^(nvidia|geforce|amd|ati|radeon|intel|athlon|phenom|pentium)(gt[sx]?|rt?x|u?hd|fx|ii+|core|geforce|radeon|ryzen)$/;
+  /^(nvidia|geforce|amd|ati|radeon|intel|athlon|phenom|pentium)(gt[sx]?|rt?x|u?hd|fx|xp|ii+|core|geforce|radeon|ryzen)$/;
 /** The second half of a compound that counts cores: "quadcore", "vierkernprozessor", "dwurdzeniowy". */
 const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ядер|ядрен)/;
 const JAPANESE = /^[\u3040-\u9fff]/;
@@ -12,7 +12,22 @@ const JAPANESE = /^[\u3040-\u9fff]/;
 /** Canonical count word → the folded stems that start such a compound. */
 const CORE_COUNT_STEMS: Record<string, readonly string[]> = {
   single: ['single', 'ein', 'einzel', 'mono', 'jedno', 'одно', 'едно'],
-  dual: ['dual', 'duo', 'zwei', 'doppel', 'bi', 'dwu', 'dvou', 'tva', 'dubbel', 'to', 'двух', 'дво', 'дву'],
+  dual: [
+    'dual',
+    'duo',
+    'multi',
+    'zwei',
+    'doppel',
+    'bi',
+    'dwu',
+    'dvou',
+    'tva',
+    'dubbel',
+    'to',
+    'двух',
+    'дво',
+    'дву',
+  ],
   quad: ['quad', 'vier', 'quadri', 'cztero', 'ctyr', 'fyr', 'fire', 'четырех', 'чотири', 'четири'],
   hexa: ['hexa', 'six', 'sechs', 'szescio', 'sesti', 'sex', 'seks', 'шести', 'шест'],
   octa: ['octa', 'octo', 'acht', 'osmio', 'osmi', 'atta', 'otte', 'восьми', 'осем'],

@@ -1,4 +1,7 @@
-/** A number with its unit or label. `measure` is one that no rule compares: "64-bit", "1080p". */
+/**
+ * A number with its unit or label. Every part satisfies a `measure` ("64-bit", "1080p");
+ * a `reference` cannot be checked ("driver 470", "PassMark 4100").
+ */
 export type QuantityKind =
   | 'sizeGb'
   | 'clockGhz'
@@ -8,8 +11,10 @@ export type QuantityKind =
   | 'featureLevel'
   | 'openGl'
   | 'shaderModel'
+  | 'vulkan'
   | 'generation'
-  | 'measure';
+  | 'measure'
+  | 'reference';
 
 export type SeparatorKind = 'or' | 'comma' | 'open' | 'close' | 'stop';
 export type TokenKind = 'word' | 'number' | SeparatorKind | QuantityKind;

@@ -10,10 +10,12 @@ import type { Token } from './token';
 const TRADEMARK = /\((?:r|tm|c)\)|tm\b/;
 /** "core" written together with its tier: "corei5". */
 const CORE_BEFORE_TIER = /(?:intel)?core(?=i\d|tm)/;
+/** The "x" of "direct x11" belongs to the word, not to the version. */
+const SPACED_DIRECTX = /direct[ -]x/;
 /** A tier written together with its model number: "i5" in "i58400", "r9" in "r9290". */
-const TIER_BEFORE_NUMBER = /[ir][3579](?=\d{3})/;
+const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))/;
 /** "3d", "x3d", "d3d". */
-const THREE_D = /[dx]?3d(?![a-z])/;
+const THREE_D = /x3d2|[dx]?3d(?![a-z])/;
 /** One letter with one or two digits is a word: "i5", "x4", "a10". */
 const SHORT_CODE = /[a-z]\d\d?(?!\d|\.\d(?!\.|\d\d))/;
 /** "2.4", "2,66", and the feature level "11_0". */
@@ -25,12 +27,13 @@ const LETTERS = /[a-z\u00df-\u024f]+|[\u0400-\u04ff]+|[\u3040-\u9fff]+/;
 const CLAUSE_DASH = /[-–—](?= \D)/;
 /** A full stop that ends a sentence, not the one in "min. 2 gb". */
 const FULL_STOP = /\.(?! ?\d)/;
-const PUNCTUATION = /[/|\\,;:!&+*()[\]{}、。【】]/;
+const PUNCTUATION = /[/|\\,;:!&+*×()[\]{}、。【】]/;
 
 const getTokenPattern = createLazy(() => {
   const patterns = [
     TRADEMARK,
     CORE_BEFORE_TIER,
+    SPACED_DIRECTX,
     TIER_BEFORE_NUMBER,
     THREE_D,
     SHORT_CODE,

@@ -1,0 +1,63 @@
+import type { QuantityKind } from './token';
+
+export interface Unit {
+  kind: QuantityKind;
+  /** Converts a value to the base unit of `kind`. */
+  factor: number;
+}
+
+export const UNITS: ReadonlyMap<string, Unit> = new Map([
+  ['gb', { kind: 'sizeGb', factor: 1 }],
+  ['mb', { kind: 'sizeGb', factor: 1 / 1024 }],
+  ['ghz', { kind: 'clockGhz', factor: 1 }],
+  ['mhz', { kind: 'clockGhz', factor: 1 / 1000 }],
+  ['bit', { kind: 'measure', factor: 1 }],
+  ['hz', { kind: 'measure', factor: 1 }],
+  ['fps', { kind: 'measure', factor: 1 }],
+]);
+
+/** Words that precede their number, with the highest value that exists. */
+export const LABELS: ReadonlyMap<string, { kind: QuantityKind; maxValue: number }> = new Map([
+  ['directx', { kind: 'directX', maxValue: 12.2 }],
+  ['featurelevel', { kind: 'featureLevel', maxValue: 12.2 }],
+  ['opengl', { kind: 'openGl', maxValue: 4.6 }],
+  ['vulkan', { kind: 'vulkan', maxValue: 1.9 }],
+  ['shader', { kind: 'shaderModel', maxValue: 6.9 }],
+  ['gen', { kind: 'generation', maxValue: 14 }],
+  ['sse', { kind: 'measure', maxValue: 4.2 }],
+  ['windows', { kind: 'reference', maxValue: 2003 }],
+  ['driver', { kind: 'reference', maxValue: Infinity }],
+  ['score', { kind: 'reference', maxValue: Infinity }],
+]);
+
+/** Words between a label and its number: "OpenGL version 3.3", "a score of 4100". */
+export const LABEL_MODIFIERS: ReadonlySet<string> = new Set([
+  'v',
+  'version',
+  'ver',
+  'level',
+  'of',
+  'cpu',
+  ':',
+]);
+
+export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
+  ...Object.entries({ single: 1, dual: 2, multi: 2, triple: 3, quad: 4, hexa: 6, octa: 8 }),
+  ...Object.entries({ first: 1, second: 2, third: 3, fourth: 4, fifth: 5, sixth: 6, seventh: 7, eighth: 8 }),
+]);
+
+/** Words between a count and its noun: "4 physical cores", "8th gen", "4-х ядерный". */
+export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(
+  'physical hardware logical cpu x х th st nd rd a e . +'.split(' '),
+);
+
+/** After these words "core" is Intel's brand: "Pentium 4 Core i3". */
+export const CORE_BRAND_WORDS: ReadonlySet<string> = new Set(['i3', 'i5', 'i7', 'i9', 'duo', 'ultra']);
+
+/** Words that mean GB after a small number: "12G", "2 Go". */
+export const SHORT_GB_UNITS: ReadonlySet<string> = new Set(['g', 'go', 'vram']);
+
+/** No graphics card has one of these numbers, so they are megabytes even without a unit. */
+export const MEMORY_SIZES_MB: ReadonlySet<number> = new Set([128, 256, 512, 1024, 2048]);
+
+export const SCREEN_HEIGHTS: ReadonlySet<number> = new Set([480, 720, 900, 1080, 1440, 2160]);

@@ -1,0 +1,42 @@
+import type { ChipType } from '@/src/data/catalog/types';
+import { findMentions } from '@/src/utils/catalog/match/findMentions';
+import { findStatements, type Statement } from '@/src/utils/catalog/match/findStatements';
+import { splitExclusions } from '@/src/utils/catalog/match/text/splitExclusions';
+import type { QuantityKind, Token, TokenKind } from '@/src/utils/catalog/match/text/token';
+import { tokenize } from '@/src/utils/catalog/match/text/tokenize';
+import type { Mention } from '@/src/utils/catalog/match/types';
+
+/** One CPU or GPU line, read once for all rules. */
+export interface Line {
+  /** Without the negated and optional clauses. */
+  tokens: readonly Token[];
+  /** The tokens of the negated clauses. */
+  excluded: readonly Token[];
+  mentions: readonly Mention[];
+  words: ReadonlySet<string>;
+  /** Several values of one kind are alternatives ("DX11, DX12 capable"), so the lowest is the one required. */
+  lowestValues: Partial<Record<TokenKind, number>>;
+  /** The quantities that may describe either one alternative or the whole line. */
+  statements: Record<'vramGb' | 'cores' | 'threads' | 'clockGhz', readonly Statement[]>;
+}
+
+export function readLine(type: ChipType, text: string): Line {
+  const { included: tokens, excluded } = splitExclusions(tokenize(text));
+  const mentions = findMentions(type, tokens);
+  const words = new Set<string>();
+  const lowestValues: Line['lowestValues'] = {};
+  tokens.forEach((token) => {
+    if (token.kind === 'word') words.add(token.text);
+    else if (token.text === '')
+      lowestValues[token.kind] = Math.min(token.value, lowestValues[token.kind] ?? Infinity);
+  });
+  const listStatements = (kind: QuantityKind): Statement[] =>
+    lowestValues[kind] ? findStatements(tokens, mentions, kind) : [];
+  const statements = {
+    vramGb: listStatements('sizeGb'),
+    cores: listStatements('cores'),
+    threads: listStatements('threads'),
+    clockGhz: listStatements('clockGhz'),
+  };
+  return { tokens, excluded, mentions, words, lowestValues, statements };
+}
