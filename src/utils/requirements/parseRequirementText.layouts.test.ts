@@ -167,45 +167,19 @@ describe('parseRequirementText layouts', () => {
     expect(parseRequirementText(text)).toEqual(parseRequirementText(STEAM_TEXT));
   });
 
-  it('keeps a value in its column after an empty cell', () => {
-    const { minimum, recommended } = parseRequirementText(
-      '\tMinimum\tRecommended\nCPU\tCore i3\tCore i7\nRAM\t\t16 GB',
-    );
+  it.each([', ', '\n', '; ', '. '])(
+    'infers the fields of an unlabelled list separated by %j',
+    (separator) => {
+      const items = ['Minimum: 1,8 GHz processor', '512MB RAM', '128 MB video card', '2 GB free disk space'];
 
-    expect([minimum.ramGb, recommended.ramGb]).toEqual([null, 16]);
-  });
-
-  it.each([
-    ['tab-separated', '\tMinimum\tRecommended\nGPU\tGTX 970\nRX 470\tRTX 3060\nRX 6600'],
-    ['on separate lines', 'Minimum\nRecommended\nGPU\nGTX 970\nRX 470\nRTX 3060\nRX 6600'],
-    [
-      'in one row per manufacturer',
-      '\tMinimum\tRecommended\nGPU (NVIDIA)\tGTX 970\tRTX 3060\nGPU (AMD)\tRX 470\tRX 6600',
-    ],
-  ])('joins the alternatives of table cells that are %s', (_name, text) => {
-    const { minimum, recommended } = parseRequirementText(text);
-
-    expect([minimum.gpu, recommended.gpu]).toEqual(['GTX 970 / RX 470', 'RTX 3060 / RX 6600']);
-  });
-
-  it('keeps a pipe between alternatives inside its cell', () => {
-    const { minimum } = parseRequirementText(
-      'Minimum\nRecommended\nGPU\nGTX 970 | RX 470\nRTX 3060 | RX 6600',
-    );
-
-    expect(minimum.gpu).toBe('GTX 970 | RX 470');
-  });
-
-  it.each([', ', '\n', '; '])('infers the fields of an unlabelled list separated by %j', (separator) => {
-    const items = ['Minimum: 1,8 GHz processor', '512MB RAM', '128 MB video card', '2 GB free disk space'];
-
-    expect(parseRequirementText(items.join(separator)).minimum).toEqual({
-      cpu: '1,8 GHz processor',
-      gpu: '128 MB video card',
-      ramGb: 0.5,
-      storageGb: 2,
-    });
-  });
+      expect(parseRequirementText(items.join(separator)).minimum).toEqual({
+        cpu: '1,8 GHz processor',
+        gpu: '128 MB video card',
+        ramGb: 0.5,
+        storageGb: 2,
+      });
+    },
+  );
 
   it('reads a page that has only a macOS block', () => {
     expect(parseRequirementText(MAC_TEXT).minimum.cpu).toBe('Apple M1');

@@ -95,6 +95,7 @@ describe('parseRequirementText chip text', () => {
     'GTX 1060 (VRAM: 6 GB)',
     'GTX 1060 VRAM: 6 GB / RX 580 VRAM: 8 GB',
     'NVIDIA GPU: GTX 970, AMD GPU: RX 470',
+    'GTX 1060 | For Ray Tracing: RTX 2060',
     'Intel UHD Graphics',
   ])('keeps %j as written', (gpu) => {
     expect(parseLines(`Graphics: ${gpu}`, 'Memory: 8 GB').minimum.gpu).toBe(gpu);
@@ -137,6 +138,10 @@ describe('parseRequirementText chip text', () => {
     expect(
       parseLines(`Graphics: ${gpu}`, 'DirectX: 12', 'Notes: 8 GB VRAM. Ray tracing required.').minimum.gpu,
     ).toBe(gpu);
+  });
+
+  it('finds an unlabelled GPU after a size on the same line', () => {
+    expect(parseLines('Storage: 60 GB; GeForce GTX 760').minimum.gpu).toBe('GeForce GTX 760');
   });
 
   it('starts with the fact when there is no GPU text', () => {

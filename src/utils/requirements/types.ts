@@ -1,7 +1,8 @@
 import type { TierName } from '@/src/data/schemas/profile';
 
 /** `equipment` is a labelled line that cannot be checked (network, sound); `notes` is free text. */
-export type FieldName = 'cpu' | 'gpu' | 'ram' | 'storage' | 'vram' | 'directX' | 'os' | 'equipment' | 'notes';
+export type FieldName =
+  'cpu' | 'gpu' | 'ram' | 'storage' | 'vram' | 'directX' | 'rayTracing' | 'os' | 'equipment' | 'notes';
 
 export const COMPARED_FIELDS: readonly FieldName[] = ['cpu', 'gpu', 'ram', 'storage', 'vram', 'directX'];
 

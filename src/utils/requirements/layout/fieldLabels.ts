@@ -90,6 +90,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
   directX: {
     en: 'directx, direct x, directx version, directx® version, direct x version, direct3d, api, graphics api',
   },
+  rayTracing: { en: 'ray tracing, raytracing, hardware ray tracing' },
   os: {
     en: 'os, os version, operating system, operating systems, supported os, system',
     bg: 'ос, операционна система',

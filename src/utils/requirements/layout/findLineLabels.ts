@@ -2,6 +2,7 @@ import { findContentRange } from '../normalizeText';
 import type { LabelMatch } from '../types';
 import { findColonlessLabels, findTrailingLabel } from './findInlineLabels';
 import { parseLabel } from './parseLabel';
+import { DIGIT } from '../values/keywords';
 
 /** Ends a label or a table cell. */
 const SEGMENT_END = / *:|[\t|]| {2}|$/g;
@@ -12,8 +13,6 @@ const LABEL_DELIMITER = /[:\t]/;
 /** Makes another label of the label before it: "Graphics Preset", "System Requirements" */
 const LABEL_SUFFIX = /^ (?:preset|setting|quality|driver|requirements)/;
 const MAX_LEADING_LABEL_LENGTH = 50;
-/** Separates "Processor Core i5" from a title such as "Memory Lane". */
-const DIGIT = /\d/;
 const LOWER_CASE_LETTER = /[a-z]/;
 /** Without a colon these are values: "SSD", "SSD required" */
 const DRIVE_TYPE = /^(?:ssd|hdd)\b/;
@@ -81,6 +80,7 @@ function findDelimitedLabels(line: string, folded: string): LabelMatch[] {
 /** Finds a field label that only a space or a dash separates from its value. */
 function findLeadingLabel(line: string, folded: string): LabelMatch[] {
   const [start] = findContentRange(folded);
+  // A digit tells "Processor Core i5" from a title such as "Memory Lane".
   if (!DIGIT.test(line) || DRIVE_TYPE.test(folded.slice(start))) return [];
   const head = line.slice(0, start + MAX_LEADING_LABEL_LENGTH);
   const separators = LABEL_DELIMITER.test(head.slice(start)) ? [] : [...head.matchAll(VALUE_START)];

@@ -51,7 +51,9 @@ function addsColumn(block: Block, heading: Entry): boolean {
 
 /** True when the label of `entry` is a word of the value before it: "Intel CPU: i5, AMD CPU: Ryzen 5". */
 function continuesValue(block: Block, entry: Entry, previous: Entry): boolean {
-  if (entry.startsLine || block.headings.length > 1) return false;
+  if (entry.startsLine) return false;
+  if (entry.field === 'rayTracing' && entry.label.endsWith(':')) return true;
+  if (block.headings.length > 1) return false;
   if (entry.field === 'vram') {
     // "GTX 1060 VRAM: 6 GB / RX 580 VRAM: 8 GB" states a size for each model.
     return (
@@ -85,6 +87,13 @@ function isWordOfValue(block: Block, heading: Entry, next: Entry | undefined): b
     !heading.label.endsWith(':') &&
     !repeatsField(block, next)
   );
+}
+
+/** True when "High" is the value of a preset row, inside a table or between the fields of one tier. */
+function isPresetName(block: Block, heading: Entry, next: Entry | undefined): boolean {
+  if (heading.tier !== 'higher') return false;
+  const isBetweenFields = block.fields.length > 0 && next?.field !== undefined && !repeatsField(block, next);
+  return block.headings.length > 1 || (isBetweenFields && !heading.label.endsWith(':'));
 }
 
 /** True when so much page text follows `entry` that a later "Recommended" is a review and no tier. */
@@ -134,8 +143,7 @@ export function groupBlocks(entries: readonly Entry[]): Block[] {
       block.fields.push({ ...entry, field, label });
     } else if (addsColumn(block, entry)) {
       block.headings.push(entry);
-    } else if (entry.tier !== 'higher' || block.headings.length <= 1) {
-      // Inside a table, "High" is the value of a preset row and starts no block.
+    } else if (!isPresetName(block, entry, next)) {
       blocks.push(createBlock([entry], entry.platform));
     }
   }

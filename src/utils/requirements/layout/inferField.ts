@@ -1,5 +1,7 @@
 import { foldPreservingIndexes } from '../normalizeText';
 import type { FieldName } from '../types';
+import { findPlatformName } from './headingWords';
+import { hasSize } from '../values/findSizes';
 import {
   DIRECTX_VERSION,
   RAM_WORD,
@@ -8,8 +10,6 @@ import {
   STORAGE_WORD,
   VRAM_WORD,
 } from '../values/keywords';
-import { hasSize } from '../values/findSizes';
-import { findPlatformName } from './headingWords';
 
 /** "geforce gtx 1060", "rx 580", "intel hd 4000" */
 const GPU_NAME =
@@ -19,7 +19,7 @@ const GPU_NOUN =
   /(?:video|graphics?|3d) (?:card|adapter|accelerator)|(?:integrated|dedicated) graphics|\bgpu\b|opengl|vulkan|shader model/;
 /** "core i5", "1.8 ghz", "quad-core" */
 const CPU_NAME =
-  /ryzen|pentium|athlon|phenom|celeron|xeon|snapdragon|\bi[3579]\b|\bfx[ -]?\d{4}|core +(?:2|ultra)|\d ?[gm]hz|(?:dual|quad|hexa|octa|multi|\d)[ -]?cores?\b/;
+  /ryzen|pentium|athlon|phenom|celeron|xeon|snapdragon|\bi[3579]\b|\bfx[ -]?\d{4}|intel +core|core +(?:2|ultra)|\d ?[gm]hz|(?:dual|quad|hexa|octa|multi|\d)[ -]?cores?\b/;
 /** "directx compatible sound card" */
 const SOUND_DEVICE = /\bsound|\baudio (?:card|device)/;
 /** "broadband internet", "64-bit", "64 ビット" */

@@ -8,6 +8,7 @@ const MAX_UNRELATED_LINE_COUNT = 2;
 const LIST_ITEM = /(?:\([^()]*\)|\d,\d|[^,;、•|])+/g;
 /** The end of an item in a list without separators: "500 MHz CPU 256 MB RAM 30 MB disk space" */
 const UNSEPARATED_ITEM_END = /((?:hz|[gm]b) (?:of )?(?:cpu|processor|ram|memory)|space) (?=[\d.]+ ?[gm]b)/gi;
+const SEMICOLON_ITEM = /;[^;\n]+/g;
 /** A warning after a value: "Laptop GPUs are not supported" */
 const NEGATION = /\bnot\b/i;
 /** "© 2026 Example Studio", "… are trademarks of …" */
@@ -16,12 +17,15 @@ const LEGAL_NOTICE = /^©|© ?\d{4}|copyright|trademark|rights reserved/i;
 const TRAILING_COPYRIGHT = / © ?\d{4}.*/;
 /** A line that already ends or starts with a conjunction needs no separator: "GTX 1060 or" */
 const EDGE_CONJUNCTION = /^or\b|\bor$/i;
+/** A further alternative on its own line: "AMD equivalent" */
+const LEADING_VENDOR = /^(?:amd|intel)\b/i;
 /** A further size on its own line: "16 GB recommended" */
 const LEADING_SIZE = /^[\d.,]+ ?[gm][bo]\b/i;
 
 function readListItems(line: string): FieldValue[] {
   if (LEGAL_NOTICE.test(line)) return [];
-  const items = (line.replace(UNSEPARATED_ITEM_END, '$1,').match(LIST_ITEM) ?? []).flatMap((item) => {
+  const list = line.replace(UNSEPARATED_ITEM_END, '$1,').replaceAll('. ', ', ');
+  const items = (list.match(LIST_ITEM) ?? []).flatMap((item) => {
     const field = inferField(item);
     return field ? [{ field, label: '', text: trimValue(item) }] : [];
   });
@@ -48,16 +52,24 @@ export function readUnlabelledValues(text: string): FieldValue[] {
   return readUnlabelledLines(splitLines(text));
 }
 
+/** Starts a line at an unlabelled GPU after a size: "60 GB; video card GeForce GTX 760". */
+function breakBeforeGpu(value: string): string {
+  return value.replace(SEMICOLON_ITEM, (item) => (inferField(item) === 'gpu' ? `\n${item}` : item));
+}
+
 function continuesField(field: FieldName, line: string): boolean {
   if (field === 'equipment' || field === 'notes' || LEGAL_NOTICE.test(line) || NEGATION.test(line))
     return false;
   const lineField = inferField(line);
-  return lineField ? lineField === field : LEADING_SIZE.test(line);
+  if (lineField) return lineField === field;
+  return (field === 'cpu' || field === 'gpu' ? LEADING_VENDOR : LEADING_SIZE).test(line);
 }
 
 /** Reads the first line of `value`, the lines that continue it, and any unlabelled list after them. */
 export function readLabelledValues(field: FieldName, label: string, value: string): FieldValue[] {
-  const [firstLine, ...otherLines] = splitLines(value);
+  const [firstLine, ...otherLines] = splitLines(
+    field === 'storage' || field === 'ram' ? breakBeforeGpu(value) : value,
+  );
   if (firstLine === undefined) return [];
   let text = firstLine.replace(TRAILING_COPYRIGHT, '');
   let previousLine = firstLine;

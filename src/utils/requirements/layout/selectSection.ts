@@ -1,8 +1,7 @@
 import { foldPreservingIndexes } from '../normalizeText';
 import { COMPARED_FIELDS, type FieldValue, type Section } from '../types';
 import { findPlatformName } from './headingWords';
-
-const DIGIT = /\d/;
+import { DIGIT } from '../values/keywords';
 
 /** The OS line outranks the heading, because a page's tabs name every platform above any block. */
 function isOtherPlatform({ minimum, recommended, platform }: Section): boolean {

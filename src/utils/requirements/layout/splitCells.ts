@@ -1,6 +1,7 @@
 import { splitLines } from '../normalizeText';
 import type { FieldName } from '../types';
 import { inferField } from './inferField';
+import { DIGIT } from '../values/keywords';
 
 export const CELL_SEPARATOR = /[\t|]/;
 /** A tab after the label or a cell, as opposed to indentation. */
@@ -20,7 +21,9 @@ export function splitCells(field: FieldName, value: string, columnCount: number)
   const lines = splitLines(value);
   const fieldLineCount = lines.filter((line) => inferField(line) === field).length;
   const linesPerCell = Math.max(1, Math.floor(fieldLineCount / columnCount));
-  return Array.from({ length: Math.min(columnCount, lines.length) }, (_, index) =>
+  const cells = Array.from({ length: columnCount }, (_, index) =>
     lines.slice(index * linesPerCell, (index + 1) * linesPerCell).join('\n'),
   );
+  // After a row with one cell comes page text, which names no hardware and no number.
+  return cells.map((cell, index) => (index === 0 || DIGIT.test(cell) || inferField(cell) ? cell : ''));
 }

@@ -20,7 +20,11 @@ export function tokenizeEntries(text: string): Entry[] {
   for (const line of text.split('\n')) {
     const folded = foldPreservingIndexes(line);
     const [contentStart, contentEnd] = findContentRange(line);
-    if (contentStart === contentEnd) continue;
+    if (contentStart === contentEnd) {
+      // Between two multi-line cells of a table row, the tab has a line of its own.
+      if (line === '\t' && previous.value.startsWith('\t')) previous.value += line;
+      continue;
+    }
     const matches = findLineLabels(line, folded);
     if (matches[0]?.start !== contentStart) previous.value += `\n${line.slice(0, matches[0]?.start)}`;
     for (const [index, { field, tier, platform, start, end }] of matches.entries()) {

@@ -41,9 +41,9 @@ function mentionsGraphicsFact(folded: string): boolean {
 /** Lists the folded sentences of the notes that state a graphics fact without a condition. */
 function listRequiredSentences(values: readonly FieldValue[], tierName: TierName): string[] {
   return values
-    .filter(({ field }) => field === 'notes')
-    .flatMap(({ text }) => splitSentences(text))
-    .flatMap((sentence) => foldPreservingIndexes(sentence).split(';'))
+    .filter(({ field }) => field === 'notes' || field === 'rayTracing')
+    .flatMap(({ field, label, text }) => (field === 'notes' ? splitSentences(text) : `${label}: ${text}`))
+    .map(foldPreservingIndexes)
     .filter((sentence) => mentionsGraphicsFact(sentence) && isRequirement(sentence, tierName));
 }
 

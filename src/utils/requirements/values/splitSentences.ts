@@ -2,8 +2,8 @@ import { trimValue } from '../normalizeText';
 
 /** A full stop before a capital, but not after an abbreviation as short as "min." or "e.g." */
 const SENTENCE_END = /([^\s.]{4}|[A-Z\d]{2})[.!] (?=[^a-z])/g;
-/** "。", "・", " * " */
-const ITEM_SEPARATOR = /[\n。•※]| ・| \*/;
+/** "。", "・", " * ", "; " */
+const ITEM_SEPARATOR = /[\n。•※]| ・| \*|; /;
 const FINAL_FULL_STOP = /\.$/;
 
 /** Splits one line of free text into sentences and bullet items, without their final full stops. */
