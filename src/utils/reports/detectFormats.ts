@@ -29,6 +29,17 @@ const FORMAT_MARKERS: readonly (readonly [ReportFormat, readonly RegExp[]])[] = 
     ],
   ],
   [
+    'speccy',
+    [
+      /\d[nu]m Technology/,
+      /\(\d+x\d+@\d+ ?\S\S\)/, // (1920x1080@60Hz)
+      /-Channel .{1,20} @ \d+/, // Dual-Channel DDR3 @ 797MHz
+      /^\s*Optical Drives$/m,
+      /^\s*\d+ ?\S\S .{1,80}\((?:SATA|SSD|Unknown|RAID)/m, // 931GB Seagate ST1000DM010 (SATA )
+      /^\s*\d{3,4} ?\S\S (?:NVIDIA|ATI) /m, // 4095MB NVIDIA GeForce GTX 970
+    ],
+  ],
+  [
     'msinfo32',
     [
       /SMBIOS/,
@@ -49,17 +60,6 @@ const FORMAT_MARKERS: readonly (readonly [ReportFormat, readonly RegExp[]])[] = 
       /\bMobo: .{1,60} model:/,
       /\bdriver: \S+ (?:v|bus.ID):/, // driver: amdgpu v: kernel
       /\bmin\/max:/,
-    ],
-  ],
-  [
-    'speccy',
-    [
-      /\d[nu]m Technology/,
-      /\(\d+x\d+@\d+ ?\S\S\)/, // (1920x1080@60Hz)
-      /-Channel .{1,20} @ \d+/, // Dual-Channel DDR3 @ 797MHz
-      /^\s*Optical Drives$/m,
-      /^\s*\d+ ?\S\S .{1,80}\((?:SATA|SSD|Unknown|RAID)/m, // 931GB Seagate ST1000DM010 (SATA )
-      /^\s*\d{3,4} ?\S\S (?:NVIDIA|ATI) /m, // 4095MB NVIDIA GeForce GTX 970
     ],
   ],
   [

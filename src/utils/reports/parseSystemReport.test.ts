@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { COMPONENT_TYPES, componentInputSchema } from '@/src/data/schemas/component';
 import { LIMITS } from '@/src/data/schemas/limits';

@@ -41,6 +41,10 @@ describe('a reported GPU', () => {
     expect(getGpuName(cpuName, gpuName)).toBe(expected);
   });
 
+  it('is a smaller variant than the standard card when its VRAM says so', () => {
+    expect(getGpuName('Core i5-8400', 'NVIDIA GeForce RTX 3050', 5.86)).toBe('GeForce RTX 3050 6GB');
+  });
+
   it('stays a list when the report names several candidates', () => {
     expect(getGpuName('Core i5-8400', 'AMD ATI Radeon RX 5600 XT / 5700/5700 XT')).toBe(
       'Radeon RX 5600 XT / 5700/5700 XT',

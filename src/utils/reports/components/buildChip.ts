@@ -1,25 +1,21 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
+import { getModelName, getVramGb } from '@/src/utils/catalog/match/variants';
 
-import { removePatterns } from '../text/cleanName';
+import { parseMemoryGb } from '../text/measurements';
 import type { ComponentFields, ReportedDevice } from '../types';
+import { buildProduct } from './buildProduct';
 import { cleanCpuName, cleanGpuName, isCandidateList } from './chipNames';
 import type { CpuContext } from './cpuContext';
 import { resolveGpuCodename } from './gpuCodenames';
-import { splitManufacturer } from './manufacturers';
 import { isVirtualGpu } from './virtualDevices';
 
-/** Drivers reserve part of the VRAM, so they report less than the marketed size. */
-const VRAM_TOLERANCE = 0.1;
-/** "6GB" */
-const VRAM_SUFFIX = / \d+ ?[GM]B$/;
-const CARD_NOUN = /\b(?:video|graphics) card\b/i;
-
+/** An unrecognized chip keeps its reported name, even a bare vendor, so that a comparison shows it as unknown. */
 function buildChip(type: ChipType, name: string, variants: readonly ChipEntry[]): ComponentFields {
   const [entry] = variants;
   return entry
     ? { name: getChipName(variants), manufacturer: entry.manufacturer }
-    : splitManufacturer({ type, name });
+    : buildProduct({ type, name });
 }
 
 export function buildCpu(device: ReportedDevice): ComponentFields {
@@ -31,26 +27,25 @@ export function buildCpu(device: ReportedDevice): ComponentFields {
 function getLaptopVariants(variants: readonly ChipEntry[]): readonly ChipEntry[] {
   const [entry] = variants;
   if (entry?.segment !== 'desktop' && entry?.segment !== 'workstation') return variants;
-  const laptopVariants = identifyChip('gpu', `${entry.name.replace(VRAM_SUFFIX, '')} Laptop GPU`);
+  const laptopVariants = identifyChip('gpu', `${getModelName(entry)} Laptop GPU`);
   return laptopVariants.length > 0 ? laptopVariants : variants;
 }
 
-function selectByVram(variants: readonly ChipEntry[], vramGb = 0): readonly ChipEntry[] {
-  const matches = variants.filter(
-    (entry) => entry.type === 'gpu' && entry.vramGb && Math.abs(vramGb / entry.vramGb - 1) <= VRAM_TOLERANCE,
+function selectByVram(variants: readonly ChipEntry[], vramGb: number | undefined): readonly ChipEntry[] {
+  const [entry] = variants;
+  if (!entry || !vramGb) return variants;
+  // Drivers reserve part of the VRAM, so they report less than the marketed size.
+  const sizeGb = Math.round(vramGb);
+  const matches = identifyChip('gpu', `${getModelName(entry)} ${sizeGb}GB`).filter(
+    (variant) => getVramGb(variant) === sizeGb,
   );
   return matches.length > 0 ? matches : variants;
 }
 
 export function buildGpu(device: ReportedDevice, cpu: CpuContext): ComponentFields | null {
-  const name =
-    resolveGpuCodename(device.name, cpu.name) ?? removePatterns(cleanGpuName(device.name), [CARD_NOUN]);
+  const name = resolveGpuCodename(device.name, cpu.name) ?? cleanGpuName(device.name);
   if (isVirtualGpu(name)) return null;
-  const variants = isCandidateList(name) ? [] : identifyChip('gpu', name);
-  const isLaptop = cpu.isLaptop ?? device.hasLaptopHint;
-  return buildChip(
-    'gpu',
-    name,
-    selectByVram(isLaptop ? getLaptopVariants(variants) : variants, device.vramGb),
-  );
+  const namedVariants = isCandidateList(name) ? [] : identifyChip('gpu', name);
+  const variants = (cpu.isLaptop ?? device.hasLaptopHint) ? getLaptopVariants(namedVariants) : namedVariants;
+  return buildChip('gpu', name, selectByVram(variants, device.vramGb ?? parseMemoryGb(device.name)));
 }

@@ -37,8 +37,12 @@ const UNDERSCORE = /_/g;
 /** A size that is a word of its own, unlike the one in "SD7SB3Q-128G-1006". */
 const SIZE_WORD = new RegExp(`(?:^|\\s)${SIZE.source}`, 'gi');
 
+function getDriveKind(text: string): string {
+  return DRIVE_KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? '';
+}
+
 function createGenericName(text: string, capacityGb: number | undefined): string {
-  const kind = DRIVE_KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? '';
+  const kind = getDriveKind(text);
   if (!capacityGb) return kind;
   const size = capacityGb % 1000 === 0 ? `${capacityGb / 1000} TB` : `${capacityGb} GB`;
   return `${size} ${kind}`.trim();
@@ -48,7 +52,8 @@ export function buildDrive(device: ReportedDevice): ComponentFields | null {
   const text = device.name.replace(UNDERSCORE, ' ');
   const sizeGb = device.capacityGb ?? parseDecimalGb(text) ?? getModelCapacityGb(text);
   const capacityGb = sizeGb && roundToMarketedGb(sizeGb);
-  const isUsbStick = (device.isRemovable || USB_DEVICE.test(text)) && (capacityGb ?? 0) <= MAX_USB_STICK_GB;
+  const isRemovable = device.isRemovable || USB_DEVICE.test(text);
+  const isUsbStick = isRemovable && !getDriveKind(text) && (capacityGb ?? 0) <= MAX_USB_STICK_GB;
   if (isUsbStick || EXCLUDED_DRIVES.some((pattern) => pattern.test(text))) return null;
 
   const { name, manufacturer } = splitManufacturer({

@@ -24,8 +24,9 @@ const SPECIFICATIONS = [
   UNITLESS_SIZE,
   MEMORY_TYPE,
   TRANSFER_RATE,
+  /\b\d{3,4} ?mhz/i, // a measured clock: 1596MHz
   /\bCL? ?\d\d\b/i, // CL16
-  /\b(?:ram|memory|kit|of|at|total|running|(?:so-?|u)?dimm|(?:single|dual|quad)[ -]channel)\b/gi,
+  /\b(?:ram|memory|kit|of|at|total|running|unknown|(?:so-?|u)?dimm|(?:single|dual|quad)[ -]channel)\b/gi,
 ];
 /** Values that a "Memory" key can hold instead of RAM. */
 const OTHER_MEMORY = /gddr|vram|ssd|hdd|nvme/i;

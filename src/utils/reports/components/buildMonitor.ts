@@ -7,7 +7,7 @@ const GENERIC_NAMES = [
   /pnp|plug.and.play|即插即用/i, // "Generic PnP Monitor" and its translations
   /^(?:generic|default|standard|digital flat|integrated|built-in|wide viewing)/i,
   /^(?:e?DP|HDMI|DVI|VGA|LVDS|DSI|XWAYLAND|DisplayPort|Virtual|rdp)(?:-[A-Z])?[\d-]*$/i, // connectors: HDMI-A-1
-  /\b0x[\da-f]{4}\b/i, // panel ids: BOE Display 0x0792
+  /\b0x[\da-f]{4}\b|^[A-Z]{3}[\dA-F]{4}$/, // panel ids: BOE Display 0x0792, BOE0792
 ];
 const MONITOR_NOUN = /\b(?:(?:curved|gaming) )*(?:monitors?|displays?)$/i;
 /** "1440p", "4K" */

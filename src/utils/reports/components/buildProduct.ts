@@ -11,7 +11,11 @@ const SPECIFICATIONS: Partial<Record<ComponentType, readonly RegExp[]>> = {
     / (?:(?:Micro|Mini|Thin Mini|XL|E)[ -]?|m)?(?:ATX|ITX|DTX|SSI [CE]EB) (?:AM|LGA|FM|s?TR|sWRX|Socket).*/i, // ATX AM4 Motherboard
     /\b(?:motherboard|mainboard|mobo)\b/i,
   ],
-  psu: [/\b80 ?(?:\+|plus).*/i, /\b(?:(?:fully |semi-|non-)modular )?(?:ATX )?(?:power supply|psu)\b/i],
+  psu: [
+    /\(\D*\)/g,
+    /\b80 ?(?:\+|plus).*/i,
+    /\b(?:(?:fully |semi-|non-)modular )?(?:ATX )?(?:power supply|psu)\b/i,
+  ],
   case: [/ (?:(?:Micro|E-?)?ATX|Mini ITX|HTPC) .*Case$/i, /\b(?:mid[ -]tower )?case$/i],
   cooler: [/ [\d.]+ CFM.*/, /(?: Liquid)? CPU Cooler$/i, / cooler$/i],
   soundcard: [/ \d+-bit \d+ kHz.*/, / Sound Card$/i],

@@ -3,7 +3,7 @@ import { BRACKETED_TEXT, removePatterns } from '../text/cleanName';
 const CPU_DETAILS = [
   BRACKETED_TEXT,
   /[@~].*/, // @ 3.60GHz
-  / (?:with|w\/) .*/i, // with Radeon Graphics
+  / (?:with|w\/|Radeon) .*/i, // with Radeon Graphics
   /\b\d+(?:st|nd|rd|th) Gen\b/i,
   /\b\d(?:[.,]\d+)? ?GHz\b/gi,
   /\b(?:\d{1,3}|dual|triple|quad|six|eight)[- ]cores?\b/i,
@@ -18,6 +18,7 @@ const GPU_DETAILS = [
   /\b[\da-f]{2}:[\da-f]{2}\.\d\b/, // bus id c1:00.0
   /\b(?:Corporation|Technologies Inc\.|Inc\.|Open Source Technology Center|nee ATI)/g,
   /\b(?:X\.Org|Mesa(?: DRI)?|Gallium [\d.]+ on|nouveau)\b/g,
+  /\b(?:video|graphics) card\b/i,
 ];
 /** "[Discrete]" from fastfetch, "[AMD/ATI]" from the PCI database */
 const NON_MODEL_BRACKETS = /\[(?:Discrete|Integrated|AMD(?:\/ATI)?)\]/g;
@@ -29,6 +30,8 @@ const REPEATED_VENDOR = /^(?:(NVIDIA|Intel) \1|(AMD)(?: AMD| ATI)+|ATI(?: ATI)? 
 /** "RX 470/480/570", "Radeon 880M / 890M", "RX 6800 XT / 6900 XT" */
 const MODEL_ALTERNATIVES =
   /\b[a-z]?\d{2,4}(?!\d| ?[gm]b)\w*(?: \w{1,6}){0,2} ?\/ ?(?:\w+ ){0,2}[a-z]?\d{2,4}(?!\d| ?[gm]b)/i;
+/** "Radeon R5/R6/R7 Graphics" */
+const TIER_ALTERNATIVES = /\bR\d\/R\d/;
 
 export function cleanCpuName(text: string): string {
   return removePatterns(text, CPU_DETAILS);
@@ -45,5 +48,5 @@ export function cleanGpuName(text: string): string {
 
 /** Linux names a GPU by listing every model that shares its device id. */
 export function isCandidateList(name: string): boolean {
-  return MODEL_ALTERNATIVES.test(name);
+  return MODEL_ALTERNATIVES.test(name) || TIER_ALTERNATIVES.test(name);
 }

@@ -27,6 +27,7 @@ const INTEGRATED_GPUS: readonly (readonly [RegExp, RegExp, string])[] = [
   [/3rd Gen Core|ivybridge/i, /i[35]-3/, 'Intel HD Graphics 2500'],
   [/haswell/i, /i[357]-4\d[0-3]\dU/, 'Intel HD Graphics 4400'],
   [/4th Gen Core|haswell/i, /i[57]-4\d{3}(?:[KSTM]|[MH]Q)?$/, 'Intel HD Graphics 4600'],
+  [/Xe Graphics \(TGL GT2/, ANY_CPU, 'Intel Iris Xe Graphics'],
   [/alder ?lake-S/i, /i[579]-12[5-9]/, 'Intel UHD Graphics 770'],
   [/alder ?lake-P (?:GT2 )?Integrated/i, /i[579]-12\d[05]0?[HPU]$/, 'Intel Iris Xe Graphics'],
 ];

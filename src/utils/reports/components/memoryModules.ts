@@ -1,7 +1,7 @@
 import { LIMITS } from '@/src/data/schemas/limits';
 
-import { parseMemoryGb, parseNumber } from '../text/measurements';
 import type { CpuContext } from './cpuContext';
+import { parseMemoryGb, parseNumber } from '../text/measurements';
 
 export interface MemoryModules {
   capacityGb: number;
@@ -23,8 +23,10 @@ const LEGACY_SIZES_GB = [3, 6, 10];
 
 /** The firmware and an integrated GPU reserve memory, so `visibleGb` is rounded up to a size that is sold. */
 export function getInstalledGb(visibleGb: number, cpu: CpuContext): number {
-  if (visibleGb % 2 === 0) return visibleGb;
-  const excludedSizesGb = cpu.name.includes('Ryzen') ? LEGACY_SIZES_GB : [];
+  const isRyzen = cpu.name.includes('Ryzen');
+  // Windows and macOS report the installed size, which can be an unusual total such as 18 GB.
+  if (visibleGb % 2 === 0 && !isRyzen) return visibleGb;
+  const excludedSizesGb = isRyzen ? LEGACY_SIZES_GB : [];
   const installedGb = INSTALLED_SIZES_GB.find(
     (sizeGb) => sizeGb >= visibleGb && !excludedSizesGb.includes(sizeGb),
   );

@@ -6,6 +6,7 @@ const NON_GPU_ADAPTERS = [
   /microsoft|майкрософт|basic (?:display|render)|standard vga/i, // fallback drivers of Windows
   /llvmpipe|softpipe|swrast|swiftshader|gdi generic/i, // software renderers
   /vmware|innotek|virtio|qxl|red hat|parallels|hyper-v/i, // virtual machines
+  /\bnpu\b|ai boost|compute accelerator/i, // neural processors, which DxDiag lists like cards
   /displaylink|usb/i,
 ];
 

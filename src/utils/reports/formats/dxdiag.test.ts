@@ -38,6 +38,10 @@ describe('a DxDiag report', () => {
     },
   );
 
+  it.each(['Intel(R) AI Boost', 'NPU Compute Accelerator Device'])('does not read %s as a GPU', (name) => {
+    expect(parseNames(`${REPORT}Card name: ${name}`, 'gpu')).toEqual(['GeForce RTX 3070']);
+  });
+
   it('keeps a GPU without a display mode and adds no monitor for it', () => {
     const text = `${REPORT}Card name: Intel(R) UHD Graphics 630\nCurrent Mode: Unknown`;
 

@@ -12,6 +12,7 @@ const DECIMAL_GB_PER_UNIT = 1.048576;
 const AUDIO_DEVICE = /^[^(]*\((?:\d+- )?(.+)\)$/;
 /** "Enum\ROOT\DISPLAY": an adapter that is created by software or attached by USB. */
 const NON_GPU_DEVICE_KEY = /^Enum\\(?:ROOT|SWD|USB)\\/i;
+const MODEL_NUMBER = /\d\d/;
 
 /** By the first three letters of `Monitor Id`. */
 const MONITOR_MANUFACTURERS: Record<string, string> = {
@@ -60,13 +61,20 @@ function readGpus(displays: readonly Row[][]): ReportedDevice[] {
   return [...gpusByKey.values()];
 }
 
-/** A record lists several monitors when they mirror one another. */
+/** `Monitor Name` is a driver's name, which is generic unless it has a model number. */
+function getMonitorName(monitor: readonly Row[]): string {
+  const driverName = getValue(monitor, 'Monitor Name');
+  return cleanName(getValue(monitor, 'Monitor Model')) || (MODEL_NUMBER.test(driverName) ? driverName : '');
+}
+
+/** A record lists several monitors when they mirror one another, and none when the monitor has no driver. */
 function readMonitors(display: readonly Row[]): ReportedDevice[] {
   const currentMode = getValue(display, 'Current Mode');
   if (!RESOLUTION.test(currentMode) || isVirtualDisplay(getValue(display, 'Card name'))) return [];
-  return splitRecords(display, 'Monitor Name').map((monitor) => ({
+  const monitors = splitRecords(display, 'Monitor Name');
+  return (monitors.length > 0 ? monitors : [display]).map((monitor) => ({
     type: 'monitor',
-    name: cleanName(getValue(monitor, 'Monitor Model')) || getValue(monitor, 'Monitor Name'),
+    name: getMonitorName(monitor),
     manufacturer: MONITOR_MANUFACTURERS[getValue(monitor, 'Monitor Id').slice(0, 3)],
     displayMode: `${getValue(monitor, 'Native Mode')} ${currentMode}`,
     refreshHz: parseNumber(currentMode, REFRESH_RATE),

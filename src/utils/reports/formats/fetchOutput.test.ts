@@ -9,7 +9,7 @@ describe('fastfetch output', () => {
       'cpu: AMD | Ryzen 9 7900X',
       'gpu: AMD | Radeon RX 7800 XT',
       'ram: 32 GB',
-      'motherboard: X670E Steel Legend',
+      'motherboard: ASRock | X670E Steel Legend',
       'os: Fedora Linux 41',
       'monitor: Dell | S2721DGF',
     ]);
@@ -18,6 +18,13 @@ describe('fastfetch output', () => {
   it('is read with terminal escape codes', () => {
     const text = fastfetch.replace(/ +(\w+): /g, '\x1b[40C\x1b[1;34m$1\x1b[0m: ');
 
+    expect(summarizeReport(text)).toEqual(summarizeReport(fastfetch));
+  });
+
+  it.each([
+    ['icons as keys', fastfetch.replace(/(?:CPU|GPU|Memory):/g, '├\uf4bc:') + '└\uf4bc: 0 B / 8.00 GiB (0%)'],
+    ['spaces as separators', fastfetch.replace(/(CPU|GPU|Memory): /g, '$1   ')],
+  ])('is read in a theme with %s', (_description, text) => {
     expect(summarizeReport(text)).toEqual(summarizeReport(fastfetch));
   });
 

@@ -59,6 +59,15 @@ Info:      Processes: 200 Memory: 900.5/15990.2MB inxi: 2.2.35`;
     expect(parseNames(text, 'gpu')).toEqual(['Radeon RX 6800 XT']);
   });
 
+  it('names a GPU that is missing from the PCI database after the renderer', () => {
+    const text = insertBefore('Network', '  API: OpenGL renderer: GeForce RTX 3080/PCIe/SSE2').replace(
+      /TU116.*\] /,
+      '',
+    );
+
+    expect(parseNames(text, 'gpu')).toEqual(['GeForce RTX 3080']);
+  });
+
   it('reads installed modules instead of the capacity of the array', () => {
     const memory = `Memory:
   Array-1: capacity: 128 GiB slots: 4

@@ -10,7 +10,8 @@ const CPU_NAME = /\b(?:Intel|AMD|Pentium|Celeron)\b.*/;
 /** "Info: 2x 8-core" */
 const SOCKET_COUNT = /: (\d)x \w+[ -]core/i;
 /** "RAM: total: 16 GiB", "Memory: 15.5 GiB" or the total of "Memory: 1005.2/7901.6MB" */
-const MEMORY_TOTAL = /\b(?:Memory|Mem|RAM): (?:total: |available: )?(?:[\d.]+\/)?([\d.,]+ ?[MG]i?B)/;
+const MEMORY_TOTAL =
+  /\b(?:Memory|Mem|RAM): (?:total: )?(?:N\/A )?(?:available: )?(?:[\d.]+\/)?([\d.,]+ ?[MG]i?B)/;
 const MEMORY_TYPE = /\b(?:LP)?DDR\d\b/;
 const LAPTOP_CHASSIS = /\b(?:Type|Device): (?:laptop|notebook|convertible)/i;
 const DIGIT = /\d/;

@@ -1,4 +1,4 @@
-import { isCandidateList } from '../components/chipNames';
+import { cleanGpuName, isCandidateList } from '../components/chipNames';
 import { DIAGONAL, parseNumber } from '../text/measurements';
 import type { ReportedDevice } from '../types';
 import { getField, getItems, getLeadingValue, getTextAfterKey } from './inxiSections';
@@ -10,19 +10,35 @@ const RESOLUTION_KEY = / resolution: /i;
 const LEADING_NUMBER = /^(\d+)/;
 /** "580" in "Radeon RX 580 Series (POLARIS10, DRM 3.33.0)" */
 const RENDERER_MODEL_NUMBER = /^[^(]*?\b(\d{3,4})/;
+/** "NVIDIA" or "NVIDIA Device 2d30" */
+const UNNAMED_DEVICE = /^\S+(?: Device \w{4})?$/;
+const NVIDIA_FAMILY = /^(?:GeForce|Quadro)/;
+const AMD_FAMILY = /^Radeon/;
 
-/** The PCI database gives one name to several models. The OpenGL renderer tells which one is installed. */
-function getGpuName(item: string, renderer: string): string {
-  const name = getLeadingValue(item);
+function getVendor(name: string): string {
+  return cleanGpuName(name).replace(NVIDIA_FAMILY, 'NVIDIA').replace(AMD_FAMILY, 'AMD').split(' ')[0] ?? '';
+}
+
+/** The PCI database can list several models for a device, or none. The OpenGL renderer names the active GPU. */
+function isRenderer(name: string, allNames: readonly string[], renderer: string): boolean {
   const modelNumber = RENDERER_MODEL_NUMBER.exec(renderer)?.[1];
-  return modelNumber && isCandidateList(name) && name.includes(modelNumber) ? renderer : name;
+  if (!modelNumber) return false;
+  if (isCandidateList(name)) return name.includes(modelNumber);
+  if (!UNNAMED_DEVICE.test(cleanGpuName(name))) return false;
+  const vendorNames = allNames.filter((otherName) => getVendor(otherName) === getVendor(renderer));
+  return vendorNames.length === 1 && vendorNames[0] === name;
 }
 
 export function readGpus(graphics: string, hasLaptopHint: boolean): ReportedDevice[] {
   const renderer = getField(graphics, 'renderer');
-  return getItems(graphics, ['Device', 'Card'])
+  const names = getItems(graphics, ['Device', 'Card'])
     .filter((item) => !USB_DEVICE.test(item))
-    .map((item) => ({ type: 'gpu', name: getGpuName(item, renderer), hasLaptopHint }));
+    .map(getLeadingValue);
+  return names.map((name) => ({
+    type: 'gpu',
+    name: isRenderer(name, names, renderer) ? renderer : name,
+    hasLaptopHint,
+  }));
 }
 
 /** Detailed output has one item per monitor; brief output lists only their resolutions. */

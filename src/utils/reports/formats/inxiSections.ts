@@ -9,6 +9,7 @@ const ITEM_START =
 const NEXT_KEY = /(?:^| )(?:(?:bus|chip|L2|clock|GLX) )?[a-z][\w/-]*(?: [([]\w+[)\]])?:(?: |$)/i;
 const WHITESPACE = /\s+/g;
 const MAX_VALUE_LENGTH = 200;
+const MAX_ITEM_COUNT = 64;
 
 /** Returns each section's text on one line, since inxi wraps fields at any word. Text before a heading is "System". */
 export function splitSections(lines: readonly string[]): Map<string, string> {
@@ -23,7 +24,7 @@ export function splitSections(lines: readonly string[]): Map<string, string> {
 
 /** Returns the text of each item of `section` whose key, without its number, is among `itemKeys`. */
 export function getItems(section: string, itemKeys: readonly string[]): string[] {
-  const starts = [...section.matchAll(ITEM_START)];
+  const starts = [...section.matchAll(ITEM_START)].slice(0, MAX_ITEM_COUNT);
   return starts.flatMap((start, index) => {
     const isRequested = itemKeys.includes(start[1] ?? start[2] ?? start[3] ?? '');
     return isRequested ? [section.slice(start.index + start[0].length, starts[index + 1]?.index).trim()] : [];

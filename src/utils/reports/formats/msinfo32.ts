@@ -8,10 +8,10 @@ import type { ReportedDevice } from '../types';
 const COLUMN_SEPARATOR = /\t\s*| {2,}/;
 /** The English keys that are read, for a pasted copy whose tabs became single spaces. */
 const ENGLISH_KEY =
-  /^(?:OS Name|System (?:Manufacturer|Model|Type)|Processor|BaseBoard \w+|\w+ Physical Memory(?: \(RAM\))?|Name|PNP Device ID|Adapter Description|Model|Bytes\/Sector|Size)(?= )/;
+  /^(?:OS Name|System (?:Manufacturer|Model|Type)|Processor|BaseBoard \w+|\w+ Physical Memory(?: \(RAM\))?|Name|PNP Device ID|Adapter (?:Type|Description)|Model|Bytes\/Sector|Size)(?= )/;
 /** ", 3900 Mhz, 8 Core(s), 16 Logical Processor(s)" */
 const PROCESSOR_DETAILS = /[,、] ?\d{3,4} ?(?:mhz|мгц).*/i;
-const WINDOWS_NAME = /\bWindows\W+(?:\d|Vista|XP|Server)/;
+const WINDOWS_NAME = /\bWindows\W+(?:\d|Vista|XP|Server)/i;
 /** "x64-based PC" */
 const SYSTEM_TYPE = /x64|x86|ARM64/i;
 /** "C:\Windows" */
@@ -28,6 +28,7 @@ const SUMMARY_ROW_COUNT = 100;
 const BIOS_ROW_COUNT = 3;
 /** Manufacturer, product and version. */
 const BOARD_ROW_COUNT = 3;
+const DISPLAY_ADAPTER_ROW_COUNT = 7;
 const DISK_ROW_COUNT = 11;
 const NETWORK_ADAPTER_ROW_COUNT = 5;
 const SECTOR_SIZES = ['512', '4096'];
@@ -74,14 +75,19 @@ function readSummary(summary: readonly Row[]): ReportedDevice[] {
   ];
 }
 
+/** Only a display adapter lists an INF file, or a type "chip, vendor compatible" before its name again. */
+function isDisplayAdapter(name: string, rowsAfterId: readonly Row[]): boolean {
+  const [adapterType = '', description, , , , infFile = ''] = rowsAfterId.map(({ value }) => value);
+  return infFile.includes('.inf') || (description === name && adapterType.includes(','));
+}
+
 /** Returns the device whose record has its distinctive row at `index`. */
 function readDevice({ value }: Row, index: number, rows: readonly Row[]): ReportedDevice[] {
   const name = rows[index - 1]?.value ?? '';
-  if (HARDWARE_ID.test(value)) {
-    // Only a display adapter repeats its name as a description and lists an INF file.
-    const isDisplayAdapter = rows[index + 2]?.value === name || rows[index + 6]?.value.includes('.inf');
-    return isDisplayAdapter && name.includes(' ') ? [{ type: 'gpu', name }] : [];
-  }
+  if (HARDWARE_ID.test(value))
+    return isDisplayAdapter(name, rows.slice(index + 1, index + DISPLAY_ADAPTER_ROW_COUNT))
+      ? [{ type: 'gpu', name }]
+      : [];
   if (SECTOR_SIZES.includes(value)) {
     const size = findValue(rows.slice(index, index + DISK_ROW_COUNT), DISK_SIZE);
     return size ? [{ type: 'storage', name, capacityGb: parseBinaryAsDecimalGb(size) }] : [];

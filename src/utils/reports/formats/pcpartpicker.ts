@@ -1,5 +1,4 @@
 import { getKeyType } from '../text/componentKeys';
-import { parseMemoryGb } from '../text/measurements';
 import { MAX_LINE_LENGTH } from '../text/splitLines';
 import { stripMarkup } from '../text/stripMarkup';
 import type { ReportedDevice } from '../types';
@@ -21,8 +20,7 @@ function joinHtmlRows(lines: readonly string[]): readonly string[] {
 function readRow(line: string): ReportedDevice[] {
   const [, key = '', name = ''] = ROW.exec(stripMarkup(line)) ?? [];
   const type = key.trim() === 'Custom' ? 'other_hw' : getKeyType(key);
-  if (!type) return [];
-  return [{ type, name, vramGb: type === 'gpu' ? parseMemoryGb(name) : undefined }];
+  return type ? [{ type, name }] : [];
 }
 
 /** Reads the Markdown, text, BBCode and HTML exports. */

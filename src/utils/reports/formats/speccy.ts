@@ -7,7 +7,7 @@ import { findPeripherals } from './findPeripherals';
 
 const SUMMARY_LINE_COUNT = 200;
 /** "45 °C", also with an undecoded degree sign */
-const TEMPERATURE = /\s\d{1,3} ?[^\w\s()-]{1,2}[CF]$/;
+const TEMPERATURE = /\s\d{1,3} ?[^\w\s()-]{1,2}[CFС](?: .*|$)/;
 /** "931GB " or "4095MB " */
 const SIZE_PREFIX = /^[\d.,]+ ?[MGTМГТ][BoБ] /;
 /** "(SATA (SSD))", "(U3E1)", "(ASUStek Computer Inc)" */
@@ -64,7 +64,7 @@ export function readSpeccy(lines: readonly string[]): ReportedDevice[] {
   const cpuSpecification = lines.find((line) => CPU_SPECIFICATION.test(line))?.replace(CPU_SPECIFICATION, '');
   // The summary can lack the CPU model. A low base clock with active Intel graphics is typical of a laptop.
   const hasLaptopHint =
-    LAPTOP_BASE_CLOCK.test(getFirstLine('cpu')) && graphicsLines.some((line) => line.startsWith('Intel'));
+    LAPTOP_BASE_CLOCK.test(getFirstLine('cpu')) && graphicsLines.some((line) => line.includes('Intel'));
   return [
     { type: 'os', name: getFirstLine('os') },
     { type: 'cpu', name: cpuSpecification ?? getFirstLine('cpu') },

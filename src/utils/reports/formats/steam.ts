@@ -18,8 +18,8 @@ const REPORT_LINE_COUNT = 400;
 /** "#### " or "- " of a report that was reformatted as Markdown. */
 const MARKDOWN_PREFIX = /^[\s#*-]+/;
 const CPU_VENDOR = /^(?:GenuineIntel|AuthenticAMD)$/;
-/** "0x6" or "3900 Mhz", which follows the vendor in a report without a CPU brand. */
-const LEADING_DIGIT = /^\d/;
+/** In an old report, the row after the vendor is not the brand. */
+const CPU_BRAND = /Intel|AMD|Pentium|Celeron/;
 /** "Windows 11 (64 bit)", "Ubuntu 24.04 (64-разрядная)" */
 const OS_ARCHITECTURE = /\((?:32|64)\D{1,15}\)$/;
 const GPU_VENDOR =
@@ -114,7 +114,7 @@ export function readSteam(lines: readonly string[]): ReportedDevice[] {
   const videoRows = rows.slice(brandIndex + 1, memoryRow && rows.indexOf(memoryRow));
   const vramGb = parseMemoryGb(videoRows.find(({ value }) => isSize(value))?.value ?? '') ?? 0;
   return [
-    { type: 'cpu', name: LEADING_DIGIT.test(brand) ? '' : brand },
+    { type: 'cpu', name: CPU_BRAND.test(brand) ? brand : '' },
     { type: 'ram', name: '', visibleGb: parseMemoryGb(memoryRow?.value ?? '') },
     { type: 'os', name: rows.find(({ key }) => OS_ARCHITECTURE.test(key))?.key ?? '' },
     readBoard(rows.slice(0, Math.max(vendorIndex, 0))),

@@ -19,7 +19,7 @@ const GPU_MODELS = [
   /^(?:(?:asus|evga|gigabyte|msi|palit|pny|zotac)\b.* )?(?:[1-5]0[5-9]0|16[56]0)(?: fe| \d+ ?gb?)?$/i, // 3080, EVGA 3080
 ];
 const MEMORY_WORD =
-  /\b(?:ram|(?:lp)?ddr\d*|memory|vengeance|ripjaws|trident|fury|ballistix)\b|[2-8]\d{3} ?(?:mhz|mt\/s)|озу/i;
+  /\b(?:ram|(?:lp)?ddr\d*|memory|vengeance|ripjaws|trident|fury|ballistix|g\.?skill)\b|[2-8]\d{3} ?(?:mhz|mt\/s)|озу/i;
 const DRIVE_WORD =
   /(?:\b|b)(?:ssd|hdd|nvme|m\.2|sata|hard ?(?:drive|disk)|storage|[eq]vo|barracuda|wd|seagate)s?\b/i;
 const POWER_SUPPLY_WORD = /\b(?:psu|power supply|80 ?(?:\+|plus)|bronze|gold|platinum|modular)/i;
@@ -36,6 +36,8 @@ const PRODUCT_NOUNS: readonly (readonly [ComponentType, RegExp])[] = [
   ],
   ['monitor', /\b(?:monitors?|ultragear|ultrasharp|odyssey)\b/i],
 ];
+/** "2TB 990 Pro", "SN850X 1TB" */
+const SIZE_AND_MODEL = /^\d+ ?[gt]b (?:\w+ )?\w*\d{3}|\d{3}\w*(?: \w+)? \d+ ?[gt]b$/i;
 const DIGIT = /\d/;
 const MULTIPLICATION_SIGN = /[x×]/gi;
 const MIN_UNLABELLED_DRIVE_GB = 500;
@@ -46,7 +48,9 @@ function getTypeBySize(text: string): ComponentType | undefined {
   if (!sizeGb) return MEMORY_KIT.test(text) && MEMORY_WORD.test(text) ? 'ram' : undefined;
   if (DRIVE_WORD.test(text)) return 'storage';
   if (MEMORY_WORD.test(text) || (MEMORY_KIT.test(text) && sizeGb <= MAX_MODULE_GB)) return 'ram';
-  return sizeGb >= MIN_UNLABELLED_DRIVE_GB && startsWithManufacturer(text) ? 'storage' : undefined;
+  return sizeGb >= MIN_UNLABELLED_DRIVE_GB && (startsWithManufacturer(text) || SIZE_AND_MODEL.test(text))
+    ? 'storage'
+    : undefined;
 }
 
 /** Returns the type of the part that `text` names without a key, or `undefined` when nothing in it tells. */

@@ -16,6 +16,10 @@ describe('a typed list', () => {
     '5700X3D | RTX 3070 | 32GB RAM',
     '5700X3D - RTX 3070 - 32GB RAM',
     '5700x3d, 3070, 32gb',
+    '| 1 | CPU | 5700X3D |\n| 2 | GPU | 3070 |\n| 3 | RAM | 32 |',
+    '5700X3D/RTX 3070/32GB RAM',
+    'CPU: AMD - Ryzen 7 (5700X3D)\nGPU: MSI - RTX 3070 Ventus 2X 8GB\nRAM: 32',
+    'CPU\n Name: Ryzen 7 5700X3D\nGPU\n Brand: Zotac\n Model: RTX 3070\n Memory: 8 GB\nRAM\n Size: 32 GB',
     'ryzen 7 5700x3d rtx 3070 32gb ram',
     'I have a Ryzen 7 5700X3D with 32 GB of RAM and an RTX 3070',
   ])('is read from %j', (text) => {
@@ -70,6 +74,17 @@ describe('a typed list', () => {
 
   it('does not read video memory as RAM', () => {
     expect(parseNames('GPU: RTX 3070 with 8 GB memory\n  Memory: 8 GB GDDR6', 'ram')).toEqual([]);
+  });
+
+  it.each([
+    ['a second computer', 'CPU: i5-8400\nRAM: 16 GB\n\nLaptop\nCPU: i5-8250U\nRAM: 8 GB'],
+    ['a later sentence', 'RAM: 16 GB\nShould I get 32 GB of RAM?'],
+  ])('does not add the RAM of %s', (_description, text) => {
+    expect(parseNames(text, 'ram')).toEqual(['16 GB']);
+  });
+
+  it('finds nothing in a note whose keys only resemble parts', () => {
+    expect(summarizeReport('Case: 24-1001\nDrive: 45 minutes\nVideo: on Monday')).toEqual([]);
   });
 
   it('keeps a keyed part that the catalog lacks', () => {

@@ -1,7 +1,9 @@
 import type { ComponentType } from '@/src/data/schemas/component';
 
+import { startsWithManufacturer } from '../components/manufacturers';
 import { getKeyType } from '../text/componentKeys';
 import type { ReportedDevice } from '../types';
+import { classifyText } from './classifyText';
 import { readFields } from './readFields';
 import { splitKeyedDevices, splitUnkeyedDevices } from './splitDevices';
 import type { Field } from './splitFields';
@@ -13,6 +15,14 @@ const MAX_LIST_LINE_COUNT = 300;
 const DRIVE_KIND = /ssd|hdd|nvme/i;
 /** A further mention of one of these without a key refers to the same part. */
 const SINGLE_MENTION_TYPES: readonly ComponentType[] = ['cpu', 'ram', 'motherboard', 'psu', 'case', 'os'];
+/** Keys that also occur in text that is not about a computer. */
+const AMBIGUOUS_LABEL =
+  /^(?:board|cam|camera|case|chip|display|drive|edition|fan|power|screen|speaker|tower|video|wheel)s?$/i;
+
+function isComputerPart({ label, type, value }: Field): boolean {
+  if (!type) return false;
+  return !AMBIGUOUS_LABEL.test(label) || startsWithManufacturer(value) || classifyText(value) !== undefined;
+}
 
 /** "| CPU | GPU | RAM |" */
 function isTableHeader({ value }: Field): boolean {
@@ -37,7 +47,7 @@ function readKeyedField({ label, type, value }: Field): ReportedDevice[] {
 export function readFreeform(lines: readonly string[]): ReportedDevice[] {
   const listLines = lines.slice(0, MAX_LIST_LINE_COUNT).join('\n').slice(0, MAX_LIST_LENGTH).split('\n');
   const fields = selectFirstComputer(readFields(listLines).filter((field) => !isTableHeader(field)));
-  const devices = fields.flatMap(readKeyedField);
+  const devices = fields.some(isComputerPart) ? fields.flatMap(readKeyedField) : [];
   const hasKeyedGpu = devices.some(({ type }) => type === 'gpu');
   for (const device of fields
     .filter(({ type }) => !type)

@@ -1,7 +1,7 @@
 import type { ComponentType } from '@/src/data/schemas/component';
 
 import { splitManufacturer, startsWithManufacturer } from '../components/manufacturers';
-import { DIAGONAL, parseMemoryGb, REFRESH_RATE, RESOLUTION } from '../text/measurements';
+import { DIAGONAL, REFRESH_RATE, RESOLUTION } from '../text/measurements';
 import { splitQuantity } from '../text/splitQuantity';
 import type { ReportedDevice } from '../types';
 import { classifyText } from './classifyText';
@@ -23,6 +23,8 @@ const AMBIGUOUS_DETAILS: Partial<Record<ComponentType, RegExp>> = {
 };
 /** The last part of "5600X, 3070, 32gb". A smaller size could be VRAM and a larger one a drive. */
 const BARE_MEMORY_SIZE = /^(?:16|32|48|64|96) ?gb?$/i;
+/** A chip whose model number is in parentheses: "Intel Core i7 (9700K)" */
+const PARENTHESIZED_MODEL = /^((?:\D|\d(?!\d\d))*?)\(([a-z\d -]*\d{3}[a-z\d ]{0,9})\)/i;
 /** Longer text without a key is a sentence, which would make a poor name. */
 const MAX_NAME_WORD_COUNT = 14;
 
@@ -35,16 +37,16 @@ function isFurtherDevice(previous: ReportedDevice, fragment: string, fullText: s
   const measurements = UNIQUE_MEASUREMENTS[previous.type] ?? [];
   return (
     (splitManufacturer(previous).manufacturer !== undefined &&
-      startsWithManufacturer(splitQuantity(fragment).name)) ||
+      startsWithManufacturer(splitQuantity(previous.type, fragment).name)) ||
     measurements.some((pattern) => pattern.test(previous.name) && pattern.test(fragment))
   );
 }
 
-function readQuantity(device: ReportedDevice): ReportedDevice {
-  // A memory kit has its own notation.
-  if (device.type === 'ram') return device;
-  const vramGb = device.type === 'gpu' ? parseMemoryGb(device.name) : undefined;
-  return { ...device, ...splitQuantity(device.name), vramGb };
+function normalizeDevice({ type, name }: ReportedDevice): ReportedDevice {
+  // A memory kit has its own notation for the quantity.
+  if (type === 'ram') return { type, name };
+  const isChip = type === 'cpu' || type === 'gpu';
+  return { type, ...splitQuantity(type, isChip ? name.replace(PARENTHESIZED_MODEL, '$1 $2') : name) };
 }
 
 /** Returns the devices in the value of a key. The first is of `keyType`; others may be of any type. */
@@ -61,7 +63,7 @@ export function splitKeyedDevices(text: string, keyType: ComponentType): Reporte
       previous.name += startsWithManufacturer(fragment) ? ` ${fragment}` : ` (${fragment})`;
     }
   }
-  return devices.map(readQuantity);
+  return devices.map(normalizeDevice);
 }
 
 /** Returns the devices in `text` that their own words identify. */
@@ -73,6 +75,6 @@ export function splitUnkeyedDevices(text: string): ReportedDevice[] {
   const isMemoryImplied = types.includes('cpu') && !types.includes('ram');
   return fragments.flatMap((name, index) => {
     const type = isMemoryImplied && BARE_MEMORY_SIZE.test(name) ? 'ram' : types[index];
-    return type ? [readQuantity({ type, name })] : [];
+    return type ? [normalizeDevice({ type, name })] : [];
   });
 }

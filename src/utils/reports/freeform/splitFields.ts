@@ -1,10 +1,10 @@
 import type { ComponentType } from '@/src/data/schemas/component';
 
+import { classifyText } from './classifyText';
+import { splitFragments } from './splitFragments';
 import { startsWithManufacturer } from '../components/manufacturers';
 import { BRACKETED_TEXT } from '../text/cleanName';
 import { getKeyType } from '../text/componentKeys';
-import { classifyText } from './classifyText';
-import { splitFragments } from './splitFragments';
 
 export interface Field {
   /** The text before the separator. Empty for text without a key. */

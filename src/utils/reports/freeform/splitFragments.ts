@@ -1,14 +1,16 @@
+import { classifyText } from './classifyText';
 import { removePatterns } from '../text/cleanName';
 
 const SEPARATORS = [
   /[;|•·、\t]/,
   /,(?!\d{1,3}\b|\d{1,3} ?[gt]b)/, // not the comma in "1,5 TB"
   /\.\s/,
-  /\s(?:\/\/?|[+&-])\s/,
+  /\s(?:\/\/?|[+&])\s/,
   /\s(?:and|with|und|mit|et|avec|и)\s/,
 ];
 /** Parentheses are matched first, so that a separator inside them is skipped. */
 const SEPARATOR = new RegExp(`(\\([^()]*\\))|${SEPARATORS.map(({ source }) => source).join('|')}`, 'gi');
+const WEAK_SEPARATOR = / - |\//;
 
 /** Boundaries between parts that have no spaced separator. Group 1 ends the first part. */
 const IMPLICIT_BOUNDARIES = [
@@ -23,11 +25,18 @@ const INTRODUCTION =
 /** Words of a sentence that are no part of a name: "an old Seagate one is 2TB" */
 const FILLER_WORD = /\b(?:(?:one )?is|other|random|some|old|cheap)\b/g;
 
+/** Splits "5600X/RTX 3070", but not "EVGA - GTX 1080" or "Wi-Fi/BT". */
+function splitAtWeakSeparators(text: string): string[] {
+  const fragments = text.split(WEAK_SEPARATOR);
+  return fragments.length > 1 && fragments.filter(classifyText).length > 1 ? fragments : [text];
+}
+
 /** Splits `text` wherever one part could end and another begin. */
 export function splitFragments(text: string): string[] {
   return IMPLICIT_BOUNDARIES.reduce((result, boundary) => result.replace(boundary, '$1;'), text)
     .replace(SEPARATOR, (_separator, parenthesized?: string) => parenthesized ?? '\n')
     .split('\n')
+    .flatMap(splitAtWeakSeparators)
     .map((fragment) => removePatterns(fragment, [INTRODUCTION, FILLER_WORD]))
     .filter(Boolean);
 }

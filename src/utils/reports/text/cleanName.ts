@@ -1,6 +1,7 @@
 const PRIVATE_DETAILS = [
   /\b(?:s\/n|serial(?! ata)|seriennummer|service tag|(?:product|licen[cs]e) (?:key|id))\b.*/gi, // S/N: 4C530001
   /\b(?:sn|key|user(?:name)?|owner|host(?:name)?) ?[:#=].*/gi, // hostname: study-pc
+  /\b\w{1,20}['’]s /g, // Owner's headset
   /\b(?:https?:\/\/|www\.)\S+/gi,
   /\b[\w.+-]{1,40}@[a-z][\w.-]*/gi, // owner@example.com, owner@study-pc
   /\b\d{1,3}(?:\.\d{1,3}){3}(?:\/\d+)?\b/g, // 192.0.2.1/24

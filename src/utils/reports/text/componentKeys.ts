@@ -55,7 +55,7 @@ const KEYS_BY_TYPE: Record<ComponentType, string> = {
 
 /** Words that qualify a label: "Second monitor", "Installed RAM", "CPU model" */
 const QUALIFIER =
-  /\b(?:my|main|primary|second(?:ary)?|third|\d(?:st|nd|rd)|extra|additional|(?:in|ex)ternal|installed|total|integrated|dedicated|discrete|system|pc|model|name)\b/g;
+  /\b(?:my|main|primary|second(?:ary)?|third|\d(?:st|nd|rd)|extra|additional|(?:in|ex)ternal|installed|total|integrated|dedicated|discrete|system|pc|model|name|specs)\b/g;
 const NON_LETTER = /\P{L}/gu;
 const PLURAL_SUFFIX = /s$/;
 const MAX_KEY_LENGTH = 40;
