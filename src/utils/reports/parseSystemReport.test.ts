@@ -65,6 +65,10 @@ describe('parseSystemReport', () => {
     expect(parseNames('Microphone: R\uFFFDDE NT1', 'microphone')).toEqual(['R\uFFFDDE NT1']);
   });
 
+  it('drops a part whose name is only half of a surrogate pair', () => {
+    expect(parseSystemReport('Mouse: Logitech \ud83d')).toBeNull();
+  });
+
   it('drops an undecodable trademark sign', () => {
     expect(parseNames('Network card: Intel\uFFFD AX210', 'network')).toEqual(['AX210']);
   });

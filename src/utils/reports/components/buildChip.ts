@@ -1,6 +1,7 @@
+import { getGpuEntries } from '@/src/data/catalog/gpus/getGpuEntries';
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
-import { getModelName, getVramGb } from '@/src/utils/catalog/match/variants';
+import { getModelName } from '@/src/utils/catalog/match/variants';
 
 import { parseMemoryGb } from '../text/measurements';
 import type { ComponentFields, ReportedDevice } from '../types';
@@ -36,9 +37,8 @@ function selectByVram(variants: readonly ChipEntry[], vramGb: number | undefined
   if (!entry || !vramGb) return variants;
   // Drivers reserve part of the VRAM, so they report less than the marketed size.
   const sizeGb = Math.round(vramGb);
-  const matches = identifyChip('gpu', `${getModelName(entry)} ${sizeGb}GB`).filter(
-    (variant) => getVramGb(variant) === sizeGb,
-  );
+  const modelName = getModelName(entry);
+  const matches = getGpuEntries().filter((gpu) => gpu.vramGb === sizeGb && getModelName(gpu) === modelName);
   return matches.length > 0 ? matches : variants;
 }
 

@@ -58,10 +58,11 @@ function getValidNumber(fields: ComponentFields, field: NumericField): number | 
 
 function buildComponent(device: ReportedDevice, cpu: CpuContext): ComponentInput[] {
   const fields = buildFields(device, cpu);
-  if (!fields?.name) return [];
+  const name = truncateText(fields?.name ?? '', LIMITS.componentNameLength);
+  if (!fields || !name) return [];
   return [
     createComponentInput(device.type, {
-      name: truncateText(fields.name, LIMITS.componentNameLength),
+      name,
       manufacturer: truncateText(fields.manufacturer ?? '', LIMITS.manufacturerLength) || null,
       quantity: fields.quantity ?? device.quantity ?? 1,
       capacityGb: getValidNumber(fields, 'capacityGb'),

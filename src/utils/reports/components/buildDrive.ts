@@ -1,7 +1,7 @@
 import { BRACKETED_TEXT, removePatterns } from '../text/cleanName';
-import { parseDecimalGb, SIZE } from '../text/measurements';
+import { SIZE } from '../text/measurements';
 import type { ComponentFields, ReportedDevice } from '../types';
-import { getModelCapacityGb, roundToMarketedGb } from './driveCapacity';
+import { getModelCapacityGb, parseDriveSizeGb, roundToMarketedGb } from './driveCapacity';
 import { splitManufacturer } from './manufacturers';
 
 const EXCLUDED_DRIVES = [
@@ -50,7 +50,7 @@ function createGenericName(text: string, capacityGb: number | undefined): string
 
 export function buildDrive(device: ReportedDevice): ComponentFields | null {
   const text = device.name.replace(UNDERSCORE, ' ');
-  const sizeGb = device.capacityGb ?? parseDecimalGb(text) ?? getModelCapacityGb(text);
+  const sizeGb = device.capacityGb ?? parseDriveSizeGb(text) ?? getModelCapacityGb(text);
   const capacityGb = sizeGb && roundToMarketedGb(sizeGb);
   const isRemovable = device.isRemovable || USB_DEVICE.test(text);
   const isUsbStick = isRemovable && !getDriveKind(text) && (capacityGb ?? 0) <= MAX_USB_STICK_GB;

@@ -7,7 +7,8 @@ import {
   divideIntoModules,
   getInstalledGb,
   MEMORY_KIT,
-  MODULE_COUNT,
+  MULTIPLIER,
+  STICK_COUNT,
   parseMemoryModules,
   UNITLESS_SIZE,
 } from './memoryModules';
@@ -19,7 +20,8 @@ const TRANSFER_RATE = /(?:@ ?|-|\b)([1-9]\d(?:00|33|66|67))(?: ?(?:mhz|mt\/s|Ð¼Ð
 const SPECIFICATIONS = [
   BRACKETED_TEXT,
   MEMORY_KIT,
-  MODULE_COUNT,
+  MULTIPLIER,
+  STICK_COUNT,
   new RegExp(SIZE, 'gi'),
   UNITLESS_SIZE,
   MEMORY_TYPE,

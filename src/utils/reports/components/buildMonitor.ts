@@ -38,13 +38,13 @@ export function buildMonitor(device: ReportedDevice): ComponentFields {
     REFRESH_RATE,
   ]);
   const { name, manufacturer } = splitManufacturer({ ...device, name: model });
-  const sizeInch = device.sizeInch ?? parseNumber(device.name, DIAGONAL) ?? 0;
+  const sizeInch = Math.round((device.sizeInch ?? parseNumber(device.name, DIAGONAL) ?? 0) * 10) / 10;
   const refreshHz = device.refreshHz ?? parseNumber(device.name, REFRESH_RATE);
+  const fallbackName = sizeInch ? `${sizeInch}"` : removePatterns(text, [MONITOR_NOUN]);
   return {
-    name:
-      name || (getResolutionName(device.displayMode ?? device.name) ?? removePatterns(text, [MONITOR_NOUN])),
+    name: name || (getResolutionName(device.displayMode ?? device.name) ?? fallbackName),
     manufacturer,
-    sizeInch: sizeInch >= MIN_DIAGONAL_INCHES ? Math.round(sizeInch * 10) / 10 : undefined,
+    sizeInch: sizeInch >= MIN_DIAGONAL_INCHES ? sizeInch : undefined,
     refreshHz: refreshHz && roundRefreshRate(refreshHz),
   };
 }

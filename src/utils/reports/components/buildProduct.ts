@@ -12,7 +12,7 @@ const SPECIFICATIONS: Partial<Record<ComponentType, readonly RegExp[]>> = {
     /\b(?:motherboard|mainboard|mobo)\b/i,
   ],
   psu: [
-    /\(\D*\)/g,
+    /\((?!20\d\d\)).*/,
     /\b80 ?(?:\+|plus).*/i,
     /\b(?:(?:fully |semi-|non-)modular )?(?:ATX )?(?:power supply|psu)\b/i,
   ],

@@ -1,3 +1,5 @@
+import { parseBinaryAsDecimalGb, parseDecimalGb } from '../text/measurements';
+
 const MARKETED_SIZES_GB = [
   16, 32, 40, 60, 64, 80, 120, 128, 160, 180, 240, 250, 256, 275, 300, 320, 400, 480, 500, 512, 525, 640, 750,
   960, 1000, 1500, 1920, 2000, 3000, 3840, 4000, 5000, 6000, 8000, 10_000, 12_000, 14_000, 16_000, 18_000,
@@ -8,6 +10,7 @@ const MAX_TERABYTE_RATIO = 1.026;
 const MAX_GIGABYTE_RATIO = 1.005;
 /** Speccy truncates to whole GiB, which is up to 6% of a small drive. */
 const MIN_MEASURED_RATIO = 0.93;
+const MIN_CONVERTED_RATIO = 0.99;
 
 /** Part number conventions, each with the GB per unit of its first group. */
 const MODEL_CAPACITIES: readonly (readonly [RegExp, number])[] = [
@@ -32,6 +35,14 @@ export function roundUpToMarketedGb(sizeGb: number): number {
 export function roundToMarketedGb(sizeGb: number): number {
   const marketedGb = roundUpToMarketedGb(sizeGb);
   return sizeGb >= marketedGb * MIN_MEASURED_RATIO ? marketedGb : Math.round(sizeGb);
+}
+
+/** Returns the size in `text` in decimal GB. A size that no drive is sold at may be copied from Windows: "932 GB". */
+export function parseDriveSizeGb(text: string): number | undefined {
+  const decimalGb = parseDecimalGb(text);
+  if (!decimalGb || MARKETED_SIZES_GB.includes(decimalGb)) return decimalGb;
+  const convertedGb = parseBinaryAsDecimalGb(text);
+  return convertedGb >= roundUpToMarketedGb(convertedGb) * MIN_CONVERTED_RATIO ? convertedGb : decimalGb;
 }
 
 export function getModelCapacityGb(model: string): number | undefined {

@@ -3,15 +3,17 @@ import { LIMITS } from '@/src/data/schemas/limits';
 import type { CpuContext } from './cpuContext';
 import { parseMemoryGb, parseNumber } from '../text/measurements';
 
-export interface MemoryModules {
+interface MemoryModules {
   capacityGb: number;
   quantity: number;
 }
 
 /** "2x16", "2 x 16 GB", "16GB x 4", "8G*2" */
 export const MEMORY_KIT = /\b(\d{1,3}) ?(gi?[bo]?|гб)? ?[x×*х] ?(\d{1,3})(?!\d) ?(gi?[bo]?\b|гб|mb)?/i;
-/** "2x" in "2x Kingston Fury 16GB", "x2" at the end, or "2 sticks of" */
-export const MODULE_COUNT = /^([1-8]) ?[xX×] |\s(?:[x×] ?|X )([1-8])$|\b([1-8]) (?:sticks|modules)(?: of)?/;
+/** Multiplies the stated size: "2x Kingston Fury 16GB", "16GB DDR4 x2", "2 sticks of 8GB" */
+export const MULTIPLIER = /^([1-8]) ?[xX×] |\s(?:[x×] ?|X )([1-8])$|\b([1-8]) (?:sticks|modules) of/;
+/** Divides the stated size: "16 GB, 2 sticks" */
+export const STICK_COUNT = /\b([1-8]) (?:sticks|modules)(?! of)/;
 /** The whole value of "RAM: 16" or "RAM: 16 DDR4" */
 export const UNITLESS_SIZE = /^(\d{1,3})(?: |$)/;
 
@@ -51,21 +53,25 @@ function parseKit(text: string): MemoryModules | undefined {
     : undefined;
 }
 
+function parseCount(text: string): number {
+  return Number(MULTIPLIER.exec(text)?.slice(1).find(Boolean) ?? 1);
+}
+
 export function parseMemoryModules(text: string, cpu: CpuContext): MemoryModules | undefined {
   const kit = parseKit(text);
   if (kit) {
     // "64 GB (2x16GB, two kits)": the stated total decides the module count.
-    const moduleCount = (parseMemoryGb(text.replace(MEMORY_KIT, ' ')) ?? 0) / kit.capacityGb;
-    return Number.isInteger(moduleCount) && moduleCount > kit.quantity
-      ? { ...kit, quantity: moduleCount }
-      : kit;
+    const remainder = text.replace(MEMORY_KIT, ' ');
+    const moduleCount = (parseMemoryGb(remainder) ?? 0) / kit.capacityGb;
+    if (Number.isInteger(moduleCount) && moduleCount > kit.quantity) return { ...kit, quantity: moduleCount };
+    return { ...kit, quantity: kit.quantity * parseCount(remainder) };
   }
   const sizeGb = parseMemoryGb(text) ?? parseNumber(text, UNITLESS_SIZE);
   if (!sizeGb) return undefined;
   const modules = divideIntoModules(Number.isInteger(sizeGb * 2) ? sizeGb : getInstalledGb(sizeGb, cpu));
-  const [countText = '', ...counts] = MODULE_COUNT.exec(text) ?? [];
-  const count = Number(counts.find(Boolean) ?? 1);
-  // "16 GB, 2 sticks" states the total, while "2 sticks of 8 GB" and "2x Fury 8 GB" state the module size.
-  const isTotalStated = countText.endsWith('s');
-  return { capacityGb: modules.capacityGb / (isTotalStated ? count : 1), quantity: modules.quantity * count };
+  const stickCount = parseNumber(text, STICK_COUNT) ?? 1;
+  return {
+    capacityGb: modules.capacityGb / stickCount,
+    quantity: modules.quantity * stickCount * parseCount(text),
+  };
 }

@@ -16,6 +16,9 @@ describe('a typed list', () => {
     '5700X3D | RTX 3070 | 32GB RAM',
     '5700X3D - RTX 3070 - 32GB RAM',
     '5700x3d, 3070, 32gb',
+    'My PC (5700X3D, RTX 3070, 32GB RAM) is slow',
+    '5700X3D - RTX 3070 - 32GB 3600 MT/s',
+    '| CPU | AMD | Ryzen 7 5700X3D |\n| GPU | RTX 3070 | 8GB 7000MHz |\n| RAM | 32 GB |',
     '| 1 | CPU | 5700X3D |\n| 2 | GPU | 3070 |\n| 3 | RAM | 32 |',
     '5700X3D/RTX 3070/32GB RAM',
     'CPU: AMD - Ryzen 7 (5700X3D)\nGPU: MSI - RTX 3070 Ventus 2X 8GB\nRAM: 32',
@@ -45,6 +48,7 @@ describe('a typed list', () => {
   it.each([
     ['Storage: 1TB NVMe + 2TB HDD', ['1 × 1000', '1 × 2000']],
     ['Storage: 512GB SSD+1,5 TB HDD', ['1 × 512', '1 × 1500']],
+    ['Storage: 477 GB SSD, 1.82 TB HDD', ['1 × 512', '1 × 2000']],
     ['SSD: Kingston NV2 500GB x 2', ['2 × 500']],
     ['HDD: 3x 4TB WD Red', ['3 × 4000']],
     ['SSD: Lexar NM790 2TB PCIe 4.0 x4', ['1 × 2000']],
@@ -54,6 +58,10 @@ describe('a typed list', () => {
     const drives = parseComponents(text, 'storage');
 
     expect(drives.map(({ quantity, capacityGb }) => `${quantity} × ${capacityGb}`)).toEqual(expected);
+  });
+
+  it('reads a sum as separate modules', () => {
+    expect(parseNames('RAM: 8 + 16 GB', 'ram')).toEqual(['8 GB', '16 GB']);
   });
 
   it('separates monitors at slashes', () => {
@@ -78,6 +86,7 @@ describe('a typed list', () => {
 
   it.each([
     ['a second computer', 'CPU: i5-8400\nRAM: 16 GB\n\nLaptop\nCPU: i5-8250U\nRAM: 8 GB'],
+    ['the limit of the board', 'Board: MSI B450, up to 64GB DDR4\nRAM: 16 GB'],
     ['a later sentence', 'RAM: 16 GB\nShould I get 32 GB of RAM?'],
   ])('does not add the RAM of %s', (_description, text) => {
     expect(parseNames(text, 'ram')).toEqual(['16 GB']);

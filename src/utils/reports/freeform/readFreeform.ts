@@ -36,9 +36,9 @@ function selectFirstComputer(fields: readonly Field[]): Field[] {
   return fields.slice(0, repeatedCpu && fields.indexOf(repeatedCpu));
 }
 
-function readKeyedField({ label, type, value }: Field): ReportedDevice[] {
+function readDevices({ label, type, value }: Field): ReportedDevice[] {
   const driveKind = DRIVE_KIND.exec(label)?.[0];
-  return (type ? splitKeyedDevices(value, type) : []).map((device) =>
+  return (type ? splitKeyedDevices(value, type) : splitUnkeyedDevices(value)).map((device) =>
     device.type === 'storage' && driveKind ? { ...device, name: `${device.name} (${driveKind})` } : device,
   );
 }
@@ -47,14 +47,17 @@ function readKeyedField({ label, type, value }: Field): ReportedDevice[] {
 export function readFreeform(lines: readonly string[]): ReportedDevice[] {
   const listLines = lines.slice(0, MAX_LIST_LINE_COUNT).join('\n').slice(0, MAX_LIST_LENGTH).split('\n');
   const fields = selectFirstComputer(readFields(listLines).filter((field) => !isTableHeader(field)));
-  const devices = fields.some(isComputerPart) ? fields.flatMap(readKeyedField) : [];
-  const hasKeyedGpu = devices.some(({ type }) => type === 'gpu');
-  for (const device of fields
-    .filter(({ type }) => !type)
-    .flatMap(({ value }) => splitUnkeyedDevices(value))) {
-    const isRepeated =
-      SINGLE_MENTION_TYPES.includes(device.type) && devices.some(({ type }) => type === device.type);
-    if (!isRepeated && !(device.type === 'gpu' && hasKeyedGpu)) devices.push(device);
+  const partFields = fields.some(isComputerPart) ? fields : fields.filter(({ type }) => !type);
+  const keyedTypes = new Set(partFields.map(({ type }) => type));
+  const devices: ReportedDevice[] = [];
+  const isRepeatedMention = ({ type }: ReportedDevice): boolean =>
+    SINGLE_MENTION_TYPES.includes(type)
+      ? keyedTypes.has(type) || devices.some((device) => device.type === type)
+      : type === 'gpu' && keyedTypes.has(type);
+  for (const field of partFields) {
+    for (const device of readDevices(field)) {
+      if (device.type === field.type || !isRepeatedMention(device)) devices.push(device);
+    }
   }
   return devices;
 }

@@ -19,14 +19,21 @@ const TYPES_WITH_DETAILS: readonly ComponentType[] = ['gpu', 'ram', 'storage', '
 /** Details that resemble another device: "Ryzen 7 5800H with Radeon Graphics", "RTX 3060 with 12 GB memory". */
 const AMBIGUOUS_DETAILS: Partial<Record<ComponentType, RegExp>> = {
   cpu: /^radeon.*(?:graphics|gfx)/i,
-  gpu: /^\d+ ?[gm]b (?:of )?(?:video |dedicated )?memory/i,
+  gpu: /^\d+ ?[gm]b(?!.*\b(?:ram|ddr|ssd|hdd|nvme))/i,
 };
 /** The last part of "5600X, 3070, 32gb". A smaller size could be VRAM and a larger one a drive. */
 const BARE_MEMORY_SIZE = /^(?:16|32|48|64|96) ?gb?$/i;
 /** A chip whose model number is in parentheses: "Intel Core i7 (9700K)" */
 const PARENTHESIZED_MODEL = /^((?:\D|\d(?!\d\d))*?)\(([a-z\d -]*\d{3}[a-z\d ]{0,9})\)/i;
+/** "8+16", "8 + 16 GB" */
+const MEMORY_SUM = /^(\d{1,2}) ?\+ ?(\d{1,2})(?: ?gb?)?\b/i;
 /** Longer text without a key is a sentence, which would make a poor name. */
 const MAX_NAME_WORD_COUNT = 14;
+
+/** The first column of "AMD | Ryzen 5 3600" */
+function isBareManufacturer(device: ReportedDevice): boolean {
+  return splitManufacturer(device).name === '';
+}
 
 function isFurtherDevice(previous: ReportedDevice, fragment: string, fullText: string): boolean {
   if (previous.type === 'cpu' || previous.type === 'motherboard') return false;
@@ -52,11 +59,12 @@ function normalizeDevice({ type, name }: ReportedDevice): ReportedDevice {
 /** Returns the devices in the value of a key. The first is of `keyType`; others may be of any type. */
 export function splitKeyedDevices(text: string, keyType: ComponentType): ReportedDevice[] {
   const devices: ReportedDevice[] = [];
-  for (const fragment of splitFragments(text)) {
+  for (const fragment of splitFragments(keyType === 'ram' ? text.replace(MEMORY_SUM, '$1GB + $2GB') : text)) {
     const previous = devices.at(-1);
     const type = AMBIGUOUS_DETAILS[keyType]?.test(fragment) ? keyType : classifyText(fragment);
     if (!previous) devices.push({ type: keyType, name: fragment });
     else if (type && type !== previous.type) devices.push({ type, name: fragment });
+    else if (type && isBareManufacturer(previous)) previous.name += ` ${fragment}`;
     else if (isFurtherDevice(previous, fragment, text)) devices.push({ type: previous.type, name: fragment });
     else if (TYPES_WITH_DETAILS.includes(previous.type)) {
       // A detail in parentheses gives its numbers and stays out of the name.

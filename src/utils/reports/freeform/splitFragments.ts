@@ -10,7 +10,9 @@ const SEPARATORS = [
 ];
 /** Parentheses are matched first, so that a separator inside them is skipped. */
 const SEPARATOR = new RegExp(`(\\([^()]*\\))|${SEPARATORS.map(({ source }) => source).join('|')}`, 'gi');
-const WEAK_SEPARATOR = / - |\//;
+/** Not the slash of "MT/s" */
+const WEAK_SEPARATOR = / - |\/(?!s\b)/;
+const PARENTHESIZED_TEXT = /\(([^()]*)\)/g;
 
 /** Boundaries between parts that have no spaced separator. Group 1 ends the first part. */
 const IMPLICIT_BOUNDARIES = [
@@ -31,9 +33,20 @@ function splitAtWeakSeparators(text: string): string[] {
   return fragments.length > 1 && fragments.filter(classifyText).length > 1 ? fragments : [text];
 }
 
+/** The parentheses of "my PC (5600X, RTX 3070)" hold parts, not the details of one part. */
+function unwrapPartLists(text: string): string {
+  return text.replace(PARENTHESIZED_TEXT, (parenthesized, content: string) => {
+    const types = content.split(',').map(classifyText);
+    return types.includes('cpu') && types.filter(Boolean).length > 1 ? `;${content};` : parenthesized;
+  });
+}
+
 /** Splits `text` wherever one part could end and another begin. */
 export function splitFragments(text: string): string[] {
-  return IMPLICIT_BOUNDARIES.reduce((result, boundary) => result.replace(boundary, '$1;'), text)
+  return IMPLICIT_BOUNDARIES.reduce(
+    (result, boundary) => result.replace(boundary, '$1;'),
+    unwrapPartLists(text),
+  )
     .replace(SEPARATOR, (_separator, parenthesized?: string) => parenthesized ?? '\n')
     .split('\n')
     .flatMap(splitAtWeakSeparators)
