@@ -4,63 +4,63 @@ import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { memoize } from './memoize';
 import { type ModelName, readModelName } from './readModelName';
+import { isModelNumber } from './text/token';
 import { tokenize } from './text/tokenize';
-
-/** The name or one alias of an entry. */
-export interface EntryLabel {
-  entry: ChipEntry;
-  label: string;
-}
 
 export interface Candidate {
   entry: ChipEntry;
   name: ModelName;
 }
 
-interface ChipIndex {
-  entries: readonly ChipEntry[];
-  labelsByNumber: Map<number, EntryLabel[]>;
-  /** Filled on lookup, so first use tokenizes only the names that a text asks for. */
-  candidatesByNumber: Map<number, Candidate[]>;
+/** The name or one alias of an entry. */
+interface EntryLabel {
+  entry: ChipEntry;
+  label: string;
+  /** Set on lookup, so first use tokenizes only the names that a text asks for. */
+  candidate: Candidate | null;
 }
 
-/** The first model number of a name, not its memory size: "8800" in "GeForce 8800 GTS 512MB". */
-const MODEL_NUMBER = /\d\d(?:\d+(?!\d|MB)|-100)/;
+/** The first model number of a name: "8800" in "GeForce 8800 GT 512MB", "78-100" in "Snapdragon X1E-78-100". */
+const MODEL_NUMBER = /\d\d(?:\d+|-100)/;
 /** The key of names without a model number: "Radeon VII". */
 export const NO_NUMBER = 0;
+
+export function getChipEntries(type: ChipType): readonly ChipEntry[] {
+  return type === 'cpu' ? getCpuEntries() : getGpuEntries();
+}
 
 export function getModelNumber(label: string): number {
   return Number(MODEL_NUMBER.exec(label)?.[0].replace('-', '') ?? NO_NUMBER);
 }
 
-export const getChipIndex = memoize((type: ChipType): ChipIndex => {
-  const entries: readonly ChipEntry[] = type === 'cpu' ? getCpuEntries() : getGpuEntries();
+export const getLabelsByNumber = memoize((type: ChipType): ReadonlyMap<number, readonly EntryLabel[]> => {
   const labelsByNumber = new Map<number, EntryLabel[]>();
   const addLabel = (entry: ChipEntry, label: string): void => {
     const number = getModelNumber(label);
     const labels = labelsByNumber.get(number);
-    if (labels) labels.push({ entry, label });
-    else labelsByNumber.set(number, [{ entry, label }]);
+    if (labels) labels.push({ entry, label, candidate: null });
+    else labelsByNumber.set(number, [{ entry, label, candidate: null }]);
   };
-  entries.forEach((entry) => {
+  getChipEntries(type).forEach((entry) => {
     addLabel(entry, entry.name);
-    entry.aliases.forEach((alias) => addLabel(entry, alias));
+    if (entry.aliases.length > 0) entry.aliases.forEach((alias) => addLabel(entry, alias));
   });
-  return { entries, labelsByNumber, candidatesByNumber: new Map() };
+  return labelsByNumber;
 });
 
-/** Returns the catalog names that have the model number `number`. */
-export function getCandidates(type: ChipType, number: number): readonly Candidate[] {
-  const { labelsByNumber, candidatesByNumber } = getChipIndex(type);
-  const labels = labelsByNumber.get(number);
-  if (!labels) return [];
-  const candidates =
-    candidatesByNumber.get(number) ??
-    labels.map(({ entry, label }) => {
-      const tokens = tokenize(label);
-      const numberIndex = tokens.findIndex((token) => token.value === number);
-      return { entry, name: readModelName(type, tokens, numberIndex, 0) };
-    });
-  candidatesByNumber.set(number, candidates);
-  return candidates;
+function createCandidate({ entry, label }: EntryLabel): Candidate {
+  const tokens = tokenize(label);
+  return { entry, name: readModelName(entry.type, tokens, tokens.findIndex(isModelNumber), 0) };
+}
+
+/** Returns the catalog names with the model number `number` whose entry passes `isEligible`. */
+export function getCandidates(
+  type: ChipType,
+  number: number,
+  isEligible: (entry: ChipEntry) => boolean,
+): Candidate[] {
+  const labels = getLabelsByNumber(type).get(number) ?? [];
+  return labels
+    .filter(({ entry }) => isEligible(entry))
+    .map((label) => (label.candidate ??= createCandidate(label)));
 }

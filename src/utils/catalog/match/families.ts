@@ -4,7 +4,7 @@ import type { ChipType } from '@/src/data/catalog/types';
  * `spellings` are comma-separated sets of words that name the family. `members` matches the catalog names of
  * its members; it is absent for a family that has none there.
  */
-type FamilyRow = [name: string, manufacturer: string, spellings: string, members?: RegExp];
+export type FamilyRow = [name: string, manufacturer: string, spellings: string, members?: RegExp];
 
 /** Families that began before 2006. Their weakest members are older, and slower, than any catalog part. */
 export const EARLY_FAMILIES: ReadonlySet<string> = new Set([
@@ -90,21 +90,3 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['GMA', 'Intel', 'gma'],
   ],
 };
-
-/** Intel code name → Core generation. */
-export const CORE_GENERATIONS: ReadonlyMap<string, number> = new Map([
-  ['nehalem', 1],
-  ['sandy', 2],
-  ['sandybridge', 2],
-  ['ivy', 3],
-  ['ivybridge', 3],
-  ['haswell', 4],
-  ['broadwell', 5],
-  ['skylake', 6],
-  ['kaby', 7],
-  ['coffee', 8],
-  ['comet', 10],
-  ['rocket', 11],
-  ['alder', 12],
-  ['raptor', 13],
-]);

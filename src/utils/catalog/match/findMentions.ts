@@ -1,20 +1,21 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
 import { findNameContext } from './findNameContext';
-import { findPhrase } from './findPhrase';
+import { findPhrase, getPhraseWords } from './findPhrase';
 import { type ModelName, readModelName } from './readModelName';
-import { readWordRun, type WordRun } from './readWordRun';
+import { getRunWords, readWordRun, type WordRun } from './readWordRun';
 import { resolveNumberedName } from './resolveNumberedName';
 import { resolveWordRun } from './resolveWordRun';
 import { getToken, isModelNumber, type Token } from './text/token';
 import type { Mention } from './types';
 
 function findFamilies(type: ChipType, tokens: readonly Token[], start: number, end: number): Mention[] {
+  const runWords = getRunWords(type);
   const mentions: Mention[] = [];
   let previous: WordRun | null = null;
   for (let index = start; index < end; index += 1) {
-    const { kind } = getToken(tokens, index);
-    if (kind !== 'word' && kind !== 'generation') continue;
+    const { kind, text } = getToken(tokens, index);
+    if (!runWords.has(text) && kind !== 'generation') continue;
     const run = readWordRun(type, tokens, index, end);
     if (run.end === index) continue;
     // "4th gen Core i3, i5 or i7".
@@ -34,11 +35,11 @@ function findUnnumberedMentions(
   start: number,
   end: number,
 ): Mention[] {
+  const phraseWords = getPhraseWords(type);
   const mentions: Mention[] = [];
   let gapStart = start;
   for (let index = start; index < end; index += 1) {
-    const { kind } = getToken(tokens, index);
-    const phrase = (kind === 'word' || kind === 'number') && findPhrase(type, tokens, index, end);
+    const phrase = phraseWords.has(getToken(tokens, index).text) && findPhrase(type, tokens, index, end);
     if (!phrase) continue;
     mentions.push(...findFamilies(type, tokens, gapStart, phrase.start), phrase);
     gapStart = phrase.end;
@@ -52,20 +53,25 @@ export function findMentions(type: ChipType, tokens: readonly Token[]): Mention[
   const mentions: Mention[] = [];
   let previous: ModelName | null = null;
   let gapStart = 0;
+  const searchGap = (end: number): void => {
+    // Most gaps are a single separator or quantity.
+    const hasWord = tokens.slice(gapStart, end).some(({ kind }) => kind === 'word');
+    if (hasWord)
+      findUnnumberedMentions(type, tokens, gapStart, end).forEach((mention) => mentions.push(mention));
+  };
   tokens.forEach((token, index) => {
-    if (index < gapStart || !isModelNumber(token)) return;
+    if (token.kind !== 'number' || index < gapStart || !isModelNumber(token)) return;
     const name = readModelName(type, tokens, index, gapStart);
     const context = name.words.length === 0 ? findNameContext(name, previous, tokens) : null;
     // After a model, a lone number is the end of a range or part of a product code: "GeForce 6100-6800".
     if (previous?.manufacturer && !context && name.end - name.start === 1) return;
     const referent = resolveNumberedName(name, context, tokens);
     if (!referent) return;
-    if (name.start > gapStart) mentions.push(...findUnnumberedMentions(type, tokens, gapStart, name.start));
+    if (name.start > gapStart) searchGap(name.start);
     mentions.push({ referent, start: name.start, end: name.end });
     previous = context ? { ...name, words: context.words, manufacturer: context.manufacturer } : name;
     gapStart = name.end;
   });
-  return gapStart < tokens.length
-    ? mentions.concat(findUnnumberedMentions(type, tokens, gapStart, tokens.length))
-    : mentions;
+  searchGap(tokens.length);
+  return mentions;
 }

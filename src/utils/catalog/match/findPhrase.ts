@@ -1,6 +1,6 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
-import { getChipIndex, NO_NUMBER } from './chipIndex';
+import { getLabelsByNumber, NO_NUMBER } from './chipIndex';
 import { memoize } from './memoize';
 import { getNameWords } from './nameWords';
 import { readPrefix } from './readModelName';
@@ -55,7 +55,7 @@ const getPhraseIndex = memoize((type: ChipType): PhraseIndex => {
     distinctiveWords: new Set(),
     genericEntries: new Map(),
   };
-  for (const { entry, label } of getChipIndex(type).labelsByNumber.get(NO_NUMBER) ?? []) {
+  for (const { entry, label } of getLabelsByNumber(type).get(NO_NUMBER) ?? []) {
     const words = tokenize(label).map(({ text }) => text);
     if (words.every((word) => nameWords.has(word)) && entry.manufacturer !== 'Apple') {
       index.genericEntries.set(getGenericKey(entry.manufacturer, words), entry);
@@ -67,6 +67,10 @@ const getPhraseIndex = memoize((type: ChipType): PhraseIndex => {
   }
   return index;
 });
+
+export function getPhraseWords(type: ChipType): ReadonlySet<string> {
+  return getPhraseIndex(type).distinctiveWords;
+}
 
 /** Returns the entry whose whole name is `words`, such as "Intel UHD Graphics". */
 export function findGenericEntry(
@@ -85,7 +89,7 @@ export function findPhrase(
   maxEnd: number,
 ): Mention | null {
   const { distinctiveEntries, distinctiveWords } = getPhraseIndex(type);
-  if (!distinctiveWords.has(getToken(tokens, start).text)) return null;
+
   const words: string[] = [];
   let match: { entry: ChipEntry; end: number } | null = null;
   for (let index = start; index < Math.min(maxEnd, start + MAX_PHRASE_LENGTH); index += 1) {

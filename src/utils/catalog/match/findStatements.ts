@@ -18,7 +18,15 @@ function isInSameAlternative(tokens: readonly Token[], start: number, end: numbe
     end - start <= MAX_GAP &&
     tokens
       .slice(start, end)
-      .every(({ kind, text }) => kind !== 'or' && kind !== 'stop' && text !== 'equivalent' && text !== '+')
+      .every(({ kind, text }) => kind !== 'or' && kind !== 'stop' && text !== 'orequivalent' && text !== '+')
+  );
+}
+
+/** "6GB" in "GTX 1060 3GB/6GB". */
+function isSecondChoice(tokens: readonly Token[], index: number): boolean {
+  return (
+    getToken(tokens, index - 1).kind === 'or' &&
+    getToken(tokens, index - 2).kind === getToken(tokens, index).kind
   );
 }
 
@@ -40,6 +48,7 @@ export function findStatements(
       next !== undefined && next.start <= index + 2 && getToken(tokens, index + 1).kind === 'word';
     const followsPrevious =
       previous !== undefined && previous !== lastOwner && isInSameAlternative(tokens, previous.end, index);
+    if (previous === lastOwner && !precedesNext && isSecondChoice(tokens, index)) return;
     let owner = precedesNext ? next : null;
     // "HD 5770, 1GB GeForce GTX 460": after a comma the size opens the next alternative.
     if (followsPrevious && !(precedesNext && getToken(tokens, index - 1).kind === 'comma')) owner = previous;

@@ -24,6 +24,7 @@ function listGpuReadings(name: ModelName): ModelName[] {
   if (line) readings.push({ ...name, words: [...words, line], suffix: rest });
   // "RTX 3060M" is the RTX 3060 Laptop GPU.
   if (suffix.endsWith('m')) readings.push({ ...name, suffix: suffix.slice(0, -1), formFactor: 'laptop' });
+  if (suffix === 'superti') readings.push({ ...name, suffix: 'tisuper' });
   if (suffix === 's' || suffix === 'tis') readings.push({ ...name, suffix: `${suffix}uper` });
   const isRecentLine =
     words.includes('rtx') ||

@@ -4,11 +4,11 @@ const MAX_CACHE_SIZE = 2000;
 /** Caches `compute` by its argument. A full cache is emptied, so typing cannot grow it without bound. */
 export function memoize<Key, Value extends object | string | null>(
   compute: (key: Key) => Value,
-  getCacheKey: (key: Key) => unknown = (key) => key,
+  getCacheKey?: (key: Key) => string,
 ): (key: Key) => Value {
   const cache = new Map<unknown, Value>();
   return (key) => {
-    const cacheKey = getCacheKey(key);
+    const cacheKey = getCacheKey ? getCacheKey(key) : key;
     let value = cache.get(cacheKey);
     if (value === undefined) {
       if (cache.size >= MAX_CACHE_SIZE) cache.clear();

@@ -1,9 +1,9 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
-import { CORE_GENERATIONS } from './families';
+import { CORE_GENERATIONS, RYZEN_GENERATIONS } from './generations';
 import { memoize } from './memoize';
 
-export interface NameWord {
+interface NameWord {
   /**
    * `manufacturer` names only the maker. A `line` word must agree with the entry ("i5", "rx").
    * A `hint` only ranks entries ("duo", "x4"). A `filler` says nothing ("cpu").
@@ -32,7 +32,8 @@ const NAME_WORDS: Record<ChipType, NameWordRow[]> = {
     ['hint', 'Intel', 'core duo ultra p3 p4 piii e3 e5 e7 m3 m5 m7 w3 w5 w7 w9 x5 x7'],
     ['hint', null, 'quad dual extreme gold silver elite pro ai max hx ii 64 x1 x2 x3 x4 x6 x8 e1 e2'],
     ['filler', null, 'cpu series laptop bridge lake'],
-    ['filler', 'Intel', [...CORE_GENERATIONS.keys()].join(' ')],
+    ['filler', 'Intel', Object.keys(CORE_GENERATIONS).join(' ')],
+    ['filler', 'AMD', Object.keys(RYZEN_GENERATIONS).join(' ')],
   ],
   gpu: [
     ['manufacturer', 'NVIDIA', 'nvidia'],
@@ -46,7 +47,7 @@ const NAME_WORDS: Record<ChipType, NameWordRow[]> = {
     ['line', 'Qualcomm', 'adreno'],
     ['line', null, 'hd'],
     ['hint', null, 'pro plus xe ti ai 2 3 4'],
-    ['filler', null, 'graphics gpu integrated series laptop 3d'],
+    ['filler', null, 'graphics gpu card integrated series laptop 3d'],
   ],
 };
 
@@ -60,7 +61,7 @@ export const getNameWords = memoize((type: ChipType): ReadonlyMap<string, NameWo
 
 /** Words that are a model suffix even after a space: "1050 Ti", "4770 K". */
 const SUFFIX_WORDS: Record<ChipType, string> = {
-  cpu: 'k kf ks f s t x xt xe x3d g ge u h hq hk hs hx m mq qm wx af plus v2 v3 v4 v5 v6 g1 g4 g7',
+  cpu: 'k kf ks f s t x xt xe x3d 3d g ge u h hq hk hs hx m mq qm wx af plus v2 v3 v4 v5 v6 g1 g4 g7',
   gpu: 'ti super boost xt xtx gre gme x m mx gt gts gtx gto gs gso ge le se pro ultra xl x2 v2 ada',
 };
 
@@ -81,6 +82,7 @@ export const NON_SUFFIX_WORDS: ReadonlySet<string> = new Set([
   'lhr',
   'with',
   'equivalent',
+  'orequivalent',
   'minimum',
   'vram',
   'maxq',

@@ -3,7 +3,7 @@ import type { ChipType } from '@/src/data/catalog/types';
 import { getNameWords, getSuffixWords, NON_SUFFIX_WORDS } from './nameWords';
 import { getToken, isModelNumber, type Token } from './text/token';
 
-export type FormFactor = 'unstated' | 'laptop' | 'maxq';
+type FormFactor = 'unstated' | 'laptop' | 'maxq';
 
 /** The parts of a name around its model number. Catalog names and free text are read by the same rules. */
 export interface ModelName {
@@ -82,7 +82,8 @@ function readFormFactor(type: ChipType, tokens: readonly Token[], start: number)
   let formFactor: FormFactor = 'unstated';
   for (let index = start; index < start + MAX_TAIL_LENGTH; index += 1) {
     const { kind, text } = getToken(tokens, index);
-    if (kind === 'or' || kind === 'stop' || kind === 'comma') break;
+    // A comma ends the name unless a single word follows: "RTX 4060, laptop".
+    if (kind === 'or' || kind === 'stop' || (kind === 'comma' && index + 2 < tokens.length)) break;
     if (text === 'maxq') return 'maxq';
     if (text !== 'laptop') {
       if (getNameWords(type).get(text)?.manufacturer) break;

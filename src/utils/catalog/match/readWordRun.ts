@@ -1,8 +1,9 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
-import { CORE_GENERATIONS } from './families';
+import { GENERATIONS } from './generations';
+import { memoize } from './memoize';
 import { getNameWords } from './nameWords';
-import { getFamilyWords } from './resolveFamily';
+import { listFamilyWords } from './resolveFamily';
 import { getToken, type Token } from './text/token';
 
 /** Consecutive name words of one manufacturer with no model number: "6th gen Intel Core i5". */
@@ -19,15 +20,24 @@ const CORE_TIERS = ['i3', 'i5', 'i7', 'i9'];
 /** How far after a run its generation may stand: "Core i5 2.5 GHz (4th gen)". */
 const GENERATION_DISTANCE = 3;
 
-function getGeneration({ kind, text, value }: Token): number | null {
-  return kind === 'generation' ? value : (CORE_GENERATIONS.get(text) ?? null);
+export const getRunWords = memoize(
+  (type: ChipType): ReadonlySet<string> => new Set([...getNameWords(type).keys(), ...listFamilyWords(type)]),
+);
+
+/** Reads "4th gen", "Haswell" and "Zen 2". */
+function getGeneration(tokens: readonly Token[], index: number): number | null {
+  const { kind, text, value } = getToken(tokens, index);
+  return kind === 'generation' ? value : (GENERATIONS.get(text) ?? null);
 }
 
 function includeTrailingGeneration(run: WordRun, tokens: readonly Token[]): WordRun {
+  // "Core i5/i7 8th gen": the generation of the next tier is this one's too.
+  if (CORE_TIERS.includes(getToken(tokens, run.end + 1).text))
+    return { ...run, generation: getGeneration(tokens, run.end + 2) };
   for (let index = run.end; index < run.end + GENERATION_DISTANCE; index += 1) {
-    const token = getToken(tokens, index);
-    if (token.kind === 'or' || token.kind === 'stop') break;
-    const generation = getGeneration(token);
+    const { kind } = getToken(tokens, index);
+    if (kind === 'or' || kind === 'stop') break;
+    const generation = getGeneration(tokens, index);
     // In "Ryzen 5, 8th gen Core i5" the generation opens the next name.
     if (generation === null || getNameWords('cpu').get(getToken(tokens, index + 1).text)?.manufacturer)
       continue;
@@ -48,10 +58,10 @@ export function readWordRun(
   for (let index = start; index < maxEnd; index += 1) {
     const token = getToken(tokens, index);
     const nameWord = nameWords.get(token.text);
-    const generation = type === 'cpu' ? getGeneration(token) : null;
+    const generation = type === 'cpu' ? getGeneration(tokens, index) : null;
     // "Intel Core 2.4 GHz i5".
     if (index > start && (token.kind === 'clockGhz' || token.kind === 'cores')) continue;
-    if (!nameWord && generation === null && !getFamilyWords(type).has(token.text)) break;
+    if (!nameWord && generation === null && !getRunWords(type).has(token.text)) break;
     if (run.manufacturer && nameWord?.manufacturer && nameWord.manufacturer !== run.manufacturer) break;
     if (CORE_TIERS.includes(token.text) && run.words.some((word) => CORE_TIERS.includes(word))) break;
     run.manufacturer ??= nameWord?.manufacturer ?? null;

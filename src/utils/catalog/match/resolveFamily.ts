@@ -1,38 +1,42 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
-import { getChipIndex } from './chipIndex';
-import { createFamily } from './createFamily';
-import { EARLY_FAMILIES, FAMILY_ROWS } from './families';
+import { getChipEntries } from './chipIndex';
+import { EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
 import { createLazy, memoize } from './memoize';
+import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
-const getFamilies = memoize((type: ChipType) =>
-  FAMILY_ROWS[type].flatMap(([name, manufacturer, spellings, members]) => {
-    const getFamily = createLazy(() => {
-      const entries = members
-        ? getChipIndex(type).entries.filter(
-            (entry) => entry.manufacturer === manufacturer && members.test(entry.name),
-          )
-        : [];
-      return {
-        ...createFamily(name, manufacturer, entries),
-        predatesCatalog: !members || EARLY_FAMILIES.has(name),
-      };
-    });
+const getNonLaptopEntries = memoize((type: ChipType) =>
+  getChipEntries(type).filter(({ segment }) => segment !== 'laptop'),
+);
+
+function createFamily(type: ChipType, [name, manufacturer, , memberPattern]: FamilyRow): Referent {
+  if (!memberPattern) return { kind: 'family', name, manufacturer, entries: [], predatesCatalog: true };
+  const members = getNonLaptopEntries(type).filter(
+    (entry) => entry.manufacturer === manufacturer && memberPattern.test(entry.name),
+  );
+  const predatesCatalog = EARLY_FAMILIES.has(name);
+  return { kind: 'family', name, manufacturer, entries: selectMainstreamMembers(members), predatesCatalog };
+}
+
+const getSpellings = memoize((type: ChipType) =>
+  FAMILY_ROWS[type].flatMap((row) => {
+    const [, , spellings] = row;
+    const getFamily = createLazy(() => createFamily(type, row));
     return spellings.split(',').map((spelling) => ({ words: spelling.split(' '), getFamily }));
   }),
 );
 
-export const getFamilyWords = memoize(
-  (type: ChipType): ReadonlySet<string> => new Set(getFamilies(type).flatMap(({ words }) => words)),
-);
+export function listFamilyWords(type: ChipType): string[] {
+  return getSpellings(type).flatMap(({ words }) => words);
+}
 
 /** Returns the family that `words` name ("intel", "core", "i5"), or `null`. */
 export function resolveFamily(type: ChipType, words: readonly string[]): Referent | null {
   const isStated = (word: string): boolean => words.includes(word);
   return (
-    getFamilies(type)
-      .find((family) => family.words.every(isStated))
+    getSpellings(type)
+      .find((spelling) => spelling.words.every(isStated))
       ?.getFamily() ?? null
   );
 }

@@ -39,12 +39,12 @@ export function listForeignLines(stated: ModelName, { name }: Candidate): string
   return stated.words.filter((word) => !name.words.includes(word) && nameWords.get(word)?.role === 'line');
 }
 
-/** Tells whether the brand words of `stated` allow the candidate. */
-export function hasBrand(
-  { type, manufacturer, words, number }: ModelName,
-  { entry, name }: Candidate,
-): boolean {
-  if (manufacturer !== null && manufacturer !== entry.manufacturer) return false;
+export function hasManufacturer({ manufacturer }: ModelName, entry: ChipEntry): boolean {
+  return manufacturer === null || manufacturer === entry.manufacturer;
+}
+
+/** GPU makers reuse numbers, so the words of `stated` must fit the era of the candidate. */
+export function hasEra({ type, words, number }: ModelName, { name }: Candidate): boolean {
   if (type === 'cpu') return true;
   const isReusedAtiNumber =
     number >= FIRST_REUSED_NUMBER && words.includes('ati') && name.words.includes('rx');
@@ -74,7 +74,7 @@ function isKnownByNumber({ entry, name }: Candidate): boolean {
 
 function isMatch(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
   const { entry, name } = candidate;
-  if (name.suffix !== stated.suffix || !hasBrand(stated, candidate)) return false;
+  if (name.suffix !== stated.suffix || !hasEra(stated, candidate)) return false;
   if (!hasFormFactor(stated, candidate, candidates)) return false;
   // A letter and a number identify a part whatever its line is called: "Core 2 Duo Q6600".
   if (stated.letter) return stated.letter === name.letter;
@@ -98,7 +98,8 @@ function getRank(stated: ModelName, candidate: Candidate): number[] {
     Number(entry.segment === 'desktop'),
     Number(name.qualifier === ''),
     Number(!name.words.includes('pro')),
-    entry.releaseYear,
+    // A letter is left out only until a second model shares the number: "Core 2 CPU 6600" is the E6600.
+    name.letter === stated.letter ? entry.releaseYear : -entry.releaseYear,
   ];
 }
 
@@ -109,7 +110,7 @@ function getBetterCandidate(stated: ModelName, left: Candidate, right: Candidate
 }
 
 function resolveReading(stated: ModelName): ChipEntry[] {
-  const candidates = getCandidates(stated.type, stated.number);
+  const candidates = getCandidates(stated.type, stated.number, (entry) => hasManufacturer(stated, entry));
   const matches = candidates.filter((candidate) => isMatch(stated, candidate, candidates));
   const entries = matches.map(({ entry }) => entry);
   if (entries.length < 2) return entries;

@@ -1,7 +1,9 @@
-import { type Candidate, getCandidates, getChipIndex } from './chipIndex';
-import { createFamily } from './createFamily';
+import type { ChipEntry } from '@/src/data/catalog/types';
+
+import { type Candidate, getCandidates, getLabelsByNumber, NO_NUMBER } from './chipIndex';
 import type { ModelName } from './readModelName';
-import { hasBrand, listForeignLines } from './resolveModel';
+import { hasEra, hasManufacturer, listForeignLines } from './resolveModel';
+import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
 /** Everything from the model number on: "970 Ti" in "GeForce GTX 970 Ti". */
@@ -15,15 +17,15 @@ export function getSeriesSpan(number: number): number {
   return number % 100 === 0 ? 100 : 1;
 }
 
+function hasSegment({ suffix, formFactor }: ModelName, { segment }: ChipEntry): boolean {
+  const isLaptopSeries = suffix === 'm' || formFactor === 'laptop';
+  return isLaptopSeries ? segment === 'laptop' : segment === 'desktop' || segment === 'integrated';
+}
+
 function isMember(stated: ModelName, candidate: Candidate): boolean {
-  const { entry, name } = candidate;
-  const isLaptopSeries = stated.suffix === 'm' || stated.formFactor === 'laptop';
   return (
-    (isLaptopSeries
-      ? entry.segment === 'laptop'
-      : entry.segment === 'desktop' || entry.segment === 'integrated') &&
-    name.letter === stated.letter &&
-    hasBrand(stated, candidate) &&
+    candidate.name.letter === stated.letter &&
+    hasEra(stated, candidate) &&
     listForeignLines(stated, candidate).length === 0
   );
 }
@@ -40,18 +42,23 @@ function getSeriesName(stated: ModelName, memberName: string): string {
 
 /** Returns the family of the `span` model numbers from `stated.number` up, or `null` when it has no member. */
 export function resolveSeries(stated: ModelName, span: number): Referent | null {
-  const members: Candidate[] = [];
-  getChipIndex(stated.type).labelsByNumber.forEach((labels, number) => {
-    if (number < stated.number || number >= stated.number + span) return;
-    members.push(...getCandidates(stated.type, number).filter((candidate) => isMember(stated, candidate)));
+  const isEligible = (entry: ChipEntry): boolean =>
+    hasManufacturer(stated, entry) && hasSegment(stated, entry);
+  const members: ChipEntry[] = [];
+  getLabelsByNumber(stated.type).forEach((_labels, number) => {
+    if (number < stated.number || number >= stated.number + span || number === NO_NUMBER) return;
+    getCandidates(stated.type, number, isEligible).forEach((candidate) => {
+      if (isMember(stated, candidate)) members.push(candidate.entry);
+    });
   });
-  const family = createFamily(
-    '',
-    '',
-    members.map(({ entry }) => entry),
-  );
-  const [weakest] = family.entries;
+  const entries = selectMainstreamMembers(members);
+  const weakest = entries[0];
   return weakest
-    ? { ...family, name: getSeriesName(stated, weakest.name), manufacturer: weakest.manufacturer }
+    ? {
+        kind: 'family',
+        name: getSeriesName(stated, weakest.name),
+        manufacturer: weakest.manufacturer,
+        entries,
+      }
     : null;
 }

@@ -35,7 +35,7 @@ export function selectVariants(variants: readonly ChipEntry[], sizeGb: number | 
 
 /** Creates the model that `variants` belong to, or `null` when there are none. */
 export function createModel(variants: readonly ChipEntry[]): Referent | null {
-  const [weakest] = variants;
+  const weakest = variants[0];
   return weakest
     ? { kind: 'model', name: getModelName(weakest), manufacturer: weakest.manufacturer, entries: variants }
     : null;

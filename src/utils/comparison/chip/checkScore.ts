@@ -1,6 +1,6 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 
-import { createMet, createNotMet, createUnknown, type Outcome } from './outcome';
+import { createMet, createUnknown, type Outcome } from './outcome';
 import type { Alternative, ChipRequirement } from '../requirement/types';
 
 const CLOSE_CALL_PERCENT = 10;
@@ -12,25 +12,30 @@ const getWeakest = (alternatives: readonly Alternative[]): Alternative =>
 const getStrongest = (alternatives: readonly Alternative[]): Alternative =>
   alternatives.reduce((left, right) => (right.perfScore > left.perfScore ? right : left));
 
+/** A family may be named for its threads, so a CPU must match some member in both score and threads. */
+function checkFamilyThreads(entry: ChipEntry, members: readonly ChipEntry[]): Outcome | null {
+  const weakest = members[0];
+  if (entry.type !== 'cpu' || weakest?.type !== 'cpu') return null;
+  const actual = entry.threadCount;
+  const matchesMember = members.some(
+    (member) => member.type === 'cpu' && member.threadCount <= actual && member.perfScore <= entry.perfScore,
+  );
+  const required = weakest.threadCount;
+  return matchesMember
+    ? null
+    : createUnknown({ code: 'fewer_threads_than_family', required, actual }, actual / required);
+}
+
 function checkAlternative(entry: ChipEntry, { entries, perfScore, isFamily }: Alternative): Outcome {
-  const [weakest] = entries;
+  const weakest = entries[0];
   if (!weakest) return createMet();
   const ratio = entry.perfScore / perfScore;
   const isCloseCall =
     Math.abs(entry.perfScore - perfScore) * 100 <= perfScore * CLOSE_CALL_PERCENT &&
     !entries.some(({ name }) => name === entry.name);
-  if (ratio < 1) return { ...createNotMet({ code: 'lower_score' }, ratio), isCloseCall };
-  if (
-    isFamily &&
-    entry.type === 'cpu' &&
-    weakest.type === 'cpu' &&
-    entry.threadCount < weakest.threadCount &&
-    !entries.includes(entry)
-  ) {
-    const [required, actual] = [weakest.threadCount, entry.threadCount];
-    return createUnknown({ code: 'fewer_threads_than_family', required, actual }, actual / required);
-  }
-  return { ...createMet(ratio), isCloseCall };
+  if (ratio < 1) return { status: 'not_met', reason: { code: 'lower_score' }, ratio, isCloseCall };
+  const threadOutcome = isFamily ? checkFamilyThreads(entry, entries) : null;
+  return threadOutcome ?? { status: 'met', reason: null, ratio, isCloseCall };
 }
 
 /** The weakest alternative decides, unless it is a family that leaves the part Unknown and another one is met. */

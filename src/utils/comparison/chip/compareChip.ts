@@ -31,7 +31,7 @@ export function compareChip(key: ChipType, chip: RigChip, required: string, ramG
   return {
     key,
     required,
-    requiredNames: [...requirement.names],
+    requiredNames: requirement.names.slice(),
     actual: chip.name,
     status,
     reason,

@@ -4,15 +4,15 @@ import type { Token } from '@/src/utils/catalog/match/text/token';
 const UNDEMANDING_WORDS = new Set(
   'any all integrated x64 x86 sse mmx directx opengl webgl vga svga 3d accelerated basic standard'.split(' '),
 );
-/** Words that ask for something the catalog cannot check: "any modern GPU", "x64 with AVX2". */
+/** Words that ask for something the catalog cannot check: "any modern GPU", "any 4K card",  "x64 with AVX2". */
 const DEMANDING_WORDS = new Set(
-  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range vr avx cuda mesh dlss'.split(
+  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx cuda mesh dlss'.split(
     ' ',
   ),
 );
 /** A line of these words alone offers every maker: "Intel or AMD processor". */
 const NEUTRAL_WORDS = new Set(
-  'intel amd ati nvidia geforce radeon cpu gpu graphics video card compatible supported equivalent a the with latest driver +'.split(
+  'intel amd ati nvidia geforce radeon cpu gpu graphics video card compatible supported equivalent orequivalent a the with latest driver +'.split(
     ' ',
   ),
 );

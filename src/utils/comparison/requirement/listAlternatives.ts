@@ -1,5 +1,6 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 import { getOwnedValues } from '@/src/utils/catalog/match/findStatements';
+import { getToken } from '@/src/utils/catalog/match/text/token';
 import type { Mention, Referent } from '@/src/utils/catalog/match/types';
 import { selectVariants } from '@/src/utils/catalog/match/variants';
 
@@ -27,7 +28,7 @@ function selectMembers(
   coreCount = 0,
   clockGhz = 0,
 ): readonly ChipEntry[] {
-  const [weakest] = entries;
+  const weakest = entries[0];
   const isOlderMember =
     coreCount < 2 && clockGhz < ((weakest && getFactValue(weakest, 'clockGhz')) ?? Infinity);
   if (predatesCatalog && isOlderMember) return [];
@@ -53,13 +54,37 @@ function createAlternative(
   };
 }
 
-/** "Core i5 (i5-4460 or better)" and "GeForce 6 series (6800 GT)" name one alternative, not two. */
-function introducesModel({ tokens }: Line, family: Mention, next: Mention | undefined): boolean {
-  if (next?.referent.kind !== 'model') return false;
-  const { name, entries } = next.referent;
-  const isMember =
-    name.startsWith(family.referent.name) || entries.some((entry) => family.referent.entries.includes(entry));
-  return isMember && !tokens.slice(family.end, next.start).some(({ kind }) => kind === 'or');
+/** "Core i5 (i5-4460 or better)" and "RTX 3070 (RTX card required)" name one alternative, not two. */
+function containsListedModel(family: Referent, models: readonly Referent[]): boolean {
+  // "HD Graphics" is also a part of its own, so it stays beside "HD Graphics 4000".
+  if (family.namesake) return false;
+  return models.some(
+    ({ name, entries }) =>
+      name.startsWith(family.name) || entries.some((entry) => family.entries.includes(entry)),
+  );
+}
+
+/** "Core i7-8700 or AMD Ryzen equivalent" asks for a Ryzen as fast as that Core, not for any Ryzen. */
+function isEquivalentOfOther({ tokens, mentions }: Line, family: Mention): boolean {
+  if (family === mentions[0]) return false;
+  return (
+    getToken(tokens, family.end).text === 'equivalent' ||
+    getToken(tokens, family.start - 1).text.endsWith('equivalent')
+  );
+}
+
+/** Returns the families of `line` that are alternatives in their own right. */
+function listFamilies(line: Line): ReadonlySet<Mention> | null {
+  const families = line.mentions.filter(({ referent }) => referent.kind === 'family');
+  if (families.length === 0) return null;
+  const models = Array.from(new Set(line.mentions.map(({ referent }) => referent))).filter(
+    ({ kind }) => kind === 'model',
+  );
+  return new Set(
+    families.filter(
+      (family) => !containsListedModel(family.referent, models) && !isEquivalentOfOther(line, family),
+    ),
+  );
 }
 
 /** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line, or 0. */
@@ -68,14 +93,15 @@ export function listAlternatives(line: Line, vramGb: number): Alternative[] {
   const sizesGb = getOwnedValues(statements.vramGb);
   const coreCounts = getOwnedValues(statements.cores);
   const clocksGhz = getOwnedValues(statements.clockGhz);
+  const families = listFamilies(line);
   const alternatives: Alternative[] = [];
-  mentions.forEach((mention, index) => {
+  mentions.forEach((mention) => {
     const { referent } = mention;
     const sizeGb = sizesGb.get(mention) ?? null;
     if (referent.kind === 'model') {
       const variants = skipBelow(selectVariants(referent.entries, sizeGb), 'vramGb', vramGb);
       alternatives.push(createAlternative(referent, variants, sizeGb));
-    } else if (referent.kind === 'family' && !introducesModel(line, mention, mentions[index + 1])) {
+    } else if (families?.has(mention)) {
       const members = selectMembers(referent, coreCounts.get(mention), clocksGhz.get(mention));
       alternatives.push(createAlternative(referent, members, sizeGb));
     }

@@ -15,7 +15,7 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
   const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : 0);
   return {
     alternatives,
-    names: [...new Set(alternatives.map(({ name }) => name))],
+    names: Array.from(new Set(alternatives.map(({ name }) => name))),
     facts,
     unrecognizedManufacturers: mentions
       .filter(({ referent }) => referent.kind === 'unrecognized')

@@ -1,8 +1,9 @@
 import type { ChipType } from '@/src/data/catalog/types';
-import { getToken, type Token } from '@/src/utils/catalog/match/text/token';
+import type { Token } from '@/src/utils/catalog/match/text/token';
 
 import { getFactValue } from './factValues';
 import { getLineValue } from './getLineValue';
+import { readDedicatedFact, requiresRayTracing } from './readFeatures';
 import type { Line } from './readLine';
 import type { Fact, NumericFactKind } from './types';
 
@@ -11,16 +12,6 @@ const FIRST_EXACT_DIRECTX = 10;
 /** Lines round the memory of a listed card up by at most this: 896 MB is "1 GB". */
 const ROUNDED_SIZE_RATIO = 0.85;
 const MAX_BARE_CLOCK_GHZ = 5;
-/** Words that make an exclusion a warning: "integrated graphics may not work". */
-const HEDGING_WORDS = new Set([
-  'may',
-  'might',
-  'should',
-  'recommended',
-  'officially',
-  'guaranteed',
-  'tested',
-]);
 
 /**
  * A listed part runs the game by definition, so "DirectX 11" beside a DirectX 10 card asks for 10.
@@ -64,24 +55,6 @@ function offersEitherApi({ kind }: Token, index: number, tokens: readonly Token[
   return nearbyKinds.includes('directX') && nearbyKinds.includes('openGl');
 }
 
-/** "Dedicated" asks for a card, except where it describes memory: "512 MB dedicated video memory". */
-function isDedicatedCard({ text }: Token, index: number, tokens: readonly Token[]): boolean {
-  if (text !== 'dedicated' || getToken(tokens, index - 1).kind === 'sizeGb') return false;
-  const describesMemory = tokens.slice(index + 1, index + 3).some((token) => token.text === 'vram');
-  return !describesMemory || !tokens.some(({ kind }) => kind === 'sizeGb');
-}
-
-function readDedicatedFact({ tokens, excluded, mentions, words }: Line): Fact | null {
-  const isExcluded = excluded.some(({ text }) => text === 'integrated');
-  if (!isExcluded && !(words.has('dedicated') && !words.has('integrated') && tokens.some(isDedicatedCard)))
-    return null;
-  // An integrated GPU that outscores the listed cards may be newer than the warning against its kind.
-  return {
-    kind: 'dedicated',
-    isCertain: mentions.length === 0 && !excluded.some(({ text }) => HEDGING_WORDS.has(text)),
-  };
-}
-
 function readGpuFacts(line: Line): Fact[] {
   const { tokens, words } = line;
   const { directX, featureLevel, openGl, vulkan, shaderModel } = line.lowestValues;
@@ -94,7 +67,7 @@ function readGpuFacts(line: Line): Fact[] {
   // Beside another API, Vulkan is one renderer of several.
   const namesOtherApi = Boolean(directX ?? openGl) || words.has('directx') || words.has('opengl');
   if (!namesOtherApi) addFact(facts, line, 'vulkan', words.has('vulkan') ? 1 : vulkan);
-  if (words.has('raytracing')) facts.push({ kind: 'rayTracing' });
+  if (words.has('raytracing') && requiresRayTracing(line)) facts.push({ kind: 'rayTracing' });
   const dedicatedFact = readDedicatedFact(line);
   if (dedicatedFact) facts.push(dedicatedFact);
   return facts;

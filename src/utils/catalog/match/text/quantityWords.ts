@@ -12,8 +12,9 @@ export const UNITS: ReadonlyMap<string, Unit> = new Map([
   ['ghz', { kind: 'clockGhz', factor: 1 }],
   ['mhz', { kind: 'clockGhz', factor: 1 / 1000 }],
   ['bit', { kind: 'measure', factor: 1 }],
-  ['hz', { kind: 'measure', factor: 1 }],
-  ['fps', { kind: 'measure', factor: 1 }],
+  ['hz', { kind: 'reference', factor: 1 }],
+  ['resolution', { kind: 'measure', factor: 1 }],
+  ['fps', { kind: 'reference', factor: 1 }],
 ]);
 
 /** Words that precede their number, with the highest value that exists. */
@@ -46,6 +47,8 @@ export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
   ...Object.entries({ first: 1, second: 2, third: 3, fourth: 4, fifth: 5, sixth: 6, seventh: 7, eighth: 8 }),
 ]);
 
+export const QUANTITY_START_WORDS: ReadonlySet<string> = new Set([...LABELS.keys(), ...COUNT_WORDS.keys()]);
+
 /** Words between a count and its noun: "4 physical cores", "8th gen", "4-х ядерный". */
 export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(
   'physical hardware logical cpu x х th st nd rd a e . +'.split(' '),
@@ -54,8 +57,14 @@ export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(
 /** After these words "core" is Intel's brand: "Pentium 4 Core i3". */
 export const CORE_BRAND_WORDS: ReadonlySet<string> = new Set(['i3', 'i5', 'i7', 'i9', 'duo', 'ultra']);
 
-/** Words that mean GB after a small number: "12G", "2 Go". */
-export const SHORT_GB_UNITS: ReadonlySet<string> = new Set(['g', 'go', 'vram']);
+/** Words that are a unit after a small number only: "12G", "2 Go", "6C/12T", but not "2400G". */
+export const SHORT_UNITS: ReadonlyMap<string, QuantityKind> = new Map([
+  ['g', 'sizeGb'],
+  ['go', 'sizeGb'],
+  ['vram', 'sizeGb'],
+  ['c', 'cores'],
+  ['t', 'threads'],
+]);
 
 /** No graphics card has one of these numbers, so they are megabytes even without a unit. */
 export const MEMORY_SIZES_MB: ReadonlySet<number> = new Set([128, 256, 512, 1024, 2048]);

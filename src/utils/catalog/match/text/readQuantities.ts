@@ -5,8 +5,9 @@ import {
   LABEL_MODIFIERS,
   LABELS,
   MEMORY_SIZES_MB,
+  QUANTITY_START_WORDS,
   SCREEN_HEIGHTS,
-  SHORT_GB_UNITS,
+  SHORT_UNITS,
   type Unit,
   UNITS,
 } from './quantityWords';
@@ -22,6 +23,8 @@ const MAX_COUNT = 48;
 const MAX_CLOCK_GHZ = 7;
 const MIN_SCREEN_SIZE = 200;
 const DIRECTX_ULTIMATE_LEVEL = 12.2;
+
+const isClockUnit = ({ text }: Token): boolean => UNITS.get(text)?.kind === 'clockGhz';
 
 /** Converts to the base unit, correcting a unit that the value rules out. */
 function convertValue({ text, value }: Token, { kind, factor }: Unit): number {
@@ -62,7 +65,7 @@ function readCount(tokens: readonly Token[], index: number, value: number): Quan
 function readProduct(tokens: readonly Token[], index: number): Quantity | null {
   const operator = getToken(tokens, index + 1).text;
   if (operator !== 'x' && operator !== '*') return null;
-  if (getToken(tokens, index + 2).value < MIN_SCREEN_SIZE || UNITS.has(getToken(tokens, index + 3).text))
+  if (getToken(tokens, index + 2).value < MIN_SCREEN_SIZE || isClockUnit(getToken(tokens, index + 3)))
     return null;
   const { value, isJoined } = getToken(tokens, index);
   const isPartOfName = isJoined && getToken(tokens, index - 1).kind === 'word';
@@ -70,14 +73,30 @@ function readProduct(tokens: readonly Token[], index: number): Quantity | null {
   return isResolution || operator === '*' ? { kind: 'measure', value: 0, tokenCount: 3 } : null;
 }
 
+/** Reads "2-4 GB" and "4/8GB" as their lower bound. */
+function readRange(tokens: readonly Token[], index: number, value: number): Quantity | null {
+  const isChoice = getToken(tokens, index + 1).kind === 'or';
+  const upperIndex = isChoice ? index + 2 : index + 1;
+  const upper = getToken(tokens, upperIndex);
+  if (
+    upper.kind !== 'number' ||
+    !upper.isJoined ||
+    upper.value <= value ||
+    upper.value > (isChoice ? value * 2 : MAX_COUNT)
+  )
+    return null;
+  const quantity = readUnit(tokens, upperIndex) ?? readCount(tokens, upperIndex, upper.value);
+  return quantity && { kind: quantity.kind, value, tokenCount: upperIndex - index + quantity.tokenCount };
+}
+
 function readSmallNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
-  const next = getToken(tokens, index + 1);
-  if (SHORT_GB_UNITS.has(next.text)) return { kind: 'sizeGb', value, tokenCount: 2 };
-  if (next.kind !== 'number' || !next.isJoined || next.value <= value || next.value > MAX_COUNT)
-    return readCount(tokens, index, value);
-  // A range asks for its lower bound: "2-4 GB".
-  const upperBound = readUnit(tokens, index + 1) ?? readCount(tokens, index + 1, next.value);
-  return upperBound && { kind: upperBound.kind, value, tokenCount: upperBound.tokenCount + 1 };
+  const { text, isJoined } = getToken(tokens, index + 1);
+  const kind = SHORT_UNITS.get(text);
+  if (kind && (isJoined || kind === 'sizeGb')) return { kind, value, tokenCount: 2 };
+  // "4 x 3.2 GHz".
+  if ((text === 'x' || text === '*') && isClockUnit(getToken(tokens, index + 3)))
+    return { kind: 'cores', value, tokenCount: 2 };
+  return readCount(tokens, index, value) ?? readRange(tokens, index, value);
 }
 
 /** Reads "1080p", and megabytes without their unit: "512M", "256 VRAM", "8800 GT 512". */
@@ -105,15 +124,12 @@ function readLabel(tokens: readonly Token[], index: number, text: string): Quant
   return { kind: number.text.includes('_') ? 'featureLevel' : 'directX', value: number.value, tokenCount };
 }
 
-function readQuantity(
-  tokens: readonly Token[],
-  index: number,
-  { kind, text, value }: Token,
-): Quantity | null {
-  if (kind === 'number') {
-    const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
-    return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
-  }
+function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
+  const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
+  return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
+}
+
+function readWord(tokens: readonly Token[], index: number, text: string): Quantity | null {
   const count = COUNT_WORDS.get(text);
   return count ? readCount(tokens, index, count) : readLabel(tokens, index, text);
 }
@@ -121,12 +137,13 @@ function readQuantity(
 /** Replaces each number that has a unit or label with one quantity token, so it is never read as a model. */
 export function readQuantities(tokens: readonly Token[]): Token[] {
   const result: Token[] = [];
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    if (index < nextIndex) return;
-    const quantity = readQuantity(tokens, index, token);
+  let index = 0;
+  for (let token = tokens[0]; token; token = tokens[index]) {
+    let quantity: Quantity | null = null;
+    if (token.kind === 'number') quantity = readNumber(tokens, index, token.value);
+    else if (QUANTITY_START_WORDS.has(token.text)) quantity = readWord(tokens, index, token.text);
     result.push(quantity ? { kind: quantity.kind, text: '', value: quantity.value, isJoined: false } : token);
-    if (quantity) nextIndex = index + quantity.tokenCount;
-  });
+    index += quantity ? quantity.tokenCount : 1;
+  }
   return result;
 }

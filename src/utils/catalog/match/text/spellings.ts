@@ -6,22 +6,25 @@ import type { SeparatorKind } from './token';
 /** Canonical word → its other spellings in the app's languages and Russian, separated by commas. */
 const SPELLINGS: Record<string, string> = {
   or: '/,|,\\,oder,ou,o,lub,albo,nebo,eller,veya,ya da,или,або,чи,または,もしくは',
-  ',': '、,-,–,—,&,and,und,et,och,og,oraz,ve,и,та',
+  '-': '–,—',
+  ',': '、,&,and,und,et,och,og,oraz,ve,и,та',
   '(': '[,{,【',
   ')': '],},】',
   '.': ';,!,。',
   '+': 'or better,or higher,or greater,or more,or above,or over,or newer,or later,or faster,and up,and above,oder besser,oder höher,oder mehr,or plus,or mieux,or supérieur,or superior,or más,or mais,or więcej,or более,or більше,以上',
-  equivalent: 'or equivalent,or similar,or comparable,or compatible,or equal',
+  equivalent:
+    'equivalente,equivilent,equiv,äquivalent,similar,comparable,equal,vergleichbar,odpowiednik,相当',
+  orequivalent: 'or equivalent,or compatible',
   minimum:
-    'min,at least,least,required,requires,must,mindestens,moins,mínimo,menos,najmniej,alespoň,minimálně,mindst,minst,minimaal,en az,минимум,менее,мінімум,поне,必須',
+    'min,minimum .,at least,least,required,requires,must,mindestens,moins,mínimo,menos,najmniej,alespoň,minimálně,mindst,minst,minimaal,en az,минимум,менее,мінімум,поне,必須',
   with: 'w /,mit,avec,con,com,met,med,ile,搭載',
   not: 'no,non,nicht,keine,pas,nie,não,ikke,inte,niet,не,unsupported,incompatible,cannot,isn t,aren t,won t,doesn t,don t,非対応,対象外',
   except: 'excluding,excludes,without,außer,sauf,excepto,exceto,кроме,крім',
   optional: 'optionally,optionnel,opcional,preferred,preferably,ideally',
   '*': '×',
-  xx: 'хх',
-  xxx: 'ххх,x00',
+
   bit: 'bits',
+  resolution: 'px,pixels',
   driver: 'drivers',
   score: 'passmark,mark,benchmark',
   supported:
@@ -41,7 +44,7 @@ const SPELLINGS: Record<string, string> = {
   hexa: 'six,hex,seis,sechs,zes,seks,altı,ヘキサ',
   octa: 'eight,octo,huit,ocho,oito,acht,otte,åtta,sekiz,オクタ',
   vram: 'ram,memory,mem,speicher,grafikspeicher,videospeicher,mémoire,memoria,pamięci,paměti,geheugen,videogeheugen,hukommelse,minne,bellek,памяти,видеопамяти,памет,видеопамет,відеопам,メモリ',
-  directx: 'dx,direct x,direct-x,direct 3d,d3d,directx version',
+  directx: 'dx,direct x,direct 3d,d3d,directx version',
   featurelevel: 'feature level,feature set,fl',
   opengl: 'open gl,ogl,gl',
   shader: 'shaders,sm,ps,shader model,shadermodel,pixelshader,шейдеров,シェーダー',
@@ -65,6 +68,10 @@ const SPELLINGS: Record<string, string> = {
   i5: 'i 5',
   i7: 'i 7',
   i9: 'i 9',
+  zen2: 'zen 2',
+  zen3: 'zen 3',
+  zen4: 'zen 4',
+  zen5: 'zen 5',
   gma: 'media accelerator',
 };
 
@@ -72,6 +79,7 @@ export const SEPARATOR_KINDS: ReadonlyMap<string, SeparatorKind> = new Map([
   ['or', 'or'],
   [',', 'comma'],
   [':', 'comma'],
+  ['-', 'comma'],
   ['(', 'open'],
   [')', 'close'],
   ['.', 'stop'],

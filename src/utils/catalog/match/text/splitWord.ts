@@ -6,7 +6,7 @@ import { getCanonicalWords } from './spellings';
 const JOINED_BRAND =
   /^(nvidia|geforce|amd|ati|radeon|intel|athlon|phenom|pentium)(gt[sx]?|rt?x|u?hd|fx|xp|ii+|core|geforce|radeon|ryzen)$/;
 /** The second half of a compound that counts cores: "quadcore", "vierkernprozessor", "dwurdzeniowy". */
-const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ядер|ядрен)/;
+const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ъ?ядер|ядрен)/;
 const JAPANESE = /^[\u3040-\u9fff]/;
 
 /** Canonical count word → the folded stems that start such a compound. */

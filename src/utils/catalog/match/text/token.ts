@@ -33,7 +33,7 @@ const END_OF_TEXT: Token = { kind: 'stop', text: '', value: 0, isJoined: false }
 
 /** Returns a `stop` token for an `index` outside `tokens`, so rules need no bounds checks. */
 export function getToken(tokens: readonly Token[], index: number): Token {
-  return index >= 0 && index < tokens.length ? (tokens[index] ?? END_OF_TEXT) : END_OF_TEXT;
+  return (index >= 0 && tokens[index]) || END_OF_TEXT;
 }
 
 /** A model number has three to five digits: "970", "12400". */

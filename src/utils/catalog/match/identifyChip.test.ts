@@ -1,0 +1,76 @@
+import { getChipEntries } from './chipIndex';
+import { getChipName, identifyChip } from './identifyChip';
+import { matchCatalogEntries } from './matchCatalogEntries';
+
+const identifyNames = (type, text) => identifyChip(type, text).map(({ name }) => name);
+
+describe('identifyChip', () => {
+  it('returns every variant of a name without a size, weakest first', () => {
+    expect(identifyNames('gpu', 'RX 580')).toEqual(['Radeon RX 580 4GB', 'Radeon RX 580 8GB']);
+  });
+
+  it('returns the standard card when the catalog names it without a size', () => {
+    expect(identifyNames('gpu', 'RTX 3060')).toEqual(['GeForce RTX 3060']);
+  });
+
+  it('selects a variant by a size anywhere in the name', () => {
+    expect(identifyNames('gpu', 'MSI RTX 3060 Ventus 2X OC 8G')).toEqual(['GeForce RTX 3060 8GB']);
+  });
+
+  it('keeps a board partner size that the catalog lacks', () => {
+    expect(identifyChip('gpu', 'GTX 550 Ti 3GB')).toEqual([expect.objectContaining({ vramGb: 3 })]);
+  });
+
+  it('does not take system RAM for video memory', () => {
+    expect(identifyChip('gpu', 'GTX 1650 16GB RAM')).toEqual([expect.objectContaining({ vramGb: 4 })]);
+  });
+
+  it('returns each model of a driver string that lists several', () => {
+    expect(identifyNames('gpu', 'Navi 23 [Radeon RX 6600/6600 XT]')).toEqual([
+      'Radeon RX 6600',
+      'Radeon RX 6600 XT',
+    ]);
+  });
+
+  it('recognizes a driver name that has no number', () => {
+    expect(identifyNames('gpu', 'Intel(R) UHD Graphics (CML GT2)')).toEqual(['UHD Graphics']);
+  });
+
+  it.each([
+    ['cpu', 'Intel Core i7'],
+    ['gpu', 'AMD Radeon R9 200 Series'],
+    ['gpu', 'The spare card'],
+  ])('returns no entry for the %s "%s"', (type, text) => {
+    expect(identifyChip(type, text)).toEqual([]);
+  });
+});
+
+describe('getChipName', () => {
+  it.each([
+    ['RX 580 8GB', 'Radeon RX 580 8GB'],
+    ['RX 580', 'Radeon RX 580'],
+    ['RX 6600/6600 XT', 'Radeon RX 6600 / Radeon RX 6600 XT'],
+    ['The spare card', ''],
+  ])('names "%s" as "%s"', (text, expected) => {
+    expect(getChipName(identifyChip('gpu', text))).toBe(expected);
+  });
+});
+
+describe.each([
+  ['identifyChip', identifyChip],
+  ['matchCatalogEntries', matchCatalogEntries],
+])('%s over the whole catalog', (_name, findEntries) => {
+  it.each(['cpu', 'gpu'])('resolves every %s name and alias to its own entry', (type) => {
+    const labels = getChipEntries(type).flatMap((entry) =>
+      [entry.name, ...entry.aliases].map((label) => ({ entry, text: `${entry.manufacturer} ${label}` })),
+    );
+
+    const mismatches = labels.filter(({ entry, text }) => {
+      const entries = findEntries(type, text);
+      return entries.length !== 1 || entries[0] !== entry;
+    });
+
+    expect(labels.length).toBeGreaterThan(650);
+    expect(mismatches.map(({ text }) => text)).toEqual([]);
+  });
+});

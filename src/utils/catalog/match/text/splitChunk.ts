@@ -1,0 +1,72 @@
+import { createLazy, memoize } from '../memoize';
+import { SEPARATOR_KINDS } from './spellings';
+import { splitWord } from './splitWord';
+import type { Token } from './token';
+
+/** Trademark signs in ASCII: "core(tm)", "radeon tm". */
+const TRADEMARK = /\((?:r|tm|c)\)|tm\b/;
+/** "core" written together with its tier: "corei5". */
+const CORE_BEFORE_TIER = /(?:intel)?core(?=i\d|tm)/;
+/** A tier written together with its model number: "i5" in "i58400", "r9" in "r9290". */
+const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))/;
+/** "3d", "d3d", "x3d", "x3d2". */
+const THREE_D = /x3d2|[dx]?3d(?![a-z])/;
+/** One letter with one or two digits is a word: "i5", "x4", "a10", but not the version "v3.0". */
+const SHORT_CODE = /[a-z]\d\d?(?!\d|\.\d(?!\.|\d\d))/;
+/** A run of Latin, Cyrillic or Japanese letters: "gtx", "ггц", "コア". */
+const LETTERS = /[a-z\u00df-\u024f]+|[\u0400-\u04ff]+|[\u3040-\u9fff]+/;
+/** A series with wildcard digits, Latin or Cyrillic: "5xxx", "10xx", "5x00". */
+const WILDCARD_SERIES = /\d\d?(?:[xх]{2,3}|x00)/;
+const NON_DIGITS = /\D/g;
+/** "2.4", "2,66", and the feature level "11_0". */
+const DECIMAL = /\d\d?[.,_]\d{1,3}(?!\d)/;
+/** "970". Snapdragon numbers are written both ways: "78-100", "78100". */
+const INTEGER = /\d\d-100(?!\d)|\d+/;
+/** A dash counts only before a space, so "i5-8400" has none. */
+const PUNCTUATION = /[/|\\.,;:!&+*×()[\]{}、。【】]|[-–—]$/;
+/** What may stand between two lexemes of a chunk: "-" in "i5-8400", "@" in "2500k@3.3ghz". */
+const GAP = /[\s@'’"_~‐-―−-]/;
+const HYPHEN = /[‐-―−-]/;
+/** A whole lexeme that is a number: "2,66" but not "3d". */
+const NUMBER = /^\d(?:.*\d)?$/;
+const TRADEMARKS = ['(r)', '(tm)', '(c)', 'tm'];
+
+const getLexemePattern = createLazy(() => {
+  const patterns = [
+    TRADEMARK,
+    CORE_BEFORE_TIER,
+    TIER_BEFORE_NUMBER,
+    THREE_D,
+    SHORT_CODE,
+    LETTERS,
+    WILDCARD_SERIES,
+    DECIMAL,
+    INTEGER,
+    PUNCTUATION,
+  ];
+  return new RegExp(`${GAP.source}?(?:${patterns.map(({ source }) => source).join('|')})`, 'g');
+});
+
+export function createWordToken(text: string, isJoined: boolean): Token {
+  return { kind: SEPARATOR_KINDS.get(text) ?? 'word', text, value: 0, isJoined };
+}
+
+function createNumberToken(text: string, gap: string): Token {
+  const value = Number(text.replace(',', '.').replace('_', '.').replace('-', ''));
+  return { kind: 'number', text, value, isJoined: gap === '' || HYPHEN.test(gap) };
+}
+
+const getLexemeTokens = memoize((lexeme: string): Token[] => {
+  const gap = lexeme.length > 1 && GAP.test(lexeme.charAt(0)) ? lexeme.charAt(0) : '';
+  const text = lexeme.slice(gap.length);
+  if (TRADEMARKS.includes(text)) return [];
+  if (WILDCARD_SERIES.test(text))
+    return [createNumberToken(text.replace(NON_DIGITS, '0'), gap), createWordToken('series', false)];
+  if (NUMBER.test(text)) return [createNumberToken(text, gap)];
+  return splitWord(text).map((word) => createWordToken(word, gap === ''));
+});
+
+/** Returns the tokens of folded text without spaces. Texts reuse few chunks, so their tokens are shared. */
+export const splitChunk = memoize((chunk: string): readonly Token[] =>
+  (` ${chunk}`.match(getLexemePattern()) ?? []).flatMap(getLexemeTokens),
+);
