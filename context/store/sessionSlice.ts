@@ -26,6 +26,9 @@ export const sessionSlice = createSlice({
     importFileOpened: (state, { payload }: PayloadAction<PendingImport>) => {
       state.pendingImport = payload;
     },
+    importFileClosed: (state) => {
+      state.pendingImport = null;
+    },
   },
   selectors: {
     selectComparedRigId: (state) => state.comparedRigId,
@@ -33,5 +36,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { comparedRigSelected, importFileOpened } = sessionSlice.actions;
+export const { comparedRigSelected, importFileOpened, importFileClosed } = sessionSlice.actions;
 export const { selectComparedRigId, selectPendingImport } = sessionSlice.selectors;

@@ -33,6 +33,7 @@ export interface Theme {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { chip: 10, control: 14, card: 20, sheet: 28 } as const;
 export const TOUCH_TARGET_SIZE = 44;
+export const CONTROL_HEIGHT = 48;
 
 /** Share of a text colour in the tinted background behind it, as in a badge or a selected segment. */
 export const TINT_WEIGHT = 0.14;
@@ -42,9 +43,12 @@ export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.
 
 export const typography = {
   display: { fontFamily: 'Geologica_600SemiBold', fontSize: 30, lineHeight: 36 },
+  headline: { fontFamily: 'Geologica_600SemiBold', fontSize: 24, lineHeight: 30 },
   title: { fontFamily: 'Geologica_600SemiBold', fontSize: 20, lineHeight: 26 },
   bodyStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 20 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 18 },
+  detail: { fontFamily: 'Inter_400Regular', fontSize: 14, lineHeight: 20 },
   captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
 } as const;

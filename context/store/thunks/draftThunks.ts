@@ -46,9 +46,11 @@ export function discardDraft(draftKey: string): AppThunk {
 }
 
 export function pickDraftPhoto(draft: RigDraft): AppThunk<PhotoPickResult['status'] | 'failed'> {
-  return async (dispatch, _getState, { photos }) => {
+  return async (dispatch, getState, { photos }) => {
     await dispatch(updateDraft(draft, () => ({ isPickingPhoto: true })));
     const result = await photos.pickPhoto().catch(() => null);
+    // The user can discard the draft while the photo is being encoded.
+    if (!selectDraft(getState(), getDraftKey(draft))) return 'cancelled';
     await dispatch(updateDraft(draft, () => getPickChanges(result)));
     return result?.status ?? 'failed';
   };

@@ -44,6 +44,14 @@ export function formatComponentDetail(component: ComponentInput, t: TFunction): 
   );
 }
 
+/** Returns the type with the figures that the user entered: "Memory · 2 × 16 GB". */
+export function formatComponentLabel(component: ComponentInput, t: TFunction): string {
+  return joinDetails([
+    t(`componentType.${component.type}`),
+    prefixQuantity(component.quantity, formatNumericFields(component, t)),
+  ]);
+}
+
 export function formatCatalogDetail(entry: CatalogEntry, t: TFunction): string {
   const figures =
     entry.perfScore === null

@@ -43,8 +43,21 @@ export function createTierFormValues(
   };
 }
 
-/** Appends the lines of `addedNotes` that `notes` lacks, so filling the form never erases typed notes. */
-export function mergeNotes(notes: string, addedNotes: string): string {
-  const lines = notes.split('\n');
-  return [...lines, ...addedNotes.split('\n').filter((line) => !lines.includes(line))].join('\n').trim();
+/** Replaces the lines that an earlier fill added with `addedNotes`, and keeps every line that the user typed. */
+export function mergeNotes(notes: string, previouslyAddedNotes: string, addedNotes: string): string {
+  const generatedLines = `${previouslyAddedNotes}\n${addedNotes}`.split('\n').filter(Boolean);
+  const typedLines = notes.split('\n').filter((line) => !generatedLines.includes(line));
+  return [...typedLines, addedNotes].join('\n').trim();
+}
+
+/** Splits "GTX 1060 / rx 58" after its last separator. `orWord` is "or" in the user's language. */
+export function splitLastAlternative(
+  text: string,
+  orWord: string,
+): { prefix: string; lastAlternative: string } {
+  const separatorEnds = ['/', ',', ';', ' or ', ` ${orWord} `]
+    .filter((separator) => text.includes(separator))
+    .map((separator) => text.lastIndexOf(separator) + separator.length);
+  const lastAlternative = text.slice(Math.max(0, ...separatorEnds)).trimStart();
+  return { prefix: text.slice(0, text.length - lastAlternative.length), lastAlternative };
 }

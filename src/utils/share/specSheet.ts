@@ -8,7 +8,6 @@ import { getFullName } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb, TOTAL_TYPES } from '@/src/utils/rig/totals';
 
 export interface SpecRow {
-  id: string;
   type: ComponentType;
   label: string;
   name: string;
@@ -30,7 +29,6 @@ export function createSpecSheet(rig: Rig, includesNotes: boolean, t: TFunction):
     rows: rig.components
       .filter((component) => component.section === section)
       .map((component) => ({
-        id: component.id,
         type: component.type,
         label: t(`componentType.${component.type}`),
         name: getFullName(component),

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { type Action, usePendingAction } from '@/src/hooks/usePendingAction';
+
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'accent', content: 'onAccent' },
+  secondary: { background: 'surfaceRaised', content: 'text' },
+  destructive: { background: 'surfaceRaised', content: 'notMet' },
+  link: { background: null, content: 'accent' },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: Action;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  disabled,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { isPending, run } = usePendingAction(onPress);
+  const { background, content } = VARIANTS[disabled && variant === 'primary' ? 'secondary' : variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isPending}
+      disabled={disabled}
+      onPress={run}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background ? { backgroundColor: colors[background] } : styles.link,
+      ]}
+    >
+      {isPending ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
+      <Text variant="bodyStrong" color={content} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  compact: { minHeight: TOUCH_TARGET_SIZE },
+  link: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+import { spacing } from '@/src/data/themes';
+
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Touchable } from './Touchable';
+
+interface CheckboxProps {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  disabled?: boolean;
+}
+
+/** A row whose `children` are the label, followed by the box. */
+export function Checkbox({
+  isChecked,
+  onChange,
+  disabled,
+  children,
+}: PropsWithChildren<CheckboxProps>): ReactNode {
+  const { colors } = useTheme();
+  const boxColors = isChecked
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { borderColor: colors.textMuted };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <Column fill>{children}</Column>
+      <Column align="center" justify="center" style={[styles.box, boxColors]}>
+        {isChecked && <Icon icon={Check} color="onAccent" size={16} />}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  box: { width: spacing.xxl, height: spacing.xxl, borderRadius: spacing.sm, borderWidth: 1 },
+});

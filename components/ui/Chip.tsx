@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, radius, spacing } from '@/src/data/themes';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+}
+
+export function Chip({ label, icon, iconColor = 'accent' }: ChipProps): ReactNode {
+  return (
+    <Card style={styles.chip}>
+      {icon && <Icon icon={icon} color={iconColor} size={16} />}
+      <Text variant="captionStrong">{label}</Text>
+    </Card>
+  );
+}
+
+interface ChipButtonProps extends ChipProps {
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+export function ChipButton({ accessibilityLabel, onPress, ...chipProps }: ChipButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
+      <Chip {...chipProps} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.chip,
+  },
+  button: { flexDirection: 'row', flexShrink: 1 },
+});

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/src/data/themes';
+
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface HintProps {
+  icon: LucideIcon;
+  text: string;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Hint({ icon, text, color = 'textMuted', style }: HintProps): ReactNode {
+  return (
+    <Row gap="sm" align="flex-start" style={style}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} size={16} />
+      </View>
+      <Text variant="caption" color={color}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ icon: { marginTop: 1 } });

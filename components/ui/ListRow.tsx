@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, spacing } from '@/src/data/themes';
+
+import { IconTile } from './IconTile';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+export interface ListRowProps {
+  icon: LucideIcon;
+  title: string;
+  overline?: string;
+  subtitle?: string;
+  value?: string;
+  /** Colours the icon and title. */
+  color?: ColorName;
+  isBusy?: boolean;
+}
+
+/** The layout of a list row; `children` are its trailing controls. */
+export function ListRow({
+  icon,
+  title,
+  overline,
+  subtitle,
+  value,
+  color,
+  isBusy,
+  children,
+}: PropsWithChildren<ListRowProps>): ReactNode {
+  return (
+    <Row gap="md" style={styles.row}>
+      <IconTile icon={icon} color={color} isBusy={isBusy} />
+      <Column fill>
+        {overline ? (
+          <Text variant="caption" color="textMuted">
+            {overline}
+          </Text>
+        ) : null}
+        <Text variant="bodyStrong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {value ? (
+        <Text variant="caption" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  value: { maxWidth: '34%' },
+});

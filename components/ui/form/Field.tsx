@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useTheme } from '@/context/ThemeContext';
+import { type ColorName, CONTROL_HEIGHT, radius } from '@/src/data/themes';
+
+import { Hint } from '../Hint';
+import { Row } from '../layout';
+import { Text } from '../Text';
+
+/** A label above a control, and its error beneath. */
+export function Field({
+  label,
+  error,
+  children,
+}: PropsWithChildren<{ label: string; error?: string }>): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <View role="alert" aria-live="polite" accessible>
+          <Hint icon={CircleAlert} text={error} color="notMet" />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldBox({
+  borderColor = 'border',
+  style,
+  ...props
+}: ViewProps & { borderColor?: ColorName }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row
+      style={[styles.box, { backgroundColor: colors.surfaceRaised, borderColor: colors[borderColor] }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: { minHeight: CONTROL_HEIGHT, borderWidth: 1, borderRadius: radius.control },
+});

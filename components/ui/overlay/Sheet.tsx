@@ -1,0 +1,90 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/context/ThemeContext';
+import { radius, spacing } from '@/src/data/themes';
+
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+import { Overlay, type OverlayProps } from './Overlay';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 220 };
+
+interface SheetProps extends OverlayProps {
+  /** Fills the screen; `children` then bring their own scroll view. Otherwise the sheet fits its content. */
+  isFullHeight?: boolean;
+  /** A swipe closes the sheet before `onClose` can ask, so a form with changes turns it off. */
+  canSwipeToClose?: boolean;
+}
+
+function Handle(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+}
+
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight,
+  canSwipeToClose = true,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const header = (
+    <Row gap="md" justify="space-between" style={styles.header}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        animationConfigs={ANIMATION_CONFIG}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose={canSwipeToClose}
+        keyboardBlurBehavior="restore"
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xxl}
+        onClose={onClose}
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+      >
+        {isFullHeight ? (
+          <Column fill style={{ paddingBottom: insets.bottom }}>
+            {header}
+            {children}
+          </Column>
+        ) : (
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+            {header}
+            <Column gap="md" style={styles.content}>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, marginVertical: 10 },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,19 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/src/data/themes';
+
+export const SCROLL_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+  paddingBottom: spacing.xl,
+};
+
+export function ScreenScroll({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={SCROLL_CONTENT_STYLE}>
+      {children}
+    </ScrollView>
+  );
+}

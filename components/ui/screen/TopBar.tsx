@@ -1,0 +1,55 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/src/data/themes';
+import { useGoBack } from '@/src/hooks/useGoBack';
+
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+
+/** The bar does not scroll, so its title scales less than content does, as in the system's own bars. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+interface TopBarProps {
+  title?: string;
+  /** The control that leaves the screen; `none` marks a root screen. */
+  exit?: 'back' | 'close' | 'none';
+}
+
+function ExitButton({ exit }: { exit: 'back' | 'close' }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return <IconButton icon={exit === 'back' ? ChevronLeft : X} label={t(`common.${exit}`)} onPress={goBack} />;
+}
+
+/** `children` are the trailing actions. */
+export function TopBar({ title, exit = 'back', children }: PropsWithChildren<TopBarProps>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Row gap="sm" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+      {exit !== 'none' && <ExitButton exit={exit} />}
+      <Column fill style={exit !== 'none' && styles.title}>
+        {title ? (
+          <Text
+            role="heading"
+            variant={exit === 'none' ? 'display' : 'title'}
+            maxFontSizeMultiplier={exit === 'none' ? 1 : MAX_TITLE_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  title: { paddingLeft: spacing.xs },
+});

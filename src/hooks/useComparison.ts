@@ -1,0 +1,33 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+
+import { selectRig, selectWidgetRig } from '@/context/store/documentSlice';
+import { useAppSelector } from '@/context/store/hooks';
+import { selectComparedRigId } from '@/context/store/sessionSlice';
+import type { RequirementProfile } from '@/src/data/schemas/profile';
+import type { Rig } from '@/src/data/schemas/rig';
+import { compareProfile } from '@/src/utils/comparison/compareProfile';
+import type { ProfileComparison } from '@/src/utils/comparison/types';
+
+/** Shared by every screen: a pair is compared again only after its rig or profile changes. */
+const getComparison = weakMapMemoize(compareProfile);
+
+/** Returns the rig that the user last chose to compare, or else the widget rig. */
+export function useComparedRig(): Rig | undefined {
+  return useAppSelector((state) => selectRig(state, selectComparedRigId(state)) ?? selectWidgetRig(state));
+}
+
+export function useComparison(
+  rig: Rig | undefined,
+  profile: RequirementProfile | undefined,
+): ProfileComparison | undefined {
+  return rig && profile && getComparison(rig, profile);
+}
+
+/** Returns one comparison per element of `profiles`, in the same order; none without a rig. */
+export function useComparisons(
+  rig: Rig | undefined,
+  profiles: readonly RequirementProfile[],
+): ProfileComparison[] {
+  return useMemo(() => (rig ? profiles.map((profile) => getComparison(rig, profile)) : []), [rig, profiles]);
+}

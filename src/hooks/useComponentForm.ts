@@ -1,0 +1,33 @@
+import { useEffect, useMemo } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ComponentInput } from '@/src/data/schemas/component';
+import {
+  componentFormSchema,
+  type ComponentFormValues,
+  createComponentFormValues,
+} from '@/src/utils/forms/componentForm';
+
+import { useSchemaForm } from './useSchemaForm';
+
+export type ComponentForm = UseFormReturn<ComponentFormValues, unknown, ComponentInput>;
+
+export interface ComponentFormOptions {
+  component: ComponentInput;
+  isNew?: boolean;
+  onSave: (component: ComponentInput) => void;
+  onSaveAndAdd?: (component: ComponentInput) => void;
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
+/** The form restarts whenever `component` changes, as after "Save and add another". */
+export function useComponentForm(component: ComponentInput): ComponentForm {
+  const { language } = useTranslation().i18n;
+  const initialValues = useMemo(() => createComponentFormValues(component, language), [component, language]);
+  const form = useSchemaForm(componentFormSchema, initialValues);
+  const { reset } = form;
+  useEffect(() => reset(initialValues, { keepFieldsRef: true }), [reset, initialValues]);
+  return form;
+}

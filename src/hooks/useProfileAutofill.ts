@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@/src/data/schemas/limits';
+import type { Requirements } from '@/src/data/schemas/profile';
+import { createTierFormValues, mergeNotes, type ProfileFormValues } from '@/src/utils/forms/profileForm';
+import type { KnownGame } from '@/src/utils/requirements/knownGames';
+import { parseRequirementText } from '@/src/utils/requirements/parseRequirementText';
+
+import { showToast } from './feedback';
+import type { ProfileForm } from './useProfileEditor';
+import { fillForm } from './useSchemaForm';
+import { useSharing } from './useSharing';
+
+interface Autofill {
+  source: 'clipboard' | 'known_game';
+  fieldCount: number;
+  addedNotes: string;
+  previousValues: Partial<ProfileFormValues>;
+}
+
+export interface ProfileAutofill {
+  lastFill: Autofill | null;
+  fillFromClipboard: () => Promise<void>;
+  fillFromKnownGame: (game: KnownGame) => void;
+  undoFill: () => void;
+}
+
+/** Fills the requirement editor from a store page or a known game, with one level of undo. */
+export function useProfileAutofill(form: ProfileForm): ProfileAutofill {
+  const { t, i18n } = useTranslation();
+  const { readClipboard } = useSharing();
+  const [lastFill, setLastFill] = useState<Autofill | null>(null);
+
+  function fillRequirements(source: Autofill['source'], requirements: Requirements): void {
+    const { title: _title, ...previousValues } = form.getValues();
+    const tierValues = createTierFormValues(requirements, i18n.language);
+    const fieldCount = [...Object.values(tierValues), requirements.notes].filter(Boolean).length;
+    fillForm(form, {
+      ...tierValues,
+      notes: mergeNotes(previousValues.notes, lastFill?.addedNotes ?? '', requirements.notes),
+    });
+    setLastFill({ source, fieldCount, addedNotes: requirements.notes, previousValues });
+  }
+
+  async function fillFromClipboard(): Promise<void> {
+    const text = await readClipboard();
+    if (text === null) return;
+    if (text.length > LIMITS.pastedRequirementsLength) {
+      return showToast('error', t('profileEditor.pasteTooLong', { limit: LIMITS.pastedRequirementsLength }));
+    }
+    const requirements = parseRequirementText(text);
+    if (requirements.minimum || requirements.recommended) fillRequirements('clipboard', requirements);
+    else showToast('error', t('profileEditor.pasteNotFound'));
+  }
+
+  function fillFromKnownGame(game: KnownGame): void {
+    fillForm(form, { title: game.title });
+    fillRequirements('known_game', {
+      ...game,
+      notes: game.requiresSsd ? t('profileEditor.ssdRequired') : '',
+    });
+  }
+
+  function undoFill(): void {
+    fillForm(form, lastFill?.previousValues ?? {});
+    setLastFill(null);
+  }
+
+  return { lastFill, fillFromClipboard, fillFromKnownGame, undoFill };
+}

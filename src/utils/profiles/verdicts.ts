@@ -1,0 +1,9 @@
+import type { ComparisonStatus, ProfileComparison, ProfileVerdict } from '@/src/utils/comparison/types';
+
+export function getVerdictStatus(verdict: ProfileVerdict): ComparisonStatus {
+  return verdict === 'recommended' ? 'met' : verdict;
+}
+
+export function countGames(comparisons: readonly ProfileComparison[], status: ComparisonStatus): number {
+  return comparisons.filter(({ verdict }) => getVerdictStatus(verdict) === status).length;
+}
