@@ -1,0 +1,18 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/context/AppProviders';
+import type { Services } from '@/src/data/services/types';
+
+void preventAutoHideAsync();
+
+const routeContext = require.context('./app');
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,93 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RigExportSheet } from '@/components/backup/RigExportSheet';
+import { RigMenu, type RigMenuItem } from '@/components/rig/detail/RigMenu';
+import { RigOverview } from '@/components/rig/detail/RigOverview';
+import { ShareSheet } from '@/components/rig/share/ShareSheet';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Grid } from '@/components/ui/layout';
+import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
+import { Screen } from '@/components/ui/screen/Screen';
+import { WidgetRigSheet } from '@/components/widget/WidgetRigSheet';
+import { selectRig } from '@/context/store/documentSlice';
+import { useAppDispatch, useAppSelector } from '@/context/store/hooks';
+import { comparedRigSelected } from '@/context/store/sessionSlice';
+import { deleteRig } from '@/context/store/thunks/documentThunks';
+import { useGoBack } from '@/src/hooks/useGoBack';
+import { useRetainedValue } from '@/src/hooks/useRetainedValue';
+import { useSave } from '@/src/hooks/useSave';
+
+export default function RigDetailRoute(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const save = useSave();
+  const goBack = useGoBack();
+  const { rigId } = useLocalSearchParams<{ rigId: string }>();
+  const [rig, retainRig] = useRetainedValue(useAppSelector((state) => selectRig(state, rigId)));
+  const [overlayName, setOverlayName] = useState<'menu' | 'share' | RigMenuItem | null>(null);
+  if (!rig) return <NotFoundScreen />;
+
+  function handleCompare(): void {
+    dispatch(comparedRigSelected(rigId));
+    router.navigate('/profiles');
+  }
+
+  async function handleDelete(): Promise<void> {
+    retainRig();
+    if (await save(deleteRig(rigId))) goBack();
+  }
+
+  const closeOverlay = (): void => setOverlayName(null);
+  const overlays = {
+    menu: <RigMenu rig={rig} onSelect={setOverlayName} onClose={closeOverlay} />,
+    share: <ShareSheet rig={rig} onClose={closeOverlay} />,
+    widget: <WidgetRigSheet onClose={closeOverlay} />,
+    export: <RigExportSheet rig={rig} onClose={closeOverlay} />,
+    delete: (
+      <DeleteDialog
+        title={t('rig.deleteTitle', { name: rig.name })}
+        body={t('rig.deleteBody')}
+        onConfirm={handleDelete}
+        onClose={closeOverlay}
+      />
+    ),
+  };
+
+  return (
+    <Screen
+      footer={
+        <Grid>
+          <Button
+            variant="secondary"
+            icon={Share2}
+            label={t('common.share')}
+            onPress={() => setOverlayName('share')}
+          />
+          <Button icon={Gauge} label={t('profiles.title')} onPress={handleCompare} />
+        </Grid>
+      }
+      overlay={overlayName && overlays[overlayName]}
+    >
+      <RigOverview rig={rig}>
+        <IconButton
+          icon={Pencil}
+          label={t('rig.edit')}
+          onPress={() => router.navigate(`/rigs/${rigId}/edit`)}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.moreActions', { name: rig.name })}
+          onPress={() => setOverlayName('menu')}
+        />
+      </RigOverview>
+    </Screen>
+  );
+}

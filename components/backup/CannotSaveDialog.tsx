@@ -1,0 +1,21 @@
+import FolderX from 'lucide-react-native/icons/folder-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from '@/components/ui/overlay/Dialog';
+import type { Exporter } from '@/src/hooks/useExport';
+
+export function CannotSaveDialog({ exporter }: { exporter: Exporter }): ReactNode {
+  const { t } = useTranslation();
+  if (!exporter.isDirectoryRefused) return null;
+  return (
+    <Dialog
+      icon={FolderX}
+      title={t('backup.cannotSaveTitle')}
+      body={t('backup.cannotSaveBody')}
+      confirmLabel={t('backup.shareFile')}
+      onConfirm={() => exporter.exportFile('share')}
+      onClose={exporter.dismissRefusal}
+    />
+  );
+}

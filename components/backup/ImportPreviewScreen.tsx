@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { FooterAction } from '@/components/ui/screen/FooterAction';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
+import { TopBar } from '@/components/ui/screen/TopBar';
+import { Section } from '@/components/ui/Section';
+import type { PendingImport } from '@/context/store/sessionSlice';
+import { LIMITS } from '@/src/data/schemas/limits';
+import { useImportPreview } from '@/src/hooks/useImportPreview';
+import { formatDate } from '@/src/utils/format/formatValues';
+
+import { ImportProfilesCard } from './ImportProfilesCard';
+import { ImportRigCard } from './ImportRigCard';
+import { MakeRoomSection } from './MakeRoomSection';
+
+export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImport): ReactNode {
+  const { t } = useTranslation();
+  const preview = useImportPreview(file);
+  const { savedRigs, rigImports, rigCountAfter, includesProfiles } = preview;
+  const limit = LIMITS.rigCount;
+  const profileCount = file.requirementProfiles?.length ?? 0;
+  const importCount = rigImports.filter(({ action }) => action !== 'skip').length;
+  const exceedsLimit =
+    savedRigs.length + rigImports.filter(({ conflict }) => conflict !== 'replaceable').length > limit;
+  const noRoomMessage = t(savedRigs.length < limit ? 'import.noRoom' : 'import.noRoomFull');
+
+  return (
+    <Screen
+      header={<TopBar exit="close" title={t('import.title')} />}
+      footer={
+        <FooterAction
+          icon={Check}
+          label={
+            importCount === 0 && includesProfiles
+              ? t('import.confirmProfiles')
+              : t('import.confirm', { count: importCount })
+          }
+          disabled={importCount === 0 && !includesProfiles}
+          note={t('import.rigsAfter', { used: rigCountAfter, limit })}
+          onPress={preview.confirmImport}
+        />
+      }
+    >
+      <ScreenScroll>
+        {exceedsLimit && (
+          <Notice
+            icon={Info}
+            title={t('import.chooseTitle')}
+            body={t('import.chooseBody', { count: savedRigs.length, limit })}
+          />
+        )}
+        <Section title={t('import.inFile', { date: formatDate(file.exportedAt, t) })}>
+          {rigImports.map((rigImport, index) => (
+            <ImportRigCard
+              key={index}
+              rigImport={rigImport}
+              isPhotoDecodable={decodablePhotoIndexes.includes(index)}
+              noRoomMessage={rigCountAfter < limit ? null : noRoomMessage}
+              onChange={(action) => preview.setRigAction(rigImport, action)}
+            />
+          ))}
+          {profileCount > 0 && <ImportProfilesCard profileCount={profileCount} preview={preview} />}
+          {rigImports.length + profileCount === 0 && <Notice icon={Info} title={t('import.emptyFile')} />}
+        </Section>
+        {exceedsLimit && savedRigs.length > 0 && <MakeRoomSection savedRigs={savedRigs} />}
+      </ScreenScroll>
+    </Screen>
+  );
+}

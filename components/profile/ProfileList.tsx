@@ -1,0 +1,73 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { LibrarySummary } from '@/components/comparison/LibrarySummary';
+import { RigSelector } from '@/components/comparison/RigSelector';
+import { UpgradeAdviceLink } from '@/components/comparison/UpgradeAdviceLink';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column } from '@/components/ui/layout';
+import { SCROLL_CONTENT_STYLE } from '@/components/ui/screen/ScreenScroll';
+import type { RequirementProfile } from '@/src/data/schemas/profile';
+import { spacing } from '@/src/data/themes';
+import { useComparedRig, useComparisons } from '@/src/hooks/useComparison';
+
+import { ProfileRow } from './ProfileRow';
+
+interface ProfileListProps {
+  profiles: readonly RequirementProfile[];
+  isSearching: boolean;
+  onOpenMenu: (profile: RequirementProfile) => void;
+}
+
+export const ProfileList = memo(function ProfileList({
+  profiles,
+  isSearching,
+  onOpenMenu,
+}: ProfileListProps): ReactNode {
+  const { t } = useTranslation();
+  const rig = useComparedRig();
+  const comparisons = useComparisons(rig, profiles);
+  return (
+    <FlatList
+      data={profiles}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => (
+        <ProfileRow
+          profile={item}
+          comparison={comparisons[index]}
+          isFirst={index === 0}
+          isLast={index === profiles.length - 1}
+          onOpenMenu={onOpenMenu}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          <RigSelector />
+          {rig && !isSearching && (
+            <LibrarySummary comparisons={comparisons}>
+              <UpgradeAdviceLink comparisons={comparisons} />
+            </LibrarySummary>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState title={t('profiles.noMatchTitle')} body={t('profiles.noMatchBody')}>
+          <IconTile icon={SearchX} size={64} />
+        </EmptyState>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { ...SCROLL_CONTENT_STYLE, flexGrow: 0, gap: 0 },
+  header: { marginBottom: spacing.md },
+});

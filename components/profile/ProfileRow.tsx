@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { VerdictBadge } from '@/components/comparison/StatusBadge';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { RequirementProfile } from '@/src/data/schemas/profile';
+import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import type { ProfileComparison } from '@/src/utils/comparison/types';
+import { getUnmetKeys } from '@/src/utils/format/formatComparison';
+import { summarizeProfile } from '@/src/utils/format/formatRequirement';
+
+interface ProfileRowProps {
+  profile: RequirementProfile;
+  comparison: ProfileComparison | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpenMenu: (profile: RequirementProfile) => void;
+}
+
+/** One row of a virtualized list. The first and last round their corners, so the rows read as one card. */
+export const ProfileRow = memo(function ProfileRow({
+  profile,
+  comparison,
+  isFirst,
+  isLast,
+  onOpenMenu,
+}: ProfileRowProps): ReactNode {
+  const { t } = useTranslation();
+  const unmetParts = comparison
+    ? getUnmetKeys(comparison.minimum).map((key) => t(`componentType.${key}`))
+    : [];
+  return (
+    <Card style={[!isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
+      <Touchable
+        onPress={() => router.navigate(`/profiles/${profile.id}`)}
+        onLongPress={() => onOpenMenu(profile)}
+        style={styles.row}
+      >
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="bodyStrong">{profile.title}</Text>
+          {comparison && <VerdictBadge verdict={comparison.verdict} />}
+        </Row>
+        <Column style={styles.details}>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {summarizeProfile(profile, t)}
+          </Text>
+          {unmetParts.length > 0 && (
+            <Text variant="caption" color="notMet">
+              {t('profiles.belowMinimum', { parts: unmetParts.join(', ') })}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          isPlain
+          icon={Ellipsis}
+          label={t('common.moreActions', { name: profile.title })}
+          onPress={() => onOpenMenu(profile)}
+        />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  row: { gap: 6, paddingHorizontal: 14, paddingVertical: 13 },
+  details: { gap: 2, paddingRight: TOUCH_TARGET_SIZE },
+  menuButton: { position: 'absolute', right: spacing.xs, bottom: 0 },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Column, Grid, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import type { ComponentType } from '@/src/data/schemas/component';
+import { spacing } from '@/src/data/themes';
+
+import { COMPONENT_ICONS } from './componentIcons';
+
+interface SpecGridProps {
+  title: string;
+  specs: readonly { type: ComponentType; label: string; value: string; notes?: string }[];
+  maxLineCount?: number;
+}
+
+/** A rig's name above two columns of specs, as the shared image and the widget preview draw them. */
+export function SpecGrid({ title, specs, maxLineCount }: SpecGridProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md" style={styles.container}>
+      <Row gap="sm" justify="space-between">
+        <Text variant="title" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" style={styles.appName}>
+          {t('common.appName')}
+        </Text>
+      </Row>
+      <Grid minColumnWidth={120}>
+        {specs.map(({ type, label, value, notes }, index) => (
+          <Row key={index} gap="sm" align="flex-start">
+            <View style={styles.icon}>
+              <Icon icon={COMPONENT_ICONS[type]} color="accent" size={18} />
+            </View>
+            <Column fill>
+              <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
+                {label}
+              </Text>
+              <Text variant="captionStrong" numberOfLines={maxLineCount}>
+                {value}
+              </Text>
+              {notes ? (
+                <Text variant="caption" color="textMuted">
+                  {notes}
+                </Text>
+              ) : null}
+            </Column>
+          </Row>
+        ))}
+      </Grid>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.lg },
+  appName: { flexShrink: 0 },
+  icon: { marginTop: 9 },
+});

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { ImportErrorDialog } from '@/components/backup/ImportErrorDialog';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
+import { useImportPicker } from '@/src/hooks/useImportPicker';
+
+import { HomeTopBar } from './HomeTopBar';
+import { RestoredDraftNotices } from './RestoredDraftNotices';
+import { RigIllustration } from '../art/RigIllustration';
+
+const SHORT_WINDOW_HEIGHT = 720;
+
+export function EmptyHomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const importPicker = useImportPicker();
+  return (
+    <Screen
+      header={<HomeTopBar />}
+      footer={
+        <>
+          <Button icon={Plus} label={t('home.addFirstRig')} onPress={() => router.navigate('/rigs/new')} />
+          <Button
+            variant="secondary"
+            icon={ClipboardPaste}
+            label={t('report.open')}
+            onPress={() => router.navigate('/rigs/system-report')}
+          />
+          <Button variant="link" label={t('home.restoreBackup')} onPress={importPicker.pickFile} />
+        </>
+      }
+      overlay={<ImportErrorDialog picker={importPicker} />}
+    >
+      <ScreenScroll>
+        <RestoredDraftNotices />
+        <EmptyState title={t('home.emptyTitle')} titleVariant="display" body={t('home.emptyBody')}>
+          <RigIllustration height={height < SHORT_WINDOW_HEIGHT ? 150 : 260} />
+        </EmptyState>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Divider } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Chevron';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { selectProfiles } from '@/context/store/documentSlice';
+import { useAppSelector } from '@/context/store/hooks';
+import type { Rig } from '@/src/data/schemas/rig';
+import { radius } from '@/src/data/themes';
+import { useComparisons } from '@/src/hooks/useComparison';
+import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import { joinDetails } from '@/src/utils/format/formatValues';
+import { countGames } from '@/src/utils/profiles/verdicts';
+import { getKeySpecs } from '@/src/utils/rig/keySpecs';
+
+import { SpecLine } from './SpecLine';
+import { RigArt } from '../art/RigArt';
+
+const CARD_SPEC_TYPES = ['cpu', 'gpu', 'ram'] as const;
+
+function RigStatistics({ rig }: { rig: Rig }): ReactNode {
+  const { t } = useTranslation();
+  // Verdicts for hundreds of profiles wait until the card is on screen.
+  const profiles = useDeferredValue(useAppSelector(selectProfiles), []);
+  const comparisons = useComparisons(rig, profiles);
+  const games =
+    profiles.length > 0 &&
+    t('home.runsGames', { met: countGames(comparisons, 'met'), count: profiles.length });
+  return (
+    <Text variant="caption" color="textMuted" style={styles.statistics}>
+      {joinDetails([t('format.components', { count: rig.components.length }), games])}
+    </Text>
+  );
+}
+
+export const RigCard = memo(function RigCard({
+  rig,
+  isWidgetRig,
+}: {
+  rig: Rig;
+  isWidgetRig: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const photoUri = usePhotoUri(rig.photoFileName);
+  const specs = getKeySpecs(rig.components, t);
+  return (
+    <Touchable onPress={() => router.navigate(`/rigs/${rig.id}`)}>
+      <Card>
+        <Row style={styles.body}>
+          <RigArt rigName={rig.name} photoUri={photoUri} illustrationHeight={102} style={styles.art} />
+          <Column fill gap="xs">
+            <Text variant="title" numberOfLines={2}>
+              {rig.name}
+            </Text>
+            {CARD_SPEC_TYPES.map((type) => (
+              <SpecLine key={type} type={type} value={specs.find((spec) => spec.type === type)?.value} />
+            ))}
+          </Column>
+        </Row>
+        <Divider />
+        <Row gap="sm" style={styles.footer}>
+          <RigStatistics rig={rig} />
+          {isWidgetRig && (
+            <Row gap="xs">
+              <Icon icon={LayoutGrid} color="accent" size={14} />
+              <Text variant="captionStrong" color="accent">
+                {t('home.widgetBadge')}
+              </Text>
+            </Row>
+          )}
+          <Chevron />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { padding: 10, gap: 14 },
+  art: { width: '39%', maxWidth: 156, height: 116, borderRadius: radius.control },
+  footer: { paddingLeft: 14, paddingRight: 10, paddingVertical: 10 },
+  statistics: { flex: 1 },
+});

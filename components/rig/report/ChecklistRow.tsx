@@ -1,0 +1,56 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Hint } from '@/components/ui/Hint';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { spacing } from '@/src/data/themes';
+import { formatComponentLabel } from '@/src/utils/format/formatComponent';
+import { getFullName } from '@/src/utils/rig/identifyComponent';
+import { type ChecklistItem, hasUndecodableName } from '@/src/utils/rig/reportChecklist';
+
+import { COMPONENT_ICONS } from '../componentIcons';
+
+interface ChecklistRowProps {
+  item: ChecklistItem;
+  isFull: boolean;
+  onChange: (isChecked: boolean) => void;
+  onEdit: () => void;
+}
+
+export function ChecklistRow({
+  item: { component, isChecked, isInRig },
+  isFull,
+  onChange,
+  onEdit,
+}: ChecklistRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Checkbox isChecked={isChecked} disabled={isFull && !isChecked} onChange={onChange}>
+        <ListRow
+          icon={COMPONENT_ICONS[component.type]}
+          overline={formatComponentLabel(component, t)}
+          title={getFullName(component)}
+          subtitle={isInRig ? t('report.alreadyInRig') : undefined}
+        />
+      </Checkbox>
+      {hasUndecodableName(component) && (
+        <Row gap="md" style={styles.warning}>
+          <Column fill>
+            <Hint icon={TriangleAlert} color="notMet" text={t('report.garbledName')} />
+          </Column>
+          <Button variant="link" label={t('common.edit')} onPress={onEdit} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { paddingLeft: 14, paddingRight: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Hint } from '@/components/ui/Hint';
+import { Column, Grid, Row } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import type { DonationResult } from '@/src/data/services/types';
+import { useDonations } from '@/src/hooks/useDonations';
+
+import { DonationTierButton } from './DonationTierButton';
+
+const RESULT_STYLES = {
+  ok: { icon: Heart, color: 'met' },
+  cancelled: { icon: Info, color: 'textMuted' },
+  failed: { icon: CircleAlert, color: 'notMet' },
+  unavailable: { icon: CloudOff, color: 'text' },
+} as const;
+
+function DonationStatus({ status }: DonationResult): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column role="alert" aria-live="polite" accessible style={{ flexShrink: 1 }}>
+      <Hint {...RESULT_STYLES[status]} text={t(`donate.result.${status}`)} />
+    </Column>
+  );
+}
+
+export function DonateCard(): ReactNode {
+  const { t } = useTranslation();
+  const { tiersResult, loadTiers, isBuying, purchaseStatus, buyTier } = useDonations();
+  return (
+    <Card isPadded>
+      <Text variant="caption" color="textMuted">
+        {t('donate.body')}
+      </Text>
+      {tiersResult === null && (
+        <Row gap="sm">
+          <Spinner />
+          <Text variant="caption" color="textMuted">
+            {t('donate.loading')}
+          </Text>
+        </Row>
+      )}
+      {tiersResult?.status === 'unavailable' && (
+        <Row wrap justify="space-between">
+          <DonationStatus status="unavailable" />
+          <Button variant="link" label={t('common.retry')} onPress={loadTiers} />
+        </Row>
+      )}
+      {tiersResult?.status === 'ok' && (
+        <Grid minColumnWidth={76}>
+          {tiersResult.tiers.map((tier) => (
+            <DonationTierButton
+              key={tier.id}
+              tier={tier}
+              isBuying={isBuying}
+              onPress={() => buyTier(tier.id)}
+            />
+          ))}
+        </Grid>
+      )}
+      {purchaseStatus && <DonationStatus status={purchaseStatus} />}
+    </Card>
+  );
+}

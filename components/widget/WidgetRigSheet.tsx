@@ -1,0 +1,40 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Hint } from '@/components/ui/Hint';
+import { Column } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import { Radio } from '@/components/ui/Radio';
+import { selectRigs, selectWidgetRig } from '@/context/store/documentSlice';
+import { useAppSelector } from '@/context/store/hooks';
+import { useSettings } from '@/src/hooks/useSettings';
+import { useWidgetSnapshot } from '@/src/hooks/useWidgetSync';
+
+import { WidgetPreview } from './WidgetPreview';
+
+export function WidgetRigSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { changeSettings } = useSettings();
+  const rigs = useAppSelector(selectRigs);
+  const widgetRig = useAppSelector(selectWidgetRig);
+  const snapshot = useWidgetSnapshot();
+  return (
+    <Sheet title={t('widget.title')} onClose={onClose}>
+      <WidgetPreview snapshot={snapshot} />
+      {rigs.length > 0 && (
+        <Column role="radiogroup" aria-label={t('widget.title')}>
+          {rigs.map((rig) => (
+            <Radio
+              key={rig.id}
+              label={rig.name}
+              isSelected={rig === widgetRig}
+              onSelect={() => void changeSettings({ widgetRigId: rig.id })}
+            />
+          ))}
+        </Column>
+      )}
+      <Hint icon={Info} text={t('widget.howToAdd')} />
+    </Sheet>
+  );
+}
