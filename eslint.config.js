@@ -87,4 +87,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The only module that chooses its imports at run time.
+  { files: ['dev/createDevServices.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

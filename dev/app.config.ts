@@ -1,0 +1,21 @@
+import 'tsx/cjs'; // Expo compiles only this file; the hook compiles the root config.
+
+import type { ExpoConfig } from 'expo/config';
+
+import rootConfig from '../app.config';
+
+// Native builds use the root config. This project root only serves bundles, so it takes no plugin or asset.
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = rootConfig;
+
+const config: ExpoConfig = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  backgroundColor,
+  platforms: ['android', 'ios', 'web'],
+};
+
+export default config;

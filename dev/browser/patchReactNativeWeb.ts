@@ -1,0 +1,16 @@
+import { Appearance, TextInput } from 'react-native';
+
+/** Supplies the React Native calls that react-native-web lacks. */
+export function patchReactNativeWeb(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  Object.assign(Appearance, {
+    setColorScheme(scheme: string) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
+  });
+
+  // As on a phone: a multiline field grows with its text, and the field's own border shows focus.
+  const textContent =
+    'textarea { field-sizing: content; } input, textarea { outline: none; } * { scrollbar-width: none; }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
