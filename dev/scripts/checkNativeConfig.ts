@@ -1,8 +1,7 @@
 // Generates the release's native projects in a temporary copy and checks them. It needs no SDK or network.
+import easConfig from '@/eas.json';
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-
-import easConfig from '@/eas.json';
 
 import { createAndroidChecks } from './checks/createAndroidChecks';
 import { createIosChecks } from './checks/createIosChecks';

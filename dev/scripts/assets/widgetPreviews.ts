@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { createSpecIconSvg } from '@/components/widget/android/specIcons';
 import { WIDGET_FONT_PATHS } from '@/plugins/widgetOptions';
 import type { WidgetSpec } from '@/src/data/schemas/widgetSnapshot';
 import { radius, typography } from '@/src/data/themes';
 import { getGlowColor } from '@/src/utils/format/color';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { createLitFanSvg, DEFAULT_THEME } from './appIcons';
 import type { ImageSpec } from './imageSpec';

@@ -1,12 +1,11 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import { ANDROID_WIDGET_NAMES } from '@/components/widget/android/androidWidgetNames';
 import { version } from '@/package.json';
 import { escapeQuotes, readNativeStrings } from '@/plugins/nativeStrings';
 import { WIDGET_FONT_PATHS } from '@/plugins/widgetOptions';
 import { LANGUAGES } from '@/src/data/schemas/settings';
 import { HOME_URL } from '@/src/utils/links/deepLinks';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 
 import { findCaptures } from './findCaptures';
 import { readText } from './readText';

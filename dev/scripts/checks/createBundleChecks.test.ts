@@ -21,6 +21,17 @@ it('passes a bundle of shipped modules', () => {
   expect(listFailures({})).toEqual([]);
 });
 
+it('passes the target of an imported icon alias', () => {
+  const iconDirectory = '/node_modules/lucide-react-native/dist/esm/icons';
+  const aliasModules = [
+    { path: '/app/index.tsx', code: "import Home from 'lucide-react-native/icons/home';" },
+    { path: `${iconDirectory}/home.mjs`, code: "export { default } from './house.mjs';" },
+    { path: `${iconDirectory}/house.mjs`, code: '' },
+  ];
+
+  expect(listFailures({ modules: [...VALID_MODULES, ...aliasModules] })).toEqual([]);
+});
+
 it('fails a bundle of 7 MB', () => {
   expect(listFailures({ byteCount: 7_000_000 })).toEqual(['is under 7 MB']);
 });
@@ -29,7 +40,7 @@ it.each([
   ['/dev/sampleRigs.ts', 'holds no module from dev/ or tests/'],
   ['/tests/support/factories.ts', 'holds no module from dev/ or tests/'],
   ['/app/index.test.tsx', 'holds no module from dev/ or tests/'],
-  ['/node_modules/fonts/Inter_900Black.ttf', 'holds only the fonts in use'],
+  ['/node_modules/fonts/Inter_900Black.ttf', "holds only the fonts in use and expo-router's"],
   ['/node_modules/lucide-react-native/dist/esm/icons/anchor.mjs', 'holds only the icons in use'],
 ])('fails a bundle that holds %s', (path, expectedFailure) => {
   expect(listFailures({ modules: [...VALID_MODULES, { path, code: '' }] })).toEqual([expectedFailure]);

@@ -3,10 +3,15 @@ import { typography } from '@/src/data/themes';
 import { findCaptures } from './findCaptures';
 import type { Check } from './reportChecks';
 
+interface BundleModule {
+  /** Starts at the project root: "/app/index.tsx". */
+  path: string;
+  code: string;
+}
+
 export interface Bundle {
   byteCount: number;
-  /** The source map's modules. `path` starts at the project root: "/app/index.tsx". */
-  modules: { path: string; code: string }[];
+  modules: BundleModule[];
 }
 
 const MAX_BYTE_COUNT = 7_000_000;
@@ -14,17 +19,32 @@ const DEVELOPMENT_MODULE = /^(\/(?:dev|tests)\/.*|.*\.test\.tsx?)$/gm; // "/dev/
 const FONT_MODULE = /([^/\n]+)\.[ot]tf$/gm; // "/node_modules/…/Inter_400Regular.ttf"
 const ICON_MODULE = /lucide-react-native\/.*\/icons\/([\w-]+)\./g; // "…/lucide-react-native/dist/esm/icons/cpu.mjs"
 const ICON_IMPORT = /from 'lucide-react-native\/icons\/([\w-]+)'/g; // "from 'lucide-react-native/icons/cpu'"
+const ICON_ALIAS = /export \{ default \} from '\.\/([\w-]+)\./g; // "export { default } from './house.mjs'"
+
+/** On Android, expo-router imports this font for its native tabs and has no option to leave it out. */
+const ROUTER_FONT = 'MaterialSymbols_400Regular';
+
+function isAppModule({ path }: BundleModule): boolean {
+  return !path.includes('/node_modules/');
+}
+
+/** Returns the icons that the app imports, and the targets of those that Lucide defines as aliases. */
+function listUsedIcons(modules: BundleModule[]): string[] {
+  const importedIcons = modules.filter(isAppModule).flatMap(({ code }) => findCaptures(code, ICON_IMPORT));
+  const aliasTargets = modules
+    .filter(({ path }) => findCaptures(path, ICON_MODULE).some((icon) => importedIcons.includes(icon)))
+    .flatMap(({ code }) => findCaptures(code, ICON_ALIAS));
+  return [...new Set([...importedIcons, ...aliasTargets])].sort();
+}
 
 export function createBundleChecks({ byteCount, modules }: Bundle): Check[] {
   const modulePaths = modules.map(({ path }) => path).join('\n');
-  const appModules = modules.filter(({ path }) => !path.includes('/node_modules/'));
-  const appCode = appModules.map(({ code }) => code).join('\n');
   const fontFamilies = new Set(Object.values(typography).map(({ fontFamily }) => fontFamily));
   return [
     // The other checks would pass vacuously if the source map's path format changed.
     {
       name: 'holds the production entry',
-      actual: appModules.some(({ path }) => path === '/index.ts'),
+      actual: modules.some(({ path }) => path === '/index.ts'),
       expected: true,
     },
     {
@@ -34,14 +54,14 @@ export function createBundleChecks({ byteCount, modules }: Bundle): Check[] {
     },
     { name: `is under ${MAX_BYTE_COUNT / 1e6} MB`, actual: byteCount < MAX_BYTE_COUNT, expected: true },
     {
-      name: 'holds only the fonts in use',
-      actual: findCaptures(modulePaths, FONT_MODULE),
+      name: "holds only the fonts in use and expo-router's",
+      actual: findCaptures(modulePaths, FONT_MODULE).filter((font) => font !== ROUTER_FONT),
       expected: [...fontFamilies].sort(),
     },
     {
       name: 'holds only the icons in use',
       actual: findCaptures(modulePaths, ICON_MODULE),
-      expected: findCaptures(appCode, ICON_IMPORT),
+      expected: listUsedIcons(modules),
     },
   ];
 }

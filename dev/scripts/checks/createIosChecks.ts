@@ -1,13 +1,12 @@
-import { IOSConfig } from 'expo/config-plugins';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import { IOS_WIDGET_NAME } from '@/components/widget/ios/iosWidgetName';
 import { version } from '@/package.json';
 import { readNativeStrings } from '@/plugins/nativeStrings';
 import { WIDGET_FONT_PATHS } from '@/plugins/widgetOptions';
 import { LANGUAGES } from '@/src/data/schemas/settings';
 import { HOME_URL } from '@/src/utils/links/deepLinks';
+import { IOSConfig } from 'expo/config-plugins';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 
 import { findCaptures } from './findCaptures';
 import { readText } from './readText';
