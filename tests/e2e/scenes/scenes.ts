@@ -1,0 +1,23 @@
+import { BACKUP_SCENES } from './backupScenes';
+import { PROFILE_SCENES } from './profileScenes';
+import { RIG_SCENES } from './rigScenes';
+import { SETTINGS_SCENES } from './settingsScenes';
+
+const ANIMATION_DURATION_MS = 600;
+
+/**
+ * Every screen and state, by name. `prepare` derives the stored document, `path` is the first route,
+ * and `act` reaches the state from there.
+ */
+export const SCENES = { ...RIG_SCENES, ...PROFILE_SCENES, ...BACKUP_SCENES, ...SETTINGS_SCENES };
+
+export async function openScene(app, { prepare = (document) => document, path = '/', act }, baseDocument) {
+  const document = prepare(baseDocument);
+  await app.open(
+    typeof path === 'function' ? path(document) : path,
+    typeof document === 'string' ? document : JSON.stringify(document),
+  );
+  await act?.(app, document);
+  await app.page.getByRole('heading').first().waitFor();
+  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+}
