@@ -1,10 +1,11 @@
 import 'tsx/cjs'; // Expo compiles only this file; the hook compiles the root config.
 
 import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
 
 import rootConfig from '../app.config';
 
-// Native builds use the root config. This project root only serves bundles, so it takes no plugin or asset.
+// Native builds use the root config. This project root only serves bundles, so it takes no plugin.
 const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = rootConfig;
 
 const config: ExpoConfig = {
@@ -16,6 +17,7 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   backgroundColor,
   platforms: ['android', 'ios', 'web'],
+  web: { favicon: path.join(__dirname, '../assets/icon.png') },
 };
 
 export default config;

@@ -31,7 +31,7 @@ export function SpecGrid({ title, specs, maxLineCount }: SpecGridProps): ReactNo
       </Row>
       <Grid minColumnWidth={120}>
         {specs.map(({ type, label, value, notes }, index) => (
-          <Row key={index} gap="sm" align="flex-start">
+          <Row key={index} gap="sm" align="flex-start" style={styles.spec}>
             <View style={styles.icon}>
               <Icon icon={COMPONENT_ICONS[type]} color="accent" size={18} />
             </View>
@@ -56,7 +56,8 @@ export function SpecGrid({ title, specs, maxLineCount }: SpecGridProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  container: { padding: spacing.lg },
+  container: { padding: spacing.lg, paddingBottom: spacing.md },
+  spec: { marginBottom: spacing.xs },
   appName: { flexShrink: 0 },
   icon: { marginTop: 9 },
 });

@@ -2,15 +2,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/ThemeContext';
 import { THEME_NAMES, type ThemeName } from '@/src/data/schemas/settings';
 import { GRADIENTS, radius, spacing } from '@/src/data/themes';
+
+const MIN_FOUR_COLUMN_WIDTH = 320;
 
 export function ThemeSwatches({
   value,
@@ -21,8 +22,10 @@ export function ThemeSwatches({
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
   return (
-    <Row role="radiogroup" aria-label={t('settings.theme')} wrap align="flex-start">
+    <Row role="radiogroup" aria-label={t('settings.theme')} wrap align="flex-start" style={styles.swatches}>
       {THEME_NAMES.map((themeName) => {
         const isSelected = themeName === value;
         return (
@@ -31,7 +34,7 @@ export function ThemeSwatches({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(themeName)}
-            style={styles.option}
+            style={[styles.option, { flexBasis: isNarrow ? '50%' : '25%' }]}
           >
             <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>
               <LinearGradient
@@ -40,7 +43,7 @@ export function ThemeSwatches({
                 end={{ x: 1, y: 1 }}
                 style={styles.swatch}
               >
-                {isSelected && <IconTile icon={Check} color="text" size={32} />}
+                {isSelected && <Check color="#FFFFFF" size={28} strokeWidth={2.5} />}
               </LinearGradient>
             </View>
             <Text
@@ -58,7 +61,8 @@ export function ThemeSwatches({
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, minWidth: '22.5%', gap: spacing.xs },
+  swatches: { marginHorizontal: -spacing.xs, rowGap: spacing.sm },
+  option: { flexGrow: 1, gap: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.card },
   swatch: { height: 68, alignItems: 'center', justifyContent: 'center', borderRadius: spacing.lg },
 });

@@ -8,7 +8,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/themes';
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
   const color = type === 'error' ? 'notMet' : 'met';
@@ -25,7 +25,7 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 /** Shows toasts just below the top bar, clear of its buttons and of the keyboard. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOUCH_TARGET_SIZE + spacing.lg} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_BAR_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export function Checkbox({
   const { colors } = useTheme();
   const boxColors = isChecked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { borderColor: colors.textMuted };
+    : { borderColor: disabled ? colors.border : colors.textMuted };
   return (
     <Touchable
       role="checkbox"
@@ -43,6 +43,7 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
+  // A disabled row dims only its box, because its label often says why it is disabled.
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14, opacity: 1 },
   box: { width: spacing.xxl, height: spacing.xxl, borderRadius: spacing.sm, borderWidth: 1 },
 });

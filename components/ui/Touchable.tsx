@@ -13,7 +13,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

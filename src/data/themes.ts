@@ -34,6 +34,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 export const radius = { chip: 10, control: 14, card: 20, sheet: 28 } as const;
 export const TOUCH_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
+export const TOP_BAR_HEIGHT = 60;
 
 /** Share of a text colour in the tinted background behind it, as in a badge or a selected segment. */
 export const TINT_WEIGHT = 0.14;

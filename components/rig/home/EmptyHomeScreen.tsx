@@ -3,7 +3,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ImportErrorDialog } from '@/components/backup/ImportErrorDialog';
 import { Button } from '@/components/ui/Button';
@@ -11,16 +10,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { useImportPicker } from '@/src/hooks/useImportPicker';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 
 import { HomeTopBar } from './HomeTopBar';
 import { RestoredDraftNotices } from './RestoredDraftNotices';
 import { RigIllustration } from '../art/RigIllustration';
 
-const SHORT_WINDOW_HEIGHT = 720;
-
 export function EmptyHomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const importPicker = useImportPicker();
   return (
     <Screen
@@ -42,7 +40,7 @@ export function EmptyHomeScreen(): ReactNode {
       <ScreenScroll>
         <RestoredDraftNotices />
         <EmptyState title={t('home.emptyTitle')} titleVariant="display" body={t('home.emptyBody')}>
-          <RigIllustration height={height < SHORT_WINDOW_HEIGHT ? 150 : 260} />
+          <RigIllustration height={isShortWindow ? 150 : 260} />
         </EmptyState>
       </ScreenScroll>
     </Screen>

@@ -19,11 +19,11 @@ export function SpecImage({ sheet, photoUri, ref }: SpecImageProps): ReactNode {
   const { colors } = useTheme();
   const specs = sheet.sections
     .flatMap(({ rows }) => rows)
-    .map(({ type, label, name, detail, notes }) => ({
+    .map(({ type, label, name, manufacturer, detail, notes }) => ({
       type,
       label,
       value: name,
-      notes: joinDetails([detail, notes]),
+      notes: joinDetails([manufacturer, detail, notes]),
     }));
   return (
     <View ref={ref} collapsable={false} style={{ backgroundColor: colors.background }}>

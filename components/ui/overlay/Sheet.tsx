@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/ThemeContext';
-import { radius, spacing } from '@/src/data/themes';
+import { radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/themes';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout';
@@ -38,6 +39,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const header = (
     <Row gap="md" justify="space-between" style={styles.header}>
       <Text role="heading" variant="title">
@@ -57,10 +59,11 @@ export function Sheet({
         backgroundComponent={null}
         handleComponent={Handle}
         enableDynamicSizing={!isFullHeight}
+        overDragResistanceFactor={0}
         enablePanDownToClose={canSwipeToClose}
         keyboardBlurBehavior="restore"
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + spacing.xxl}
+        topInset={insets.top + (isShortWindow ? spacing.xs : TOP_BAR_HEIGHT)}
         onClose={onClose}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >

@@ -1,14 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import { joinDetails } from '@/src/utils/format/formatValues';
+import { getFullName } from '@/src/utils/rig/identifyComponent';
 
 import { collapseWhitespace, escapeBbCode, escapeMarkdown } from './escapeMarkup';
 import type { SpecRow, SpecSheet } from './specSheet';
 
 export type TextFormat = 'text' | 'markdown' | 'bbcode';
 
-function formatRowValue({ name, detail, notes }: SpecRow): string {
-  return [name, detail && `(${detail})`, notes && `– ${notes}`].filter(Boolean).join(' ');
+function formatRowValue(row: SpecRow): string {
+  return [getFullName(row), row.detail && `(${row.detail})`, row.notes && `– ${row.notes}`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function formatPlainBlocks({ title, sections, totals }: SpecSheet): string[] {
@@ -26,8 +29,8 @@ function formatMarkdownBlocks({ title, sections, totals }: SpecSheet, t: TFuncti
     [
       formatTableRow([section.title, t('componentForm.name'), t('share.details')]),
       '|:--|:--|:--|',
-      ...section.rows.map(({ label, name, detail, notes }) =>
-        formatTableRow([label, name, joinDetails([detail, notes])]),
+      ...section.rows.map((row) =>
+        formatTableRow([row.label, getFullName(row), joinDetails([row.detail, row.notes])]),
       ),
     ].join('\n'),
   );

@@ -4,13 +4,13 @@ import { type ComponentType, SECTIONS } from '@/src/data/schemas/component';
 import type { Rig } from '@/src/data/schemas/rig';
 import { formatComponentDetail } from '@/src/utils/format/formatComponent';
 import { formatGb } from '@/src/utils/format/formatValues';
-import { getFullName } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb, TOTAL_TYPES } from '@/src/utils/rig/totals';
 
 export interface SpecRow {
   type: ComponentType;
   label: string;
   name: string;
+  manufacturer: string | null;
   detail: string;
   /** Empty unless the user includes notes, which often hold serial numbers. */
   notes: string;
@@ -31,7 +31,8 @@ export function createSpecSheet(rig: Rig, includesNotes: boolean, t: TFunction):
       .map((component) => ({
         type: component.type,
         label: t(`componentType.${component.type}`),
-        name: getFullName(component),
+        name: component.name,
+        manufacturer: component.manufacturer,
         detail: formatComponentDetail(component, t),
         notes: includesNotes ? component.notes : '',
       })),
