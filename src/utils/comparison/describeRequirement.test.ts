@@ -19,7 +19,7 @@ describe('names', () => {
     ['gpu', 'RTX 3070 (RTX card required)', ['GeForce RTX 3070']],
     ['cpu', 'Core i7-8700 or AMD Ryzen equivalent', ['Core i7-8700']],
     ['gpu', 'GTX 970 or equivalent Radeon graphics', ['GeForce GTX 970']],
-    ['cpu', 'Core i7-8700 or Ryzen 7 or equivalent', ['Core i7-8700', 'Ryzen 7']],
+    ['cpu', 'Core i7-8700 or Ryzen 7 equivalent', ['Core i7-8700', 'Ryzen 7']],
     ['cpu', 'Core i5-4xxx', ['Core i5-4000']],
     ['cpu', 'Pentium III 800', ['Pentium III']],
   ])('reads the %s line "%s"', (type, text, expected) => {

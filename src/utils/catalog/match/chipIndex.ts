@@ -9,7 +9,7 @@ import { tokenize } from './text/tokenize';
 
 export interface Candidate {
   entry: ChipEntry;
-  name: ModelName;
+  name: Omit<ModelName, 'number'>;
 }
 
 /** The name or one alias of an entry. */
@@ -22,6 +22,7 @@ interface EntryLabel {
 
 /** The first model number of a name: "8800" in "GeForce 8800 GT 512MB", "78-100" in "Snapdragon X1E-78-100". */
 const MODEL_NUMBER = /\d\d(?:\d+|-100)/;
+const PLACEHOLDER_NUMBER = '99999';
 /** The key of names without a model number: "Radeon VII". */
 export const NO_NUMBER = 0;
 
@@ -48,9 +49,20 @@ export const getLabelsByNumber = memoize((type: ChipType): ReadonlyMap<number, r
   return labelsByNumber;
 });
 
+/** Names that differ only in their number share one reading: "Core i5-99999K". */
+const readNamePattern = memoize(
+  ({ type, pattern }: { type: ChipType; pattern: string }): Candidate['name'] => {
+    const tokens = tokenize(pattern);
+    return readModelName(type, tokens, tokens.findIndex(isModelNumber), 0);
+  },
+  ({ type, pattern }) => type + pattern,
+);
+
 function createCandidate({ entry, label }: EntryLabel): Candidate {
-  const tokens = tokenize(label);
-  return { entry, name: readModelName(entry.type, tokens, tokens.findIndex(isModelNumber), 0) };
+  return {
+    entry,
+    name: readNamePattern({ type: entry.type, pattern: label.replace(MODEL_NUMBER, PLACEHOLDER_NUMBER) }),
+  };
 }
 
 /** Returns the catalog names with the model number `number` whose entry passes `isEligible`. */

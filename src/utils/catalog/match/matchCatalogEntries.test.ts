@@ -52,6 +52,7 @@ describe('GPU spellings', () => {
     ['full-width characters', 'ＲＴＸ\u3000３０７０', 'GeForce RTX 3070'],
     ['tabs and non-breaking spaces', 'GeForce\tRTX\u00a03070\r\n', 'GeForce RTX 3070'],
     ['"Series" after a model', 'Radeon RX 590 Series', 'Radeon RX 590'],
+    ['an X suffix before its memory', 'R9 280X 3072MB', 'Radeon R9 280X'],
     ['a short number', 'AMD Vega56', 'Radeon RX Vega 56'],
     ['words in another order', 'RTX Titan', 'TITAN RTX'],
     ['brand words only', 'Intel(R) Iris(R) Xe Graphics', 'Iris Xe Graphics'],

@@ -1,5 +1,5 @@
-/** Covers every text of a full document: 300 profiles with four CPU and GPU fields each. */
-const MAX_CACHE_SIZE = 2000;
+/** Covers the distinct words of a full document: 300 profiles with four CPU and GPU fields each. */
+const MAX_CACHE_SIZE = 5000;
 
 /** Caches `compute` by its argument. A full cache is emptied, so typing cannot grow it without bound. */
 export function memoize<Key, Value extends object | string | null>(

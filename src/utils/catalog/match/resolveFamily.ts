@@ -7,14 +7,14 @@ import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
 const getNonLaptopEntries = memoize((type: ChipType) =>
-  getChipEntries(type).filter(({ segment }) => segment !== 'laptop'),
+  memoize((manufacturer: string) =>
+    getChipEntries(type).filter((entry) => entry.manufacturer === manufacturer && entry.segment !== 'laptop'),
+  ),
 );
 
 function createFamily(type: ChipType, [name, manufacturer, , memberPattern]: FamilyRow): Referent {
   if (!memberPattern) return { kind: 'family', name, manufacturer, entries: [], predatesCatalog: true };
-  const members = getNonLaptopEntries(type).filter(
-    (entry) => entry.manufacturer === manufacturer && memberPattern.test(entry.name),
-  );
+  const members = getNonLaptopEntries(type)(manufacturer).filter((entry) => memberPattern.test(entry.name));
   const predatesCatalog = EARLY_FAMILIES.has(name);
   return { kind: 'family', name, manufacturer, entries: selectMainstreamMembers(members), predatesCatalog };
 }

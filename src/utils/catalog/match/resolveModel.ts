@@ -67,8 +67,8 @@ function hasLine(stated: ModelName, candidate: Candidate, candidates: readonly C
   );
 }
 
-function isKnownByNumber({ entry, name }: Candidate): boolean {
-  if (entry.type === 'cpu' && name.number <= MAX_CLOCK_LIKE_NUMBER) return false;
+function isKnownByNumber({ entry, name }: Candidate, number: number): boolean {
+  if (entry.type === 'cpu' && number <= MAX_CLOCK_LIKE_NUMBER) return false;
   return entry.segment === 'desktop' && name.words.some((word) => BARE_NUMBER_LINES.includes(word));
 }
 
@@ -82,7 +82,7 @@ function isMatch(stated: ModelName, candidate: Candidate, candidates: readonly C
   const sharesWord = countSharedWords(stated, candidate) > 0;
   if (name.letter) return sharesWord && (entry.segment === 'desktop' || entry.segment === 'integrated');
   if (sharesWord || stated.suffix || (name.qualifier && name.qualifier === stated.qualifier)) return true;
-  return stated.manufacturer ? entry.segment !== 'workstation' : isKnownByNumber(candidate);
+  return stated.manufacturer ? entry.segment !== 'workstation' : isKnownByNumber(candidate, stated.number);
 }
 
 /** Returns the criteria that order matching candidates, most significant first; greater is better. */

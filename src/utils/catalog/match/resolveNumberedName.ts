@@ -39,7 +39,15 @@ const resolveName = memoize(
     resolveEarlyFamily(name) ??
     resolveImpliedSeries(name),
   (name) =>
-    `${name.type} ${name.words.join()} ${name.letter}${name.number}${name.suffix} ${name.formFactor} ${name.qualifier}`,
+    [
+      name.type,
+      name.words.join(' '),
+      name.letter,
+      name.number,
+      name.suffix,
+      name.formFactor,
+      name.qualifier,
+    ].join(),
 );
 
 /** A GPU name in a CPU text, or the reverse: "Ryzen 7 8845HS w/ Radeon 780M". */

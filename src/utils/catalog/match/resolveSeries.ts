@@ -1,6 +1,7 @@
-import type { ChipEntry } from '@/src/data/catalog/types';
+import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { type Candidate, getCandidates, getLabelsByNumber, NO_NUMBER } from './chipIndex';
+import { memoize } from './memoize';
 import type { ModelName } from './readModelName';
 import { hasEra, hasManufacturer, listForeignLines } from './resolveModel';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
@@ -16,6 +17,15 @@ export function getSeriesSpan(number: number): number {
   if (number % 1000 === 0) return 1000;
   return number % 100 === 0 ? 100 : 1;
 }
+
+/** No series crosses a thousand, so one group holds all of its numbers. */
+const getNumbersByThousand = memoize((type: ChipType): readonly (readonly number[])[] => {
+  const groups: number[][] = [];
+  for (const number of getLabelsByNumber(type).keys()) {
+    if (number !== NO_NUMBER) (groups[Math.floor(number / 1000)] ??= []).push(number);
+  }
+  return groups;
+});
 
 function hasSegment({ suffix, formFactor }: ModelName, { segment }: ChipEntry): boolean {
   const isLaptopSeries = suffix === 'm' || formFactor === 'laptop';
@@ -45,8 +55,9 @@ export function resolveSeries(stated: ModelName, span: number): Referent | null 
   const isEligible = (entry: ChipEntry): boolean =>
     hasManufacturer(stated, entry) && hasSegment(stated, entry);
   const members: ChipEntry[] = [];
-  getLabelsByNumber(stated.type).forEach((_labels, number) => {
-    if (number < stated.number || number >= stated.number + span || number === NO_NUMBER) return;
+  const numbers = getNumbersByThousand(stated.type)[Math.floor(stated.number / 1000)] ?? [];
+  numbers.forEach((number) => {
+    if (number < stated.number || number >= stated.number + span) return;
     getCandidates(stated.type, number, isEligible).forEach((candidate) => {
       if (isMember(stated, candidate)) members.push(candidate.entry);
     });

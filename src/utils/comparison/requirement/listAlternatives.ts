@@ -11,6 +11,9 @@ import type { Alternative, NumericFactKind } from './types';
 /** Lines round clocks: 2.66 GHz appears as "2.7 GHz". */
 const CLOCK_TOLERANCE_GHZ = 0.05;
 
+/** A family with a digit has a speed class of its own: "Ryzen 5", unlike "Ryzen". */
+const TIER_DIGIT = /\d/;
+
 /** Drops the `entries` that are weaker than the first to reach `value`; keeps all when none does. */
 function skipBelow(
   entries: readonly ChipEntry[],
@@ -66,7 +69,7 @@ function containsListedModel(family: Referent, models: readonly Referent[]): boo
 
 /** "Core i7-8700 or AMD Ryzen equivalent" asks for a Ryzen as fast as that Core, not for any Ryzen. */
 function isEquivalentOfOther({ tokens, mentions }: Line, family: Mention): boolean {
-  if (family === mentions[0]) return false;
+  if (family === mentions[0] || TIER_DIGIT.test(family.referent.name)) return false;
   return (
     getToken(tokens, family.end).text === 'equivalent' ||
     getToken(tokens, family.start - 1).text.endsWith('equivalent')

@@ -65,9 +65,9 @@ function readGpuFacts(line: Line): Fact[] {
   if (openGl && !tokens.some(offersEitherApi)) addFact(facts, line, 'openGl', openGl);
   addFact(facts, line, 'shaderModel', shaderModel);
   // Beside another API, Vulkan is one renderer of several.
-  const namesOtherApi = Boolean(directX ?? openGl) || words.has('directx') || words.has('opengl');
-  if (!namesOtherApi) addFact(facts, line, 'vulkan', words.has('vulkan') ? 1 : vulkan);
-  if (words.has('raytracing') && requiresRayTracing(line)) facts.push({ kind: 'rayTracing' });
+  const namesOtherApi = Boolean(directX ?? openGl) || words.includes('directx') || words.includes('opengl');
+  if (!namesOtherApi) addFact(facts, line, 'vulkan', words.includes('vulkan') ? 1 : vulkan);
+  if (words.includes('raytracing') && requiresRayTracing(line)) facts.push({ kind: 'rayTracing' });
   const dedicatedFact = readDedicatedFact(line);
   if (dedicatedFact) facts.push(dedicatedFact);
   return facts;

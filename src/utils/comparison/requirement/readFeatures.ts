@@ -25,7 +25,10 @@ function isDedicatedCard({ text }: Token, index: number, tokens: readonly Token[
 
 export function readDedicatedFact({ tokens, excluded, mentions, words }: Line): Fact | null {
   const isExcluded = excluded.some(({ text }) => text === 'integrated');
-  if (!isExcluded && !(words.has('dedicated') && !words.has('integrated') && tokens.some(isDedicatedCard)))
+  if (
+    !isExcluded &&
+    !(words.includes('dedicated') && !words.includes('integrated') && tokens.some(isDedicatedCard))
+  )
     return null;
   // An integrated GPU that outscores the listed cards may be newer than the warning against its kind.
   return {

@@ -13,7 +13,7 @@ export interface Line {
   /** The tokens of the negated clauses. */
   excluded: readonly Token[];
   mentions: readonly Mention[];
-  words: ReadonlySet<string>;
+  words: readonly string[];
   /** Several values of one kind are alternatives ("DX11, DX12 capable"), so the lowest is the one required. */
   lowestValues: Partial<Record<TokenKind, number>>;
   /** The quantities that may describe either one alternative or the whole line. */
@@ -23,10 +23,10 @@ export interface Line {
 export function readLine(type: ChipType, text: string): Line {
   const { included: tokens, excluded } = splitExclusions(tokenize(text));
   const mentions = findMentions(type, tokens);
-  const words = new Set<string>();
+  const words: string[] = [];
   const lowestValues: Line['lowestValues'] = {};
   tokens.forEach((token) => {
-    if (token.kind === 'word') words.add(token.text);
+    if (token.kind === 'word') words.push(token.text);
     else if (token.text === '')
       lowestValues[token.kind] = Math.min(token.value, lowestValues[token.kind] ?? Infinity);
   });

@@ -61,16 +61,18 @@ function readCount(tokens: readonly Token[], index: number, value: number): Quan
   return isBrand ? null : { kind: 'cores', value, tokenCount };
 }
 
-/** Reads "1920x1080", and the cores × MHz notation "4 * 3800". "X800 X1300" are two names. */
+/** Reads "1920x1080", and the cores × MHz notation "4 * 3800". */
 function readProduct(tokens: readonly Token[], index: number): Quantity | null {
-  const operator = getToken(tokens, index + 1).text;
-  if (operator !== 'x' && operator !== '*') return null;
-  if (getToken(tokens, index + 2).value < MIN_SCREEN_SIZE || isClockUnit(getToken(tokens, index + 3)))
-    return null;
-  const { value, isJoined } = getToken(tokens, index);
-  const isPartOfName = isJoined && getToken(tokens, index - 1).kind === 'word';
-  const isResolution = value >= MIN_SCREEN_SIZE && !isPartOfName;
-  return isResolution || operator === '*' ? { kind: 'measure', value: 0, tokenCount: 3 } : null;
+  const operator = getToken(tokens, index + 1);
+  if (operator.text !== 'x' && operator.text !== '*') return null;
+  const left = getToken(tokens, index);
+  const right = getToken(tokens, index + 2);
+  if (right.value < MIN_SCREEN_SIZE || isClockUnit(getToken(tokens, index + 3))) return null;
+  // "X800 X1300", "R9 280X 3072MB".
+  const isName =
+    (left.isJoined && getToken(tokens, index - 1).kind === 'word') || (operator.isJoined && !right.isJoined);
+  const isResolution = left.value >= MIN_SCREEN_SIZE && !isName;
+  return isResolution || operator.text === '*' ? { kind: 'measure', value: 0, tokenCount: 3 } : null;
 }
 
 /** Reads "2-4 GB" and "4/8GB" as their lower bound. */
