@@ -3,7 +3,6 @@ import { toBlob } from 'html-to-image';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-
 import { downloadFile } from './fileDialogs';
 
 async function capturePng({ current: view }: RefObject<View | null>): Promise<Blob> {

@@ -1,4 +1,4 @@
-import { Appearance, TextInput } from 'react-native';
+import { Appearance, Dimensions, TextInput } from 'react-native';
 
 /** Supplies the React Native calls that react-native-web lacks. */
 export function patchReactNativeWeb(): void {
@@ -8,6 +8,11 @@ export function patchReactNativeWeb(): void {
       document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
     },
   });
+
+  // A browser has no system font scale; the screenshots set one here.
+  const fontScale = Number(sessionStorage.getItem('fontScale') ?? 1);
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
 
   // As on a phone: a multiline field grows with its text, and the field's own border shows focus.
   const textContent =

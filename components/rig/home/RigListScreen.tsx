@@ -42,12 +42,14 @@ export function RigListScreen({ rigs }: { rigs: readonly Rig[] }): ReactNode {
             <RigCard key={rig.id} rig={rig} isWidgetRig={rig === widgetRig} />
           ))}
         </Section>
-        <ActionCard
-          icon={Gauge}
-          title={t('home.compareTitle')}
-          subtitle={t('home.compareBody')}
-          onPress={() => router.navigate('/profiles')}
-        />
+        {!isFull && (
+          <ActionCard
+            icon={Gauge}
+            title={t('home.compareTitle')}
+            subtitle={t('home.compareBody')}
+            onPress={() => router.navigate('/profiles')}
+          />
+        )}
       </ScreenScroll>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/src/data/themes';
+import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import { useGoBack } from '@/src/hooks/useGoBack';
 
 import { IconButton } from '../IconButton';
@@ -31,9 +31,9 @@ function ExitButton({ exit }: { exit: 'back' | 'close' }): ReactNode {
 export function TopBar({ title, exit = 'back', children }: PropsWithChildren<TopBarProps>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Row gap="sm" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+    <Row role="toolbar" gap="sm" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
       {exit !== 'none' && <ExitButton exit={exit} />}
-      <Column fill style={exit !== 'none' && styles.title}>
+      <Column fill justify="center" style={[styles.title, exit !== 'none' && styles.indentedTitle]}>
         {title ? (
           <Text
             role="heading"
@@ -51,5 +51,6 @@ export function TopBar({ title, exit = 'back', children }: PropsWithChildren<Top
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
-  title: { paddingLeft: spacing.xs },
+  title: { minHeight: TOUCH_TARGET_SIZE },
+  indentedTitle: { paddingLeft: spacing.xs },
 });

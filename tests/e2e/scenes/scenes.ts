@@ -2,6 +2,7 @@ import { BACKUP_SCENES } from './backupScenes';
 import { PROFILE_SCENES } from './profileScenes';
 import { RIG_SCENES } from './rigScenes';
 import { SETTINGS_SCENES } from './settingsScenes';
+import { reportFontScale, scaleRenderedText } from '../support/fontScale';
 
 const ANIMATION_DURATION_MS = 600;
 
@@ -11,7 +12,13 @@ const ANIMATION_DURATION_MS = 600;
  */
 export const SCENES = { ...RIG_SCENES, ...PROFILE_SCENES, ...BACKUP_SCENES, ...SETTINGS_SCENES };
 
-export async function openScene(app, { prepare = (document) => document, path = '/', act }, baseDocument) {
+export async function openScene(
+  app,
+  { prepare = (document) => document, path = '/', act },
+  baseDocument,
+  fontScale = 1,
+) {
+  await reportFontScale(app.page, fontScale);
   const document = prepare(baseDocument);
   await app.open(
     typeof path === 'function' ? path(document) : path,
@@ -19,5 +26,8 @@ export async function openScene(app, { prepare = (document) => document, path = 
   );
   await act?.(app, document);
   await app.page.getByRole('heading').first().waitFor();
+  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+  if (fontScale === 1) return;
+  await scaleRenderedText(app.page, fontScale);
   await app.page.waitForTimeout(ANIMATION_DURATION_MS);
 }

@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+import { source as axeSource } from 'axe-core';
+
+import { SAMPLE_DOCUMENT } from '@/dev/samples/sampleDocument';
+
+import { openScene, SCENES } from './scenes/scenes';
+import { findLayoutFaults } from './support/findLayoutFaults';
+import { test } from './support/fixtures';
+
+async function findSeriousViolations(page) {
+  await page.evaluate(axeSource);
+  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const [sceneName, scene] of Object.entries(SCENES)) {
+  test(`${sceneName} has no accessibility fault`, async ({ app, page }) => {
+    await openScene(app, scene, SAMPLE_DOCUMENT);
+
+    expect([...(await findLayoutFaults(page)), ...(await findSeriousViolations(page))]).toEqual([]);
+  });
+}
