@@ -7,11 +7,13 @@ import {
   type ComponentType,
   getSection,
 } from '@/src/data/schemas/component';
+import { LIMITS } from '@/src/data/schemas/limits';
 
 import { formatNumberInput, parseNumberInput } from './numberInput';
 
 export const CAPACITY_UNITS = ['gb', 'tb'] as const;
 const GB_PER_TB = 1000;
+const MAX_STORAGE_TB = LIMITS.storageGb / GB_PER_TB;
 
 export interface ComponentFormValues {
   type: ComponentType;
@@ -36,23 +38,27 @@ function formatCapacity(type: ComponentType, capacityGb: number | null, locale: 
   return { capacityGb: formatNumberInput(capacityGb, locale), capacityUnit: 'gb' };
 }
 
-function parseCapacity({
-  type,
-  capacityGb,
-  capacityUnit,
-}: ComponentFormValues): ReturnType<typeof parseNumberInput> {
+function parseCapacity(
+  { type, capacityGb, capacityUnit }: ComponentFormValues,
+  context: z.RefinementCtx,
+): ReturnType<typeof parseNumberInput> {
   const capacity = parseNumberInput(capacityGb);
   const isTerabytes = type === 'storage' && capacityUnit === 'tb' && typeof capacity === 'number';
-  return isTerabytes ? Math.round(capacity * GB_PER_TB) : capacity;
+  if (!isTerabytes) return capacity;
+  // `componentInputSchema` would state this limit in GB, beneath a field that is in TB.
+  if (capacity > MAX_STORAGE_TB) {
+    context.addIssue({ code: 'too_big', origin: 'number', maximum: MAX_STORAGE_TB, path: ['capacityGb'] });
+  }
+  return Math.round(capacity * GB_PER_TB);
 }
 
 /** Fields that the chosen type does not show are dropped, whatever they held. */
 export const componentFormSchema = z.preprocess(
-  (values: ComponentFormValues) => ({
+  (values: ComponentFormValues, context) => ({
     ...values,
     section: getSection(values.type),
     manufacturer: values.manufacturer.trim() || null,
-    capacityGb: values.type === 'ram' || values.type === 'storage' ? parseCapacity(values) : null,
+    capacityGb: values.type === 'ram' || values.type === 'storage' ? parseCapacity(values, context) : null,
     watts: values.type === 'psu' ? parseNumberInput(values.watts) : null,
     sizeInch: values.type === 'monitor' ? parseNumberInput(values.sizeInch) : null,
     refreshHz: values.type === 'monitor' ? parseNumberInput(values.refreshHz) : null,

@@ -10,14 +10,15 @@ export interface ChecklistItem {
   isChecked: boolean;
 }
 
-const SEPARATORS = /[\s-]+/g;
+const NAME_TOKEN = /\d+|[^\d\s_()-]+/g; // "27", "gp" and "850" in "27gp-850"
 
 export function hasUndecodableName({ name }: ComponentInput): boolean {
   return name.includes('\uFFFD');
 }
 
+/** Compares whole tokens, so "VG279QM" does not include "VG279Q". */
 function includesName(component: ComponentInput, other: ComponentInput): boolean {
-  const getKey = (name: string): string => foldText(name).replace(SEPARATORS, '');
+  const getKey = (name: string): string => ` ${(foldText(name).match(NAME_TOKEN) ?? []).join(' ')} `;
   return getKey(getFullName(component)).includes(getKey(other.name));
 }
 

@@ -60,8 +60,9 @@ export function moveComponent(
   offset: -1 | 1,
 ): DraftComponent[] {
   const sectionComponents = components.filter(({ section }) => section === component.section);
-  const neighbour = sectionComponents[sectionComponents.indexOf(component) + offset];
-  if (!neighbour) return components;
+  const sectionIndex = sectionComponents.indexOf(component);
+  const neighbour = sectionComponents[sectionIndex + offset];
+  if (sectionIndex === -1 || !neighbour) return components;
   const reordered = [...components];
   reordered[components.indexOf(component)] = neighbour;
   reordered[components.indexOf(neighbour)] = component;
