@@ -40,7 +40,7 @@ export const TOP_BAR_HEIGHT = 60;
 export const TINT_WEIGHT = 0.14;
 
 /** Share of the gradient's first colour at the top of a screen. */
-export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.16 };
+export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.15 };
 
 export const typography = {
   display: { fontFamily: 'Geologica_600SemiBold', fontSize: 30, lineHeight: 36 },

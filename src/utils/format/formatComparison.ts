@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { describeRequirement } from '@/src/utils/comparison/describeRequirement';
 import type {
+  ChipRow,
   Comparison,
   ComparisonKey,
   ComparisonReason,
@@ -21,10 +23,14 @@ export function formatActual(row: ComparisonRow, t: TFunction): string {
   return row.key === 'storage' ? t('comparison.inTotal', { size }) : size;
 }
 
+/** Returns the line as entered unless every model in it was recognized, so no alternative is hidden. */
+function formatChipRequirement({ key, required, requiredNames }: ChipRow, t: TFunction): string {
+  if (requiredNames.length === 0 || describeRequirement(key, required).hasUnrecognizedModel) return required;
+  return joinAlternatives(requiredNames, t);
+}
+
 export function formatRequired(row: ComparisonRow, t: TFunction): string {
-  if ('requiredNames' in row) {
-    return t('comparison.needs', { requirement: joinAlternatives(row.requiredNames, t) || row.required });
-  }
+  if ('requiredNames' in row) return t('comparison.needs', { requirement: formatChipRequirement(row, t) });
   const size = formatGb(row.requiredGb, t);
   return row.key === 'storage'
     ? t('comparison.needsFree', { size })
@@ -53,6 +59,9 @@ export function getUnmetKeys({ rows }: Comparison): ComparisonKey[] {
 export function formatVerdictSummary({ minimum, verdict }: ProfileComparison, t: TFunction): string {
   if (verdict === 'unknown' && minimum.rows.length === 0) return t('comparison.summary.empty');
   const [unmetKey, ...otherUnmetKeys] = getUnmetKeys(minimum);
-  if (unmetKey && otherUnmetKeys.length === 0) return t(`comparison.onlyShortfall.${unmetKey}`);
-  return t(`comparison.summary.${verdict}`);
+  if (!unmetKey || otherUnmetKeys.length > 0) return t(`comparison.summary.${verdict}`);
+  // An unknown row could fall short too, so "only" would promise that one upgrade is enough.
+  return minimum.rows.some((row) => row.status === 'unknown')
+    ? t('profiles.belowMinimum', { parts: t(`componentType.${unmetKey}`) })
+    : t(`comparison.onlyShortfall.${unmetKey}`);
 }

@@ -4,6 +4,8 @@ import {
   type RequirementProfile,
   requirementProfileSchema,
   type Requirements,
+  TIER_FIELD_NAMES,
+  TIER_NAMES,
 } from '@/src/data/schemas/profile';
 
 import { formatNumberInput, parseNumberInput } from './numberInput';
@@ -11,6 +13,8 @@ import { formatNumberInput, parseNumberInput } from './numberInput';
 export type ProfileFields = Omit<RequirementProfile, 'id'>;
 export type ProfileFormValues = Record<keyof ProfileFields, string>;
 type TierFormValues = Omit<ProfileFormValues, 'title' | 'notes'>;
+
+const SEPARATOR_CHARACTER = /[/,;|\n／，；｜、]/; // "/" in "GTX 1060 / RX 580"
 
 export const profileFormSchema = z.preprocess(
   (values: ProfileFormValues) => ({
@@ -43,6 +47,16 @@ export function createTierFormValues(
   };
 }
 
+/** Like `createTierFormValues`, but omits the fields of a `null` tier instead of blanking them. */
+export function createStatedTierFormValues(
+  tiers: Omit<Requirements, 'notes'>,
+  locale: string,
+): Partial<TierFormValues> {
+  const values = createTierFormValues(tiers, locale);
+  const fieldNames = TIER_NAMES.flatMap((name) => (tiers[name] ? Object.values(TIER_FIELD_NAMES[name]) : []));
+  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, values[fieldName]]));
+}
+
 /** Replaces the lines that an earlier fill added with `addedNotes`, and keeps every line that the user typed. */
 export function mergeNotes(notes: string, previouslyAddedNotes: string, addedNotes: string): string {
   const generatedLines = `${previouslyAddedNotes}\n${addedNotes}`.split('\n').filter(Boolean);
@@ -55,9 +69,9 @@ export function splitLastAlternative(
   text: string,
   orWord: string,
 ): { prefix: string; lastAlternative: string } {
-  const separatorEnds = ['/', ',', ';', ' or ', ` ${orWord} `]
-    .filter((separator) => text.includes(separator))
-    .map((separator) => text.lastIndexOf(separator) + separator.length);
+  // Japanese writes "or" without surrounding spaces.
+  const separator = new RegExp(`${SEPARATOR_CHARACTER.source}|\\s(?:or|${orWord})\\s|または`, 'gi');
+  const separatorEnds = [...text.matchAll(separator)].map((match) => match.index + match[0].length);
   const lastAlternative = text.slice(Math.max(0, ...separatorEnds)).trimStart();
   return { prefix: text.slice(0, text.length - lastAlternative.length), lastAlternative };
 }
