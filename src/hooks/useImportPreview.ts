@@ -39,10 +39,12 @@ export function useImportPreview(file: ExportFile): ImportPreview {
   const [confirmedDocument, setConfirmedDocument] = useState<StoredDocument | null>(null);
   const document = confirmedDocument ?? liveDocument;
 
-  // Choices apply to the rigs that they were made for; deleting a rig to make room resets them.
+  // Choices are revised when the saved rigs change, as when the user deletes one to make room.
   const [choices, setChoices] = useState<{ savedRigs: StoredDocument['rigs']; rigImports: RigImport[] }>();
   const rigImports =
-    choices?.savedRigs === document.rigs ? choices.rigImports : createRigImports(file, document);
+    choices?.savedRigs === document.rigs
+      ? choices.rigImports
+      : createRigImports(file, document, choices?.rigImports);
 
   const [areProfilesChecked, setAreProfilesChecked] = useState(true);
   const newProfiles = getNewProfiles(file.requirementProfiles ?? [], document);

@@ -10,13 +10,17 @@ import { selectRig } from '../documentSlice';
 import { draftChanged, draftRemoved, draftsRestored, selectDraft } from '../draftsSlice';
 import { deleteUnreferencedPhotos } from './photoThunks';
 
-/** Makes storage match the live draft. A failure is not reported: the editor still holds the draft. */
-function persistDraft(draftKey: string): AppThunk {
-  return async (_dispatch, getState, { storage, enqueueWrite }) => {
-    await enqueueWrite(() => {
+/**
+ * Makes storage match the live draft, then deletes `previousPhoto` if nothing refers to it any more.
+ * A failure is not reported: the editor still holds the draft, and the stored one keeps its photo.
+ */
+function persistDraft(draftKey: string, previousPhoto?: string | null): AppThunk {
+  return async (dispatch, getState, { storage, enqueueWrite }) => {
+    const [result] = await enqueueWrite(() => {
       const draft = selectDraft(getState(), draftKey);
       return Promise.allSettled([draft ? writeDraft(storage, draft) : removeDraft(storage, draftKey)]);
     });
+    if (result.status === 'fulfilled') await dispatch(deleteUnreferencedPhotos([previousPhoto]));
   };
 }
 
@@ -31,8 +35,7 @@ export function updateDraft(
     const next = { ...draft, ...change(draft) };
     const isNeeded = next.isPickingPhoto || hasUnsavedChanges(next, selectRig(getState(), next.rigId));
     dispatch(isNeeded ? draftChanged(next) : draftRemoved(draftKey));
-    await dispatch(persistDraft(draftKey));
-    await dispatch(deleteUnreferencedPhotos([draft.photoFileName]));
+    await dispatch(persistDraft(draftKey, draft.photoFileName));
   };
 }
 
@@ -40,8 +43,7 @@ export function discardDraft(draftKey: string): AppThunk {
   return async (dispatch, getState) => {
     const draft = selectDraft(getState(), draftKey);
     dispatch(draftRemoved(draftKey));
-    await dispatch(persistDraft(draftKey));
-    await dispatch(deleteUnreferencedPhotos([draft?.photoFileName]));
+    await dispatch(persistDraft(draftKey, draft?.photoFileName));
   };
 }
 
@@ -49,9 +51,13 @@ export function pickDraftPhoto(draft: RigDraft): AppThunk<PhotoPickResult['statu
   return async (dispatch, getState, { photos }) => {
     await dispatch(updateDraft(draft, () => ({ isPickingPhoto: true })));
     const result = await photos.pickPhoto().catch(() => null);
-    // The user can discard the draft while the photo is being encoded.
-    if (!selectDraft(getState(), getDraftKey(draft))) return 'cancelled';
-    await dispatch(updateDraft(draft, () => getPickChanges(result)));
+    const changes = getPickChanges(result);
+    // The user can discard the draft, and start another, while the photo is being encoded.
+    if (!selectDraft(getState(), getDraftKey(draft))?.isPickingPhoto) {
+      await dispatch(deleteUnreferencedPhotos([changes.photoFileName]));
+      return 'cancelled';
+    }
+    await dispatch(updateDraft(draft, () => changes));
     return result?.status ?? 'failed';
   };
 }

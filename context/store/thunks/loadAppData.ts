@@ -10,12 +10,13 @@ import { cleanUpPhotos } from './photoThunks';
 export function loadAppData(): AppThunk<boolean> {
   return async (dispatch, getState, { storage, sharing }) => {
     const result = await readDocument(storage);
+    // A retry without text keeps the earlier failure and its text. After a failed read, iOS reports the key as absent.
+    const hasText = result.status !== 'empty' && result.status !== 'read_failed';
+    if (!hasText && selectLoadFailure(getState())) return false;
     if (result.status !== 'ok' && result.status !== 'empty') {
       dispatch(documentLoadFailed(result));
       return false;
     }
-    // After a failed read, iOS reports the key as absent although the data is still there.
-    if (result.status === 'empty' && selectLoadFailure(getState())) return false;
 
     const document = result.status === 'ok' ? result.document : EMPTY_DOCUMENT;
     const [draftsResult] = await Promise.allSettled([dispatch(restoreDrafts(document))]);

@@ -4,15 +4,19 @@ import type { AppThunk } from '../createStore';
 import { selectRigs } from '../documentSlice';
 import { selectDrafts } from '../draftsSlice';
 
-/** Deletes those of `fileNames` that no rig or draft refers to. A failed deletion is retried at the next launch. */
+/**
+ * Deletes those of `fileNames` that no rig or draft refers to. A failed deletion is retried at the next launch.
+ * It is queued, because a save in progress can refer to a photo before Redux does.
+ */
 export function deleteUnreferencedPhotos(fileNames: readonly (string | null | undefined)[]): AppThunk {
-  return async (_dispatch, getState, { photos }) => {
-    const owners = [...selectRigs(getState()), ...selectDrafts(getState())];
-    const unreferenced = fileNames
-      .filter((fileName) => typeof fileName === 'string')
-      .filter((fileName) => !owners.some((owner) => owner.photoFileName === fileName));
-    await Promise.allSettled(unreferenced.map((fileName) => photos.deletePhoto(fileName)));
-  };
+  return (_dispatch, getState, { photos, enqueueWrite }) =>
+    enqueueWrite(async () => {
+      const owners = [...selectRigs(getState()), ...selectDrafts(getState())];
+      const unreferenced = fileNames
+        .filter((fileName) => typeof fileName === 'string')
+        .filter((fileName) => !owners.some((owner) => owner.photoFileName === fileName));
+      await Promise.allSettled(unreferenced.map((fileName) => photos.deletePhoto(fileName)));
+    });
 }
 
 /** Deletes every unreferenced photo, unless a preserved unreadable document may refer to some. */

@@ -14,9 +14,14 @@ export type SaveStatus = 'ok' | 'rig_limit' | 'profile_limit' | 'too_large' | 'w
 
 const newerDocumentSchema = z.object({ version: z.number().gt(DOCUMENT_VERSION) });
 
+/** Resolves `null` when no document is stored and `undefined` when the read fails. */
+function readRawText(storage: StorageService): Promise<string | null | undefined> {
+  return storage.getItem(DOCUMENT_KEY).catch(() => undefined);
+}
+
 /** Reads and validates the stored document. It never writes and never rejects. */
 export async function readDocument(storage: StorageService): Promise<LoadResult> {
-  const rawText = await storage.getItem(DOCUMENT_KEY).catch(() => undefined);
+  const rawText = await readRawText(storage);
   if (rawText === undefined) return { status: 'read_failed' };
   if (rawText === null) return { status: 'empty' };
 
@@ -42,10 +47,10 @@ export async function writeDocument(storage: StorageService, document: StoredDoc
 
 /**
  * Preserves a value that failed to load, after any copy from an earlier failure, and resolves whether that worked.
- * A failed read has no text; the key is still written, because its presence suspends photo cleanup.
+ * A failed read is repeated first. Without any text the key is still written: its presence suspends photo cleanup.
  */
 export async function writeUnreadableCopy(storage: StorageService, failure: LoadFailure): Promise<boolean> {
-  const rawText = failure.status === 'read_failed' ? '' : failure.rawText;
+  const rawText = failure.status === 'read_failed' ? ((await readRawText(storage)) ?? '') : failure.rawText;
   try {
     const earlierCopy = (await storage.getItem(UNREADABLE_DOCUMENT_KEY)) ?? '';
     const texts = earlierCopy.endsWith(rawText) ? [earlierCopy] : [earlierCopy, rawText];

@@ -30,18 +30,31 @@ export function countRigsAfterImport(document: StoredDocument, rigImports: reado
   return document.rigs.length + rigImports.filter(({ action }) => action === 'add').length;
 }
 
-/** Preselects Replace where it loses nothing newer. Free slots go to unknown rigs first, then to copies. */
-export function createRigImports(file: ExportFile, document: StoredDocument): RigImport[] {
-  const candidates = file.rigs.map((rig) => ({ rig, conflict: getConflict(rig, file, document) }));
-  const additions = [
-    ...candidates.filter(({ conflict }) => conflict === 'none'),
-    ...candidates.filter(({ conflict }) => conflict === 'phone_is_newer'),
-  ].slice(0, LIMITS.rigCount - document.rigs.length);
-
-  return candidates.map((candidate) => {
-    if (candidate.conflict === 'replaceable') return { ...candidate, action: 'replace' };
-    return { ...candidate, action: additions.includes(candidate) ? 'add' : 'skip' };
+/**
+ * Preselects Replace where it loses nothing newer. Free slots go to unknown rigs first, then to copies.
+ * `earlierImports` are choices made before `document` changed; each holds while its conflict is the same.
+ */
+export function createRigImports(
+  file: ExportFile,
+  document: StoredDocument,
+  earlierImports: readonly RigImport[] = [],
+): RigImport[] {
+  const rigImports = file.rigs.map((rig, index): RigImport => {
+    const conflict = getConflict(rig, file, document);
+    const earlierImport = earlierImports[index];
+    if (earlierImport?.rig === rig && earlierImport.conflict === conflict) return earlierImport;
+    return { rig, conflict, action: conflict === 'replaceable' ? 'replace' : 'skip' };
   });
+
+  const freeSlotCount = Math.max(0, LIMITS.rigCount - countRigsAfterImport(document, rigImports));
+  const skipped = rigImports.filter(({ action }) => action === 'skip');
+  const additions = [
+    ...skipped.filter(({ conflict }) => conflict === 'none'),
+    ...skipped.filter(({ conflict }) => conflict === 'phone_is_newer'),
+  ].slice(0, freeSlotCount);
+  return rigImports.map((rigImport) =>
+    additions.includes(rigImport) ? { ...rigImport, action: 'add' } : rigImport,
+  );
 }
 
 export function getNewProfiles(

@@ -15,7 +15,11 @@ export type ExportFileError =
 type ParseResult = { status: 'ok'; file: ExportFile } | ExportFileError;
 
 /** The fields that are checked before the full schema, so a newer or oversized file is refused quickly. */
-const envelopeSchema = z.looseObject({ formatVersion: z.number() });
+const envelopeSchema = z.object({
+  formatVersion: z.number(),
+  rigs: z.unknown().optional(),
+  requirementProfiles: z.unknown().optional(),
+});
 
 function exceedsCount(value: unknown, maxCount: number): boolean {
   return Array.isArray(value) && value.length > maxCount;

@@ -17,7 +17,7 @@ function formatRowValue(row: SpecRow): string {
 function formatPlainBlocks({ title, sections, totals }: SpecSheet): string[] {
   const formatRow = (row: SpecRow): string => `${row.label}: ${collapseWhitespace(formatRowValue(row))}`;
   const lists = sections.map((section) => [section.title, ...section.rows.map(formatRow)].join('\n'));
-  return [title, ...lists, totals.join('\n')];
+  return [collapseWhitespace(title), ...lists, totals.join('\n')];
 }
 
 function formatTableRow(cells: readonly string[]): string {
