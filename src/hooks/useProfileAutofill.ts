@@ -2,8 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/src/data/schemas/limits';
-import type { Requirements } from '@/src/data/schemas/profile';
-import { createTierFormValues, mergeNotes, type ProfileFormValues } from '@/src/utils/forms/profileForm';
+import type { Requirements, TierName } from '@/src/data/schemas/profile';
+import {
+  createStatedTierFormValues,
+  createTierFormValues,
+  mergeNotes,
+  type ProfileFormValues,
+} from '@/src/utils/forms/profileForm';
 import type { KnownGame } from '@/src/utils/requirements/knownGames';
 import { parseRequirementText } from '@/src/utils/requirements/parseRequirementText';
 
@@ -16,7 +21,9 @@ interface Autofill {
   source: 'clipboard' | 'known_game';
   fieldCount: number;
   addedNotes: string;
-  previousValues: Partial<ProfileFormValues>;
+  /** The whole notes field as the fill left it. */
+  filledNotes: string;
+  previousValues: Omit<ProfileFormValues, 'title'>;
 }
 
 export interface ProfileAutofill {
@@ -27,20 +34,26 @@ export interface ProfileAutofill {
 }
 
 /** Fills the requirement editor from a store page or a known game, with one level of undo. */
-export function useProfileAutofill(form: ProfileForm): ProfileAutofill {
+export function useProfileAutofill(
+  form: ProfileForm,
+  showTier: (tierName: TierName) => void,
+): ProfileAutofill {
   const { t, i18n } = useTranslation();
   const { readClipboard } = useSharing();
   const [lastFill, setLastFill] = useState<Autofill | null>(null);
 
   function fillRequirements(source: Autofill['source'], requirements: Requirements): void {
     const { title: _title, ...previousValues } = form.getValues();
-    const tierValues = createTierFormValues(requirements, i18n.language);
+    // A known game replaces both tiers, whereas a store page is often copied one tier at a time.
+    const tierValues =
+      source === 'known_game'
+        ? createTierFormValues(requirements, i18n.language)
+        : createStatedTierFormValues(requirements, i18n.language);
     const fieldCount = [...Object.values(tierValues), requirements.notes].filter(Boolean).length;
-    fillForm(form, {
-      ...tierValues,
-      notes: mergeNotes(previousValues.notes, lastFill?.addedNotes ?? '', requirements.notes),
-    });
-    setLastFill({ source, fieldCount, addedNotes: requirements.notes, previousValues });
+    const filledNotes = mergeNotes(previousValues.notes, lastFill?.addedNotes ?? '', requirements.notes);
+    fillForm(form, { ...tierValues, notes: filledNotes });
+    setLastFill({ source, fieldCount, addedNotes: requirements.notes, filledNotes, previousValues });
+    showTier(requirements.minimum ? 'minimum' : 'recommended');
   }
 
   async function fillFromClipboard(): Promise<void> {
@@ -63,7 +76,12 @@ export function useProfileAutofill(form: ProfileForm): ProfileAutofill {
   }
 
   function undoFill(): void {
-    fillForm(form, lastFill?.previousValues ?? {});
+    if (!lastFill) return;
+    const { filledNotes, previousValues } = lastFill;
+    fillForm(form, {
+      ...previousValues,
+      notes: mergeNotes(form.getValues('notes'), filledNotes, previousValues.notes),
+    });
     setLastFill(null);
   }
 

@@ -5,6 +5,7 @@ import type { Rig } from '@/src/data/schemas/rig';
 import { identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { applyUpgrade } from '@/src/utils/comparison/applyUpgrade';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
+import { getTotalGb } from '@/src/utils/rig/totals';
 
 import { useComparisons } from './useComparison';
 
@@ -25,10 +26,11 @@ interface UpgradePreview {
 /** Compares `profiles` with `rig` as it is and with other parts swapped in. Nothing is stored. */
 export function useUpgradePreview(rig: Rig, profiles: readonly RequirementProfile[]): UpgradePreview {
   const [input, setInput] = useState<UpgradeInput>({ cpu: '', gpu: '', ramGb: null });
-  const { cpu, gpu, ramGb } = useDeferredValue(input);
+  const { cpu, gpu, ramGb: selectedRamGb } = useDeferredValue(input);
   // A half-typed name is no upgrade yet; swapping it in would turn every verdict to unknown.
   const cpuName = identifyChip('cpu', cpu).length > 0 ? cpu : null;
   const gpuName = identifyChip('gpu', gpu).length > 0 ? gpu : null;
+  const ramGb = selectedRamGb === getTotalGb(rig.components, 'ram') ? null : selectedRamGb;
   const upgradedRig = useMemo(
     () => applyUpgrade(rig, { cpuName, gpuName, ramGb }),
     [rig, cpuName, gpuName, ramGb],

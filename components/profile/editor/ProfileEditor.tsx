@@ -22,7 +22,7 @@ import { TitleField } from './TitleField';
 export function ProfileEditor({ savedProfile }: { savedProfile?: RequirementProfile }): ReactNode {
   const { t } = useTranslation();
   const { form, tierName, setTierName, guard, submit } = useProfileEditor(savedProfile);
-  const autofill = useProfileAutofill(form);
+  const autofill = useProfileAutofill(form, setTierName);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const header = (
