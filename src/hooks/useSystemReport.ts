@@ -14,6 +14,9 @@ type ReportState = { status: 'idle' | 'unrecognized' | 'too_large' } | { status:
 
 export interface ReportReader {
   state: ReportState;
+  /** Survives `reset`, so the user can correct the list and read it again. */
+  typedText: string;
+  setTypedText: (text: string) => void;
   readText: (text: string) => void;
   readFromClipboard: () => Promise<void>;
   readFromFile: () => Promise<void>;
@@ -25,6 +28,7 @@ export function useSystemReport(): ReportReader {
   const { files } = useServices();
   const { readClipboard } = useSharing();
   const [state, setState] = useState<ReportState>({ status: 'idle' });
+  const [typedText, setTypedText] = useState('');
 
   function readText(text: string): void {
     if (text.length > LIMITS.systemReportBytes) return setState({ status: 'too_large' });
@@ -44,5 +48,13 @@ export function useSystemReport(): ReportReader {
     else if (result.status === 'ok') readText(decodeText(result.bytes));
   }
 
-  return { state, readText, readFromClipboard, readFromFile, reset: () => setState({ status: 'idle' }) };
+  return {
+    state,
+    typedText,
+    setTypedText,
+    readText,
+    readFromClipboard,
+    readFromFile,
+    reset: () => setState({ status: 'idle' }),
+  };
 }

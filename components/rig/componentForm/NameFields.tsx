@@ -24,6 +24,9 @@ export function NameField({ form, type }: FieldProps): ReactNode {
   const binding = useTextField({ control: form.control, name: 'name' });
   const manufacturer = useWatch({ control: form.control, name: 'manufacturer' });
   const handlePick = (entry: CatalogEntry): void => fillForm(form, getSuggestedValues(entry, i18n.language));
+  // The typed manufacturer may be the board partner, which the catalog does not know.
+  const handleVariantPick = (variant: CatalogEntry): void =>
+    handlePick({ ...variant, manufacturer: manufacturer.trim() || variant.manufacturer });
   return (
     <CatalogField
       {...binding}
@@ -33,7 +36,12 @@ export function NameField({ form, type }: FieldProps): ReactNode {
       onPick={handlePick}
     >
       {(type === 'cpu' || type === 'gpu') && (
-        <ChipRecognition type={type} name={binding.value} manufacturer={manufacturer} onPick={handlePick} />
+        <ChipRecognition
+          type={type}
+          name={binding.value}
+          manufacturer={manufacturer}
+          onPick={handleVariantPick}
+        />
       )}
     </CatalogField>
   );

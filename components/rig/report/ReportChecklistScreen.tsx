@@ -10,6 +10,7 @@ import { CardList } from '@/components/ui/CardList';
 import { Hint } from '@/components/ui/Hint';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/layout';
+import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
 import { FooterAction } from '@/components/ui/screen/FooterAction';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
@@ -55,8 +56,8 @@ interface ReportChecklistScreenProps {
 
 export function ReportChecklistScreen({ report, savedRig, onReset }: ReportChecklistScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { items, checkedCount, isFull, updateItem, addToDraft } = useReportChecklist(
-    report.components,
+  const { items, checkedCount, isFull, discardPrompt, updateItem, addToDraft } = useReportChecklist(
+    report,
     savedRig,
   );
   const [editedItem, setEditedItem] = useState<ChecklistItem | null>(null);
@@ -79,13 +80,16 @@ export function ReportChecklistScreen({ report, savedRig, onReset }: ReportCheck
         />
       }
       overlay={
-        editedItem && (
-          <ComponentSheet
-            component={editedItem.component}
-            onSave={handleSave}
-            onClose={() => setEditedItem(null)}
-          />
-        )
+        <>
+          {editedItem && (
+            <ComponentSheet
+              component={editedItem.component}
+              onSave={handleSave}
+              onClose={() => setEditedItem(null)}
+            />
+          )}
+          {discardPrompt && <DiscardDialog {...discardPrompt} />}
+        </>
       }
     >
       <ScreenScroll>

@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -11,11 +11,13 @@ import { TextField } from '@/components/ui/form/TextField';
 import { Grid } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
 import { Screen } from '@/components/ui/screen/Screen';
 import { TopBar } from '@/components/ui/screen/TopBar';
 import { Section } from '@/components/ui/Section';
 import { TextList } from '@/components/ui/TextList';
 import { LIMITS } from '@/src/data/schemas/limits';
+import { useDiscardGuard } from '@/src/hooks/useDiscardGuard';
 import type { ReportReader } from '@/src/hooks/useSystemReport';
 import { formatByteLimit } from '@/src/utils/format/formatValues';
 
@@ -56,7 +58,9 @@ function ReaderStatus({ status }: { status: ReportReader['state']['status'] }): 
 
 export function ReportSourceScreen({ reader }: { reader: ReportReader }): ReactNode {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
+  const { typedText, setTypedText } = reader;
+  const hasTypedText = typedText.trim() !== '';
+  const guard = useDiscardGuard(hasTypedText);
   return (
     <Screen
       header={<TopBar title={t('report.title')} />}
@@ -71,6 +75,7 @@ export function ReportSourceScreen({ reader }: { reader: ReportReader }): ReactN
           <Button icon={ClipboardPaste} label={t('report.paste')} onPress={reader.readFromClipboard} />
         </Grid>
       }
+      overlay={guard.prompt && <DiscardDialog {...guard.prompt} />}
     >
       <FormScroll>
         <ReaderStatus status={reader.state.status} />
@@ -81,7 +86,7 @@ export function ReportSourceScreen({ reader }: { reader: ReportReader }): ReactN
           value={typedText}
           onChangeText={setTypedText}
         />
-        {typedText.trim() !== '' && (
+        {hasTypedText && (
           <Button
             variant="secondary"
             label={t('report.readText')}
