@@ -1,11 +1,4 @@
-import { tokenizeText } from './searchTokens';
-
-/** A text without spacing or punctuation. "Core i5-8400" is "corei58400" with boundaries 0, 4, 5, 6, 10. */
-export interface CompactText {
-  value: string;
-  tokenBoundaries: number[];
-  lineBoundaries: number[];
-}
+import { BOUNDARY, type CompactText } from './compactText';
 
 /** One or more query terms that must be adjacent. */
 interface Phrase {
@@ -14,27 +7,23 @@ interface Phrase {
   innerDigitOffsets: number[];
 }
 
-/** What an occurrence must cover: whole lines, whole tokens, the start of a token, or any part of one. */
-export type MatchMode = 'exact' | 'whole' | 'prefix' | 'fragment';
+/**
+ * What an occurrence must cover: whole lines, whole tokens, the start of the text, the start of a token,
+ * or any part of one.
+ */
+export type MatchMode = 'exact' | 'whole' | 'textPrefix' | 'prefix' | 'fragment';
+
+/** The lowest boundary level that a mode accepts at each end of an occurrence. */
+const MIN_BOUNDARIES = {
+  exact: { minStart: BOUNDARY.line, minEnd: BOUNDARY.line },
+  whole: { minStart: BOUNDARY.token, minEnd: BOUNDARY.token },
+  textPrefix: { minStart: BOUNDARY.textStart, minEnd: BOUNDARY.none },
+  prefix: { minStart: BOUNDARY.token, minEnd: BOUNDARY.none },
+  fragment: { minStart: BOUNDARY.none, minEnd: BOUNDARY.none },
+} as const;
 
 /** The "5" of "56". */
 const DIGIT_BEFORE_DIGIT = /\d(?=\d)/g;
-
-export function createCompactText(text: string): CompactText {
-  let value = '';
-  const tokenBoundaries = [0];
-  const lineBoundaries = [0];
-  for (const token of tokenizeText(text)) {
-    if (token === '\n') {
-      lineBoundaries.push(value.length);
-    } else {
-      value += token;
-      tokenBoundaries.push(value.length);
-    }
-  }
-  lineBoundaries.push(value.length);
-  return { value, tokenBoundaries, lineBoundaries };
-}
 
 /** `terms` must not be empty. */
 export function createPhrase(terms: readonly string[]): Phrase {
@@ -48,26 +37,48 @@ export function createPhrase(terms: readonly string[]): Phrase {
   return { value, innerDigitOffsets };
 }
 
-function isAligned(text: CompactText, phrase: Phrase, start: number, mode: MatchMode): boolean {
-  const { tokenBoundaries, lineBoundaries } = text;
-  const end = start + phrase.value.length;
-  if (mode === 'exact') return lineBoundaries.includes(start) && lineBoundaries.includes(end);
-  const isTokenStart = tokenBoundaries.includes(start);
-  if (mode === 'fragment') {
-    // From a token start across any boundary ("i58400"), or inside one token ("adder").
-    return isTokenStart || !tokenBoundaries.some((boundary) => start < boundary && boundary < end);
+/** Returns every offset of `phrase` in `text.value`, whatever its alignment. */
+export function findOccurrences({ value }: CompactText, phrase: Phrase): number[] {
+  const offsets: number[] = [];
+  let offset = value.indexOf(phrase.value);
+  while (offset !== -1) {
+    offsets.push(offset);
+    offset = value.indexOf(phrase.value, offset + 1);
   }
-  if (!isTokenStart || (mode === 'whole' && !tokenBoundaries.includes(end))) return false;
+  return offsets;
+}
+
+function hasInvalidSplit(
+  { boundaries }: CompactText,
+  phrase: Phrase,
+  start: number,
+  mode: MatchMode,
+): boolean {
+  if (mode === 'exact') return false;
+  if (mode === 'fragment') {
+    // A fragment runs from a token start across any boundary ("i58400"), or inside one token ("adder").
+    return !boundaries[start] && boundaries.subarray(start, start + phrase.value.length).some(Boolean);
+  }
   // A number stays in one token: "ryzen 56" means the Ryzen 5 5600, not the Ryzen 5 6600H.
-  return !phrase.innerDigitOffsets.some((offset) => tokenBoundaries.includes(start + offset));
+  return phrase.innerDigitOffsets.some((offset) => boundaries[start + offset] !== BOUNDARY.none);
+}
+
+/** Returns a test of whether the occurrence of `phrase` at an offset satisfies `mode`. */
+export function createModePredicate(
+  text: CompactText,
+  phrase: Phrase,
+  mode: MatchMode,
+): (start: number) => boolean {
+  const { boundaries } = text;
+  const { length } = phrase.value;
+  const { minStart, minEnd } = MIN_BOUNDARIES[mode];
+  return (start) =>
+    (boundaries[start] ?? BOUNDARY.none) >= minStart &&
+    (boundaries[start + length] ?? BOUNDARY.none) >= minEnd &&
+    !hasInvalidSplit(text, phrase, start, mode);
 }
 
 /** Returns the offset in `text.value` of the first occurrence of `phrase` that satisfies `mode`. */
 export function findPhrase(text: CompactText, phrase: Phrase, mode: MatchMode): number | null {
-  let start = text.value.indexOf(phrase.value);
-  while (start !== -1) {
-    if (isAligned(text, phrase, start, mode)) return start;
-    start = text.value.indexOf(phrase.value, start + 1);
-  }
-  return null;
+  return findOccurrences(text, phrase).find(createModePredicate(text, phrase, mode)) ?? null;
 }

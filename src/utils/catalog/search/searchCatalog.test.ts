@@ -56,6 +56,34 @@ describe('matching', () => {
   });
 });
 
+describe('an extra term', () => {
+  it.each([
+    ['storage', 'samsung 980 pro ssd', 'samsung 980 pro'],
+    ['storage', 'ssd samsung evo', 'samsung evo'],
+    ['storage', '980 pro m.2', '980 pro'],
+    ['mouse', 'logitech g502 mouse', 'logitech g502'],
+    ['mouse', 'logitech mouse g502', 'logitech g502'],
+    ['mouse', 'мышь deathadder', 'deathadder'],
+    ['ram', 'corsair vengeance ram', 'corsair vengeance'],
+    ['ram', 'vengeance 3200mhz', 'vengeance 3200'],
+  ] as const)('is ignored in the %s query %s', (type, query, baseQuery) => {
+    expect(searchNames(type, query)).toContain(searchNames(type, baseQuery)[0]);
+  });
+
+  it.each([
+    ['the model number', 'mouse', 'logitech g9999'],
+    ['one of two unknown terms', 'mouse', 'g502 secondhand bargain'],
+    ['nearly the whole query', 'mouse', 'secondhand lo'],
+    ['in a GPU query', 'gpu', '4060 notebook'],
+  ] as const)('is not ignored when it is %s', (_case, type, query) => {
+    expect(searchCatalog(type, query)).toEqual([]);
+  });
+
+  it('is not ignored when every term matches', () => {
+    expect(searchNames('mouse', 'g502 hero')).toEqual(['G502 Hero']);
+  });
+});
+
 describe('ranking', () => {
   it('lists the desktop cards of a series in natural order', () => {
     const models = ['3050', '3060', '3060 Ti', '3070', '3070 Ti', '3080', '3080 Ti', '3090'];

@@ -29,5 +29,7 @@ function createCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> {
 
 /** Returns the autosuggest entries of `type` for `query`, best first. */
 export function searchCatalog(type: ComponentType, query: string): CatalogEntry[] {
-  return getSuggestions(() => (indexesByType[type] ??= createCatalogIndex(type)), query);
+  // A word can change a chip's score ("4060 mobile"), so such text is left to the matcher.
+  const allowsExtraTerm = type !== 'cpu' && type !== 'gpu';
+  return getSuggestions(() => (indexesByType[type] ??= createCatalogIndex(type)), query, { allowsExtraTerm });
 }

@@ -49,6 +49,14 @@ describe('matching', () => {
     expect(searchTexts(['The Ring'], 'er')).toEqual([]);
   });
 
+  it.each(['doomquake', 'doom quake'])('does not match %s across two items', (query) => {
+    expect(searchTexts(['Doom', 'Quake'], query)).toEqual([]);
+  });
+
+  it.each(['', '!!!', 'Half\fLife', '\n'])('finds the item after the text %j', (text) => {
+    expect(searchTexts([text, 'Doom', 'Quake'], 'doom')).toEqual(['Doom']);
+  });
+
   it('returns the items in order for a blank query', () => {
     expect(searchTexts(TITLES, ' ')).toEqual(TITLES);
   });

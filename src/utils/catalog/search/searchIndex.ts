@@ -1,61 +1,102 @@
-import { type CompactText, createCompactText, createPhrase, findPhrase, type MatchMode } from './findPhrase';
-import { getQueryTerms } from './searchTokens';
+import { type CompactText, createCompactText, sliceCompactText } from './compactText';
+import { createModePredicate, createPhrase, findOccurrences, findPhrase, type MatchMode } from './findPhrase';
+import { getQueryTerms, TEXT_SEPARATOR } from './searchTokens';
 
+/** An item and its range in the index's text. `end` is exclusive. */
 interface SearchRecord<T> {
   item: T;
-  text: CompactText;
+  start: number;
+  end: number;
 }
 
 export interface SearchIndex<T> {
   records: readonly SearchRecord<T>[];
+  /** The text of all records, so that one native `indexOf` skips every record without a term. */
+  text: CompactText;
+  recordIndexByOffset: Uint32Array;
 }
 
-type RankPredicate = (text: CompactText) => boolean;
+/** The ranks, best first: the terms are adjacent, and then the terms are in any order. */
+const PHRASE_MODES: readonly MatchMode[] = ['exact', 'whole', 'textPrefix', 'prefix'];
+const TERM_MODES: readonly MatchMode[] = ['whole', 'prefix', 'fragment'];
 
 /** A shorter last term is treated as a prefix: "v" means "Valorant" before "Grand Theft Auto V". */
 const MIN_WHOLE_WORD_LENGTH = 3;
 
 /** `getText` may return several names of an item, one per line. The order of `items` breaks ranking ties. */
 export function createSearchIndex<T>(items: readonly T[], getText: (item: T) => string): SearchIndex<T> {
-  return { records: items.map((item) => ({ item, text: createCompactText(getText(item)) })) };
+  const text = createCompactText(items.map(getText));
+  const recordIndexByOffset = new Uint32Array(text.value.length);
+  let start = 0;
+  const records = items.map((item, recordIndex) => {
+    const separatorOffset = text.value.indexOf(TEXT_SEPARATOR, start);
+    const record = { item, start, end: separatorOffset === -1 ? text.value.length : separatorOffset };
+    recordIndexByOffset.fill(recordIndex, record.start, record.end);
+    start = record.end + 1;
+    return record;
+  });
+  return { records, text, recordIndexByOffset };
 }
 
-/** Returns one predicate per rank, best first. */
-function createRankPredicates(terms: readonly string[]): RankPredicate[] {
+/** Returns `undefined` for an `offset` outside the text, such as -1. */
+function getRecordAt<T>(index: SearchIndex<T>, offset: number): SearchRecord<T> | undefined {
+  const recordIndex = index.recordIndexByOffset[offset];
+  return recordIndex === undefined ? undefined : index.records[recordIndex];
+}
+
+/** Returns the records that contain every term as a substring. `terms` must not be empty. */
+export function findCandidates<T>(index: SearchIndex<T>, terms: readonly string[]): SearchRecord<T>[] {
+  const candidates: SearchRecord<T>[] = [];
+  let start = 0;
+  while (start < index.text.value.length) {
+    const offsets = terms.map((term) => index.text.value.indexOf(term, start));
+    // No record before the furthest next occurrence can contain every term.
+    const record = getRecordAt(index, Math.max(...offsets));
+    if (!record || offsets.includes(-1)) break;
+    const hasEveryTerm = Math.min(...offsets) >= record.start;
+    if (hasEveryTerm) candidates.push(record);
+    start = hasEveryTerm ? record.end : record.start;
+  }
+  return candidates;
+}
+
+/** Yields the matching records rank by rank, so a record can repeat. Later ranks are computed on demand. */
+function* iterateMatches<T>(index: SearchIndex<T>, terms: readonly string[]): Generator<SearchRecord<T>> {
   const phrase = createPhrase(terms);
-  const termPhrases = terms.map((term) => createPhrase([term]));
+  const offsets = findOccurrences(index.text, phrase);
   const canEndWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
-  const hasEveryTerm = (text: CompactText, mode: MatchMode): boolean =>
-    termPhrases.every((termPhrase) => findPhrase(text, termPhrase, mode) !== null);
-  return [
-    (text) => findPhrase(text, phrase, 'exact') !== null,
-    (text) => canEndWord && findPhrase(text, phrase, 'whole') !== null,
-    (text) => findPhrase(text, phrase, 'prefix') === 0,
-    (text) => findPhrase(text, phrase, 'prefix') !== null,
-    (text) => hasEveryTerm(text, 'whole'),
-    (text) => hasEveryTerm(text, 'prefix'),
-    (text) => hasEveryTerm(text, 'fragment'),
-  ];
+  for (const mode of PHRASE_MODES) {
+    if (mode === 'whole' && !canEndWord) continue;
+    const satisfiesMode = createModePredicate(index.text, phrase, mode);
+    for (const offset of offsets) {
+      const record = satisfiesMode(offset) && getRecordAt(index, offset);
+      if (record) yield record;
+    }
+  }
+
+  const termPhrases = terms.map((term) => createPhrase([term]));
+  const candidates = findCandidates(index, terms);
+  for (const mode of TERM_MODES) {
+    for (const record of candidates) {
+      const text = sliceCompactText(index.text, record.start, record.end);
+      if (termPhrases.every((termPhrase) => findPhrase(text, termPhrase, mode) !== null)) yield record;
+    }
+  }
+}
+
+/** Returns up to `limit` items that contain every one of `terms`, best first. `terms` must not be empty. */
+export function findItems<T>(index: SearchIndex<T>, terms: readonly string[], limit: number): T[] {
+  const matches = new Set<SearchRecord<T>>();
+  for (const record of iterateMatches(index, terms)) {
+    matches.add(record);
+    if (matches.size >= limit) break;
+  }
+  return [...matches].map(({ item }) => item);
 }
 
 /** Returns up to `limit` items that contain every term of `query`, best first. A blank query matches all. */
 export function querySearchIndex<T>(index: SearchIndex<T>, query: string, limit: number): T[] {
   if (query.trim() === '') return index.records.slice(0, limit).map(({ item }) => item);
   const terms = getQueryTerms(query);
-  if (terms.length === 0) return [];
-
-  // The last term is usually the model number, which eliminates the most records.
-  const candidates = terms.reduceRight(
-    (records, term) => records.filter((record) => record.text.value.includes(term)),
-    index.records,
-  );
-
-  const matches = new Set<SearchRecord<T>>();
-  for (const hasRank of createRankPredicates(terms)) {
-    for (const record of candidates) {
-      if (matches.size >= limit) break;
-      if (hasRank(record.text)) matches.add(record);
-    }
-  }
-  return [...matches].map(({ item }) => item);
+  return terms.length === 0 ? [] : findItems(index, terms, limit);
 }

@@ -1,3 +1,6 @@
+import { getCatalogEntries } from '@/src/data/catalog/getCatalogEntries';
+import { COMPONENT_TYPES } from '@/src/data/schemas/component';
+
 import { searchManufacturers } from './searchManufacturers';
 
 it.each([
@@ -7,6 +10,12 @@ it.each([
   ['psu', 'bequiet', 'be quiet!'],
 ] as const)('finds the %s manufacturer for %s once', (type, query, expected) => {
   expect(searchManufacturers(type, query)).toEqual([expected]);
+});
+
+it.each(COMPONENT_TYPES)('returns each %s manufacturer first for its name', (type) => {
+  const manufacturers = [...new Set(getCatalogEntries(type).map((entry) => entry.manufacturer))];
+
+  expect(manufacturers.map((name) => searchManufacturers(type, name)[0])).toEqual(manufacturers);
 });
 
 it('ranks the manufacturer with more products first', () => {

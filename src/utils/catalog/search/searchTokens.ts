@@ -1,9 +1,13 @@
 import { foldText } from '@/src/utils/format/foldText';
 
+/** Separates the texts of a list. It is whitespace, so no query term contains it. */
+export const TEXT_SEPARATOR = '\f';
+
 /** "baldur's", "baldur’s" */
 const APOSTROPHES = /['`´‘’ʼ]/g;
-/** A number, a line break, or a run of letters in any script. The excluded ranges are punctuation. */
-const TOKEN = /\d+|\n|[a-z\u00c0-\u00d6\u00d8-\u1fff\u2c00-\u2fff\u3005-\u3007\u3021-\u30fa\u30fc-\uffff]+/g;
+/** A number, a separator, or a run of letters in any script. The excluded ranges are punctuation. */
+const TOKEN =
+  /\d+|[\n\f]|[a-z\u00c0-\u00d6\u00d8-\u1fff\u2c00-\u2fff\u3005-\u3007\u3021-\u30fa\u30fc-\uffff]+/g;
 /** The end of a word that was typed against a model code: "ryzen|5800x3d", "b550|tomahawk". */
 const MISSING_SPACE = /[a-z]{3}(?=\d)|\d(?=[a-z]{3})/g;
 /** "i5-8400", "rtx 3060", "b550/x570" */

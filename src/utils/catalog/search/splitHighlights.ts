@@ -1,4 +1,5 @@
-import { type CompactText, createCompactText, createPhrase, findPhrase } from './findPhrase';
+import { type CompactText, createCompactText } from './compactText';
+import { createPhrase, findPhrase } from './findPhrase';
 import { getQueryTerms, tokenizeText } from './searchTokens';
 
 interface HighlightSegment {
@@ -25,7 +26,7 @@ function findPhraseRange(text: CompactText, terms: readonly string[]): MatchRang
 function findMatchRanges(text: string, query: string): MatchRange[] {
   const terms = getQueryTerms(query);
   if (terms.length === 0) return [];
-  const compactText = createCompactText(text);
+  const compactText = createCompactText([text]);
   const phraseRange = findPhraseRange(compactText, terms);
   return phraseRange ? [phraseRange] : terms.flatMap((term) => findPhraseRange(compactText, [term]) ?? []);
 }
