@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'tests/benchmarks', timeout: 600_000 },
   ],
   webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, port },
 });

@@ -1,4 +1,3 @@
-
 import type * as AndroidWidgetTask from '@/components/widget/android/registerAndroidWidgetTask';
 import type * as DeviceWidget from '@/components/widget/createDeviceWidget';
 import { createDeviceServices } from '@/src/data/services/createDeviceServices';

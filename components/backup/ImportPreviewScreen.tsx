@@ -27,6 +27,7 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
   const importCount = rigImports.filter(({ action }) => action !== 'skip').length;
   const exceedsLimit =
     savedRigs.length + rigImports.filter(({ conflict }) => conflict !== 'replaceable').length > limit;
+  const needsRoom = savedRigs.length === limit ? rigImports.length > 0 : exceedsLimit && savedRigs.length > 0;
   const noRoomMessage = t(savedRigs.length < limit ? 'import.noRoom' : 'import.noRoomFull');
 
   return (
@@ -67,7 +68,7 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
           {profileCount > 0 && <ImportProfilesCard profileCount={profileCount} preview={preview} />}
           {rigImports.length + profileCount === 0 && <Notice icon={Info} title={t('import.emptyFile')} />}
         </Section>
-        {exceedsLimit && savedRigs.length > 0 && <MakeRoomSection savedRigs={savedRigs} />}
+        {needsRoom && <MakeRoomSection savedRigs={savedRigs} />}
       </ScreenScroll>
     </Screen>
   );

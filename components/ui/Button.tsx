@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { MAX_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import { type Action, usePendingAction } from '@/src/hooks/usePendingAction';
 
 import { Icon } from './Icon';
@@ -23,6 +23,7 @@ export interface ButtonProps {
   onPress: Action;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  /** For use in a top bar. */
   isCompact?: boolean;
   disabled?: boolean;
 }
@@ -51,7 +52,12 @@ export function Button({
       ]}
     >
       {isPending ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
-      <Text variant="bodyStrong" color={content} align="center">
+      <Text
+        variant="bodyStrong"
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_BAR_FONT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,16 +3,19 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, spacing } from '@/src/data/themes';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
+import { joinDetails } from '@/src/utils/format/formatValues';
 
 import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
 export interface ListRowProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   title: string;
   overline?: string;
   subtitle?: string;
+  /** Shown at the trailing edge, or in the subtitle of a narrow window. */
   value?: string;
   /** Colours the icon and title. */
   color?: ColorName;
@@ -30,9 +33,11 @@ export function ListRow({
   isBusy,
   children,
 }: PropsWithChildren<ListRowProps>): ReactNode {
+  const { isNarrow } = useWindowSize();
+  const details = joinDetails([isNarrow && value, subtitle]);
   return (
     <Row gap="md" style={styles.row}>
-      <IconTile icon={icon} color={color} isBusy={isBusy} />
+      {icon && <IconTile icon={icon} color={color} isBusy={isBusy} />}
       <Column fill>
         {overline ? (
           <Text variant="caption" color="textMuted">
@@ -42,13 +47,13 @@ export function ListRow({
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {subtitle ? (
+        {details ? (
           <Text variant="caption" color="textMuted">
-            {subtitle}
+            {details}
           </Text>
         ) : null}
       </Column>
-      {value ? (
+      {value && !isNarrow ? (
         <Text variant="caption" color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
@@ -60,5 +65,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: spacing.md },
-  value: { maxWidth: '34%' },
+  value: { maxWidth: '36%' },
 });

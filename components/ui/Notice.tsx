@@ -1,24 +1,50 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Action } from '@/src/hooks/usePendingAction';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
+
+import { ActionRow } from './ActionRow';
 import { Button, type ButtonProps } from './Button';
-import { Card } from './Card';
-import { ListRow } from './ListRow';
+import { Card, Divider } from './Card';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface NoticeProps {
   icon: LucideIcon;
   title: string;
   body?: string;
   isWarning?: boolean;
+  /** Makes the message itself a button. */
+  onPress?: Action;
+  /** Shown beside the message, or beneath it in a narrow window. */
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
-export function Notice({ icon, title, body, isWarning, action }: NoticeProps): ReactNode {
+export function Notice({ icon, title, body, isWarning, onPress, action }: NoticeProps): ReactNode {
+  const { isNarrow } = useWindowSize();
+  const hasInlineAction = action !== undefined && !isNarrow;
+  const rowProps: ListRowProps = { icon, title, subtitle: body, color: isWarning ? 'notMet' : undefined };
   return (
-    <Card aria-live="polite" borderColor={isWarning ? 'notMet' : 'accent'}>
-      <ListRow icon={icon} title={title} subtitle={body} color={isWarning ? 'notMet' : undefined}>
-        {action && <Button variant="link" {...action} />}
-      </ListRow>
+    <Card
+      aria-live="polite"
+      borderColor={isWarning ? 'notMet' : 'accent'}
+      style={hasInlineAction && styles.inline}
+    >
+      <View style={hasInlineAction && styles.inlineMessage}>
+        {onPress ? (
+          <ActionRow {...rowProps} hasChevron={false} onPress={onPress} />
+        ) : (
+          <ListRow {...rowProps} />
+        )}
+      </View>
+      {action && isNarrow && <Divider />}
+      {action && <Button variant="link" {...action} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
+  inlineMessage: { flex: 1, marginRight: -10 },
+});

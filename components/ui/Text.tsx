@@ -14,7 +14,11 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

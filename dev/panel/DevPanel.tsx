@@ -4,7 +4,6 @@ import { reloadAppAsync } from 'expo';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 
-
 import { PanelButton, PanelGroup } from './controls';
 import { WidgetStandIn } from './WidgetStandIn';
 import type { FakeWidget } from '../fakes/createFakeWidget';

@@ -2,7 +2,6 @@ import { App } from '@/App';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-
 import { DevPanel, type DevPanelProps } from './DevPanel';
 
 const WIDE_WINDOW_WIDTH = 780;

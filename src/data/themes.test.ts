@@ -4,11 +4,9 @@ import { createDocument } from '@/tests/support/factories';
 
 import { createI18n } from './locales/createI18n';
 import { THEME_NAMES } from './schemas/settings';
-import { createTheme } from './themes';
+import { BANNER_TINT_WEIGHT, createTheme } from './themes';
 
 const MIN_TEXT_CONTRAST = 4.5;
-/** The weight of the status colour at the start of the gradient in `VerdictBanner`. */
-const BANNER_TINT_WEIGHT = 0.22;
 const STATUS_COLOR_NAMES = ['met', 'notMet', 'unknown'] as const;
 const TEXT_COLOR_NAMES = ['text', 'textMuted', 'accent', ...STATUS_COLOR_NAMES] as const;
 

@@ -36,8 +36,12 @@ export const TOUCH_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const TOP_BAR_HEIGHT = 60;
 
+/** Bars do not scroll, so their text scales less than content does, as in the system's own bars. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 /** Share of a text colour in the tinted background behind it, as in a badge or a selected segment. */
 export const TINT_WEIGHT = 0.14;
+export const BANNER_TINT_WEIGHT = 0.22;
 
 /** Share of the gradient's first colour at the top of a screen. */
 export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.15 };
@@ -46,6 +50,7 @@ export const typography = {
   display: { fontFamily: 'Geologica_600SemiBold', fontSize: 30, lineHeight: 36 },
   headline: { fontFamily: 'Geologica_600SemiBold', fontSize: 24, lineHeight: 30 },
   title: { fontFamily: 'Geologica_600SemiBold', fontSize: 20, lineHeight: 26 },
+  subtitle: { fontFamily: 'Geologica_600SemiBold', fontSize: 16, lineHeight: 20 },
   bodyStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 20 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 18 },

@@ -42,7 +42,7 @@ export default function ComparisonRoute(): ReactNode {
         <IconButton
           icon={Share2}
           label={t('comparison.shareResult')}
-          onPress={() => shareText(formatComparisonText(profile.title, rig.name, comparison, t))}
+          onPress={() => shareText(formatComparisonText(profile, rig.name, comparison, t))}
         />
       )}
     </TopBar>

@@ -33,6 +33,7 @@ export function AutofillCard({
         isKnownGame ? t('profileEditor.knownGame', { year: KNOWN_GAMES_YEAR }) : t('profileEditor.paste')
       }
       body={t('profileEditor.filled', { count: lastFill.fieldCount })}
+      onPress={isKnownGame ? undefined : fillFromClipboard}
       action={{ label: t('common.undo'), onPress: undoFill }}
     />
   );

@@ -34,11 +34,13 @@ export const DraftComponentRow = memo(function DraftComponentRow({
   const { t } = useTranslation();
   const { name } = component;
   const rowProps = {
-    icon: COMPONENT_ICONS[component.type],
     overline: formatComponentLabel(component, t),
     title: name,
   };
-  if (!isReordering) return <ActionRow {...rowProps} onPress={() => onEdit(component)} />;
+  if (!isReordering)
+    return (
+      <ActionRow {...rowProps} icon={COMPONENT_ICONS[component.type]} onPress={() => onEdit(component)} />
+    );
 
   const handleMove = (offset: -1 | 1): void =>
     changeDraft(({ components }) => ({ components: moveComponent(components, component, offset) }));

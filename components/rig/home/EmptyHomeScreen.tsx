@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { useImportPicker } from '@/src/hooks/useImportPicker';
-import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { HomeTopBar } from './HomeTopBar';
 import { RestoredDraftNotices } from './RestoredDraftNotices';
@@ -18,7 +18,7 @@ import { RigIllustration } from '../art/RigIllustration';
 
 export function EmptyHomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useWindowSize();
   const importPicker = useImportPicker();
   return (
     <Screen
@@ -40,7 +40,7 @@ export function EmptyHomeScreen(): ReactNode {
       <ScreenScroll>
         <RestoredDraftNotices />
         <EmptyState title={t('home.emptyTitle')} titleVariant="display" body={t('home.emptyBody')}>
-          <RigIllustration height={isShortWindow ? 150 : 260} />
+          <RigIllustration height={isShort ? 150 : 260} />
         </EmptyState>
       </ScreenScroll>
     </Screen>

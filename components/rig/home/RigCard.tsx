@@ -16,6 +16,7 @@ import type { Rig } from '@/src/data/schemas/rig';
 import { radius } from '@/src/data/themes';
 import { useComparisons } from '@/src/hooks/useComparison';
 import { usePhotoUri } from '@/src/hooks/usePhotoUri';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 import { joinDetails } from '@/src/utils/format/formatValues';
 import { countGames } from '@/src/utils/profiles/verdicts';
 import { getKeySpecs } from '@/src/utils/rig/keySpecs';
@@ -49,18 +50,28 @@ export const RigCard = memo(function RigCard({
 }): ReactNode {
   const { t } = useTranslation();
   const photoUri = usePhotoUri(rig.photoFileName);
+  const { isNarrow } = useWindowSize();
   const specs = getKeySpecs(rig.components, t);
   return (
     <Touchable onPress={() => router.navigate(`/rigs/${rig.id}`)}>
       <Card>
         <Row style={styles.body}>
-          <RigArt rigName={rig.name} photoUri={photoUri} illustrationHeight={102} style={styles.art} />
+          <RigArt
+            rigName={rig.name}
+            photoUri={photoUri}
+            illustrationHeight={isNarrow ? 76 : 102}
+            style={[styles.art, isNarrow && styles.narrowArt]}
+          />
           <Column fill gap="xs">
             <Text variant="title" numberOfLines={2}>
               {rig.name}
             </Text>
             {CARD_SPEC_TYPES.map((type) => (
-              <SpecLine key={type} type={type} value={specs.find((spec) => spec.type === type)?.value} />
+              <SpecLine
+                key={type}
+                type={type}
+                value={specs.find((spec) => spec.type === type)?.[isNarrow ? 'shortValue' : 'value']}
+              />
             ))}
           </Column>
         </Row>
@@ -85,6 +96,7 @@ export const RigCard = memo(function RigCard({
 const styles = StyleSheet.create({
   body: { padding: 10, gap: 14 },
   art: { width: '39%', maxWidth: 156, height: 116, borderRadius: radius.control },
+  narrowArt: { width: 84, height: 100 },
   footer: { paddingLeft: 14, paddingRight: 10, paddingVertical: 10 },
   statistics: { flex: 1 },
 });

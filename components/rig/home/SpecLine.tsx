@@ -13,7 +13,7 @@ export function SpecLine({ type, value }: { type: ComponentType; value: string |
   return (
     <Row gap="sm">
       <Icon icon={COMPONENT_ICONS[type]} color="accent" size={16} />
-      <Text variant="detail" color={value ? 'text' : 'textMuted'} numberOfLines={1}>
+      <Text variant="detail" color={value ? 'text' : 'textMuted'} numberOfLines={2}>
         {value ?? t('home.notAdded')}
       </Text>
     </Row>

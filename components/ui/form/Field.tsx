@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { type ColorName, CONTROL_HEIGHT, radius } from '@/src/data/themes';
 
-import { Hint } from '../Hint';
 import { Row } from '../layout';
 import { Text } from '../Text';
 
@@ -22,9 +20,9 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" accessible>
-          <Hint icon={CircleAlert} text={error} color="notMet" />
-        </View>
+        <Text role="alert" aria-live="polite" variant="caption" color="notMet">
+          {error}
+        </Text>
       ) : null}
     </View>
   );

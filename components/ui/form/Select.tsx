@@ -39,7 +39,7 @@ export function Select<Value extends string>({
       {(isWheelOpen || !isWheel) && (
         <Picker
           ref={pickerRef}
-          aria-label={label}
+          accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
           onValueChange={(selectedValue) => onChange(selectedValue)}

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/ThemeContext';
-import { radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/themes';
-import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
+import { MAX_BAR_FONT_SCALE, radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/themes';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout';
@@ -39,10 +39,14 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isShortWindow = useIsShortWindow();
+  const { isShort, isNarrow } = useWindowSize();
   const header = (
-    <Row gap="md" justify="space-between" style={styles.header}>
-      <Text role="heading" variant="title">
+    <Row role="toolbar" gap="md" justify="space-between" style={styles.header}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'subtitle' : 'title'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </Text>
       <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -63,7 +67,7 @@ export function Sheet({
         enablePanDownToClose={canSwipeToClose}
         keyboardBlurBehavior="restore"
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + (isShortWindow ? spacing.xs : TOP_BAR_HEIGHT)}
+        topInset={insets.top + (isShort ? spacing.xs : TOP_BAR_HEIGHT)}
         onClose={onClose}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { MAX_BAR_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 
-/** The bar does not scroll, so its title scales less than content does, as in the system's own bars. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+const LONG_TITLE_LENGTH = 20;
 
 interface TopBarProps {
   title?: string;
@@ -28,8 +28,9 @@ function ExitButton({ exit }: { exit: 'back' | 'close' }): ReactNode {
 }
 
 /** `children` are the trailing actions. */
-export function TopBar({ title, exit = 'back', children }: PropsWithChildren<TopBarProps>): ReactNode {
+export function TopBar({ title = '', exit = 'back', children }: PropsWithChildren<TopBarProps>): ReactNode {
   const insets = useSafeAreaInsets();
+  const titleVariant = useWindowSize().isNarrow || title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title';
   return (
     <Row role="toolbar" gap="sm" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
       {exit !== 'none' && <ExitButton exit={exit} />}
@@ -37,8 +38,8 @@ export function TopBar({ title, exit = 'back', children }: PropsWithChildren<Top
         {title ? (
           <Text
             role="heading"
-            variant={exit === 'none' ? 'display' : 'title'}
-            maxFontSizeMultiplier={exit === 'none' ? 1 : MAX_TITLE_FONT_SCALE}
+            variant={exit === 'none' ? 'display' : titleVariant}
+            maxFontSizeMultiplier={exit === 'none' ? 1 : MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>

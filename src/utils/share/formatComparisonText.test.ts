@@ -8,8 +8,12 @@ const RIG = createRig({ name: 'Desk PC', components: [createGpu('GeForce RTX 307
 
 function formatResult(profileFields) {
   const profile = createProfile({ title: 'Sword & Sail', ...profileFields });
-  return formatComparisonText(profile.title, RIG.name, compareProfile(RIG, profile), createI18n('en').t);
+  return formatComparisonText(profile, RIG.name, compareProfile(RIG, profile), createI18n('en').t);
 }
+
+it('lists the notes as not checked', () => {
+  expect(formatResult({ minRamGb: 8, notes: 'SSD required' })).toContain('Not checked\nSSD required');
+});
 
 it('lists the verdict, both tiers with their reasons, and the estimate notice', () => {
   expect(formatResult({ minGpu: 'GTX 1070', minRamGb: 8, recommendedRamGb: 32 }).split('\n')).toEqual([

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { TIER_NAMES } from '@/src/data/schemas/profile';
+import { type RequirementProfile, TIER_NAMES } from '@/src/data/schemas/profile';
 import type { ComparisonRow, ProfileComparison } from '@/src/utils/comparison/types';
 import { formatActual, formatRemark, formatRequired } from '@/src/utils/format/formatComparison';
 import { joinDetails } from '@/src/utils/format/formatValues';
@@ -16,7 +16,7 @@ function formatRow(row: ComparisonRow, t: TFunction): string {
 }
 
 export function formatComparisonText(
-  profileTitle: string,
+  { title, notes }: RequirementProfile,
   rigName: string,
   comparison: ProfileComparison,
   t: TFunction,
@@ -27,6 +27,7 @@ export function formatComparisonText(
       ? []
       : [t(`tier.${tierName}`), ...rows.map((row) => formatRow(row, t))].join('\n');
   });
-  const heading = `${joinDetails([profileTitle, rigName])}\n${t(`verdict.${comparison.verdict}`)}`;
-  return [heading, ...tierBlocks, t('comparison.estimate')].join('\n\n');
+  const heading = `${joinDetails([title, rigName])}\n${t(`verdict.${comparison.verdict}`)}`;
+  const notesBlock = notes && `${t('comparison.notChecked')}\n${notes}`;
+  return [heading, ...tierBlocks, notesBlock, t('comparison.estimate')].filter(Boolean).join('\n\n');
 }

@@ -10,18 +10,20 @@ export class AppDriver {
     this.t = createI18n(locale).t;
   }
 
-  /** Starts the app at `path`. `storedText` is stored once, so a later reload keeps the user's changes. */
+  /** Stores `storedText` before the first page load only, so a reload keeps the user's changes. */
+  storeDocument(storedText) {
+    return this.page.addInitScript(
+      ([key, value]) => {
+        if (sessionStorage.getItem('isSeeded')) return;
+        sessionStorage.setItem('isSeeded', 'true');
+        localStorage.setItem(key, value);
+      },
+      [DOCUMENT_KEY, storedText],
+    );
+  }
+
   async open(path = '/', storedText = null) {
-    if (storedText !== null) {
-      await this.page.addInitScript(
-        ([key, value]) => {
-          if (sessionStorage.getItem('isSeeded')) return;
-          sessionStorage.setItem('isSeeded', 'true');
-          localStorage.setItem(key, value);
-        },
-        [DOCUMENT_KEY, storedText],
-      );
-    }
+    if (storedText !== null) await this.storeDocument(storedText);
     await this.page.goto(path);
     await this.page.getByRole('heading').first().waitFor();
   }

@@ -37,6 +37,27 @@ function findOverflowingTexts() {
     .map((element) => `overflow: ${element.textContent}`);
 }
 
+/** Runs in the page. Returns each Latin or Cyrillic word that a line break splits. */
+function findSplitWords() {
+  const walker = document.createTreeWalker(document.querySelector('#root'), NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  const faults = [];
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    if (getComputedStyle(node.parentElement).textOverflow === 'ellipsis') continue;
+    for (const { 0: word, index } of node.data.matchAll(/[\p{sc=Latin}\p{sc=Cyrillic}]+/gu)) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (range.getClientRects().length > 1) faults.push(`split word: ${word}`);
+    }
+  }
+  return faults;
+}
+
 export async function findLayoutFaults(page) {
-  return [...(await page.evaluate(findSmallTargets, 44)), ...(await page.evaluate(findOverflowingTexts))];
+  return [
+    ...(await page.evaluate(findSmallTargets, 44)),
+    ...(await page.evaluate(findOverflowingTexts)),
+    ...(await page.evaluate(findSplitWords)),
+  ];
 }

@@ -3,10 +3,10 @@ export function reportFontScale(page, fontScale) {
   return page.addInitScript((value) => sessionStorage.setItem('fontScale', value), String(fontScale));
 }
 
-/** Enlarges the rendered text as a phone does. Top bar titles, which cap their scale, stay as they are. */
+/** Enlarges the rendered text as a phone does. Text in bars, which cap their scale, stays as it is. */
 export function scaleRenderedText(page, fontScale) {
   return page.evaluate((scale) => {
-    const elements = document.querySelectorAll('[dir=auto]:not([role=toolbar] h1), [dir=auto] span');
+    const elements = document.querySelectorAll('[dir=auto]:not([role=toolbar] *), [dir=auto] span');
     const sizes = [...elements].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

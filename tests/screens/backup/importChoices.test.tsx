@@ -110,6 +110,12 @@ describe('over the rig limit', () => {
     expect(readRigNames(device)).toEqual(['Desk PC', 'Laptop', 'Handheld']);
   });
 
+  it('offers to make room for a copy on a full phone', async () => {
+    await openPreview({ phone: { rigs: threeRigs }, file: { rigs: [newerRig] } });
+
+    expect(screen.getByText('Make room')).toBeOnTheScreen();
+  });
+
   it('waits while the user deletes a rig on a full phone', async () => {
     const { device, user } = await openPreview({
       phone: { rigs: threeRigs },

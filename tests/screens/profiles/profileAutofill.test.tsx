@@ -76,6 +76,15 @@ describe('pasting a store page', () => {
     expect(readStoredDocument(app.device).profiles).toMatchObject([expected]);
   });
 
+  it('accepts the second tier in a second paste', async () => {
+    const app = await renderEditor();
+    await pasteStorePage(app, MINIMUM_TEXT);
+
+    await pasteStorePage(app, 'RECOMMENDED:\nMemory: 24 GB RAM');
+
+    expect(getField('Memory')).toHaveDisplayValue('24');
+  });
+
   it('shows the recommended tier when the text has no other', async () => {
     await pasteStorePage(await renderEditor(), RECOMMENDED_TEXT);
 
