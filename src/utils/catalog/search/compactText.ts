@@ -10,6 +10,11 @@ export interface CompactText {
   boundaries: Uint8Array;
 }
 
+/** An empty first line ends at the start of its text, which keeps the higher level. */
+function markLineEnd(boundaries: Uint8Array, offset: number): void {
+  if (boundaries[offset] !== BOUNDARY.textStart) boundaries[offset] = BOUNDARY.line;
+}
+
 /** Joins `texts` with `TEXT_SEPARATOR`, so that a whole list is normalized and searched as one string. */
 export function createCompactText(texts: readonly string[]): CompactText {
   const tokens = tokenizeText(texts.map((text) => text.replaceAll(TEXT_SEPARATOR, ' ')).join(TEXT_SEPARATOR));
@@ -17,16 +22,19 @@ export function createCompactText(texts: readonly string[]): CompactText {
   const boundaries = new Uint8Array(value.length + 1);
   boundaries[0] = BOUNDARY.textStart;
   let offset = 0;
-  const markLineEnd = (): void => {
-    if (boundaries[offset] !== BOUNDARY.textStart) boundaries[offset] = BOUNDARY.line;
-  };
   for (const token of tokens) {
-    if (token === '\n' || token === TEXT_SEPARATOR) markLineEnd();
-    if (token === '\n') continue;
-    offset += token.length;
-    boundaries[offset] = token === TEXT_SEPARATOR ? BOUNDARY.textStart : BOUNDARY.token;
+    if (token === '\n') {
+      markLineEnd(boundaries, offset);
+    } else if (token === TEXT_SEPARATOR) {
+      markLineEnd(boundaries, offset);
+      offset += token.length;
+      boundaries[offset] = BOUNDARY.textStart;
+    } else {
+      offset += token.length;
+      boundaries[offset] = BOUNDARY.token;
+    }
   }
-  markLineEnd();
+  markLineEnd(boundaries, offset);
   return { value, boundaries };
 }
 

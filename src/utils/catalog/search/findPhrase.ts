@@ -22,16 +22,19 @@ const MIN_BOUNDARIES = {
   fragment: { minStart: BOUNDARY.none, minEnd: BOUNDARY.none },
 } as const;
 
-/** The "5" of "56". */
-const DIGIT_BEFORE_DIGIT = /\d(?=\d)/g;
+function isDigit(character: string): boolean {
+  return character >= '0' && character <= '9';
+}
 
 /** `terms` must not be empty. */
 export function createPhrase(terms: readonly string[]): Phrase {
   let value = '';
   const innerDigitOffsets: number[] = [];
   for (const term of terms) {
-    for (const { index } of term.matchAll(DIGIT_BEFORE_DIGIT))
-      innerDigitOffsets.push(value.length + index + 1);
+    for (let index = 1; index < term.length; index++) {
+      if (isDigit(term.charAt(index)) && isDigit(term.charAt(index - 1)))
+        innerDigitOffsets.push(value.length + index);
+    }
     value += term;
   }
   return { value, innerDigitOffsets };

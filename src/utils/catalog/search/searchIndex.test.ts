@@ -41,6 +41,13 @@ describe('matching', () => {
     expect(searchTexts(TITLES, query)).toEqual([expected]);
   });
 
+  it.each([
+    ['MV7+', 'mv7＋'],
+    ['MV7＋', 'mv7+'],
+  ])('matches the plus sign of %s with %s', (text, query) => {
+    expect(searchTexts(['MV7', text], query)).toEqual([text]);
+  });
+
   it('requires every term', () => {
     expect(searchTexts(TITLES, 'baldur strike')).toEqual([]);
   });

@@ -60,38 +60,58 @@ export function findCandidates<T>(index: SearchIndex<T>, terms: readonly string[
   return candidates;
 }
 
-/** Yields the matching records rank by rank, so a record can repeat. Later ranks are computed on demand. */
-function* iterateMatches<T>(index: SearchIndex<T>, terms: readonly string[]): Generator<SearchRecord<T>> {
+/** Returns up to `limit` records in which `terms` are adjacent, best first. */
+function findPhraseMatches<T>(
+  index: SearchIndex<T>,
+  terms: readonly string[],
+  limit: number,
+): Set<SearchRecord<T>> {
+  const matches = new Set<SearchRecord<T>>();
   const phrase = createPhrase(terms);
   const offsets = findOccurrences(index.text, phrase);
+  if (offsets.length === 0) return matches;
   const canEndWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
   for (const mode of PHRASE_MODES) {
     if (mode === 'whole' && !canEndWord) continue;
     const satisfiesMode = createModePredicate(index.text, phrase, mode);
     for (const offset of offsets) {
       const record = satisfiesMode(offset) && getRecordAt(index, offset);
-      if (record) yield record;
+      if (record) matches.add(record);
+      if (matches.size >= limit) return matches;
     }
   }
+  return matches;
+}
 
-  const termPhrases = terms.map((term) => createPhrase([term]));
-  const candidates = findCandidates(index, terms);
+/** Returns up to `limit` of `candidates` that match `terms` in any order, best first. */
+function findTermMatches<T>(
+  index: SearchIndex<T>,
+  candidates: readonly SearchRecord<T>[],
+  terms: readonly string[],
+  limit: number,
+): Set<SearchRecord<T>> {
+  const matches = new Set<SearchRecord<T>>();
+  if (candidates.length === 0) return matches;
+  const phrases = terms.map((term) => createPhrase([term]));
   for (const mode of TERM_MODES) {
     for (const record of candidates) {
       const text = sliceCompactText(index.text, record.start, record.end);
-      if (termPhrases.every((termPhrase) => findPhrase(text, termPhrase, mode) !== null)) yield record;
+      if (phrases.every((phrase) => findPhrase(text, phrase, mode) !== null)) matches.add(record);
+      if (matches.size >= limit) return matches;
     }
   }
+  return matches;
 }
 
 /** Returns up to `limit` items that contain every one of `terms`, best first. `terms` must not be empty. */
 export function findItems<T>(index: SearchIndex<T>, terms: readonly string[], limit: number): T[] {
-  const matches = new Set<SearchRecord<T>>();
-  for (const record of iterateMatches(index, terms)) {
-    matches.add(record);
-    if (matches.size >= limit) break;
+  const phraseMatches = findPhraseMatches(index, terms, limit);
+  const matches = [...phraseMatches];
+  if (matches.length < limit) {
+    const candidates = findCandidates(index, terms).filter((record) => !phraseMatches.has(record));
+    matches.push(...findTermMatches(index, candidates, terms, limit - matches.length));
   }
-  return [...matches].map(({ item }) => item);
+  return matches.map(({ item }) => item);
 }
 
 /** Returns up to `limit` items that contain every term of `query`, best first. A blank query matches all. */

@@ -15,7 +15,7 @@ const TERM_SEPARATOR = /[\s,:/・、\u2010-\u2015-]+/;
 
 /** Spells out the symbols that carry meaning in a name: "2×16GB", "MV7+". */
 function normalizeText(text: string): string {
-  return foldText(text.replace(APOSTROPHES, '').replaceAll('×', 'x').replaceAll('+', ' plus '));
+  return foldText(text.replace(APOSTROPHES, '')).replaceAll('×', 'x').replaceAll('+', ' plus ');
 }
 
 /** "Core i5-8400" gives ["core", "i", "5", "8400"]. */
@@ -28,6 +28,6 @@ export function getQueryTerms(query: string): string[] {
   return normalizeText(query)
     .replace(MISSING_SPACE, '$& ')
     .split(TERM_SEPARATOR)
-    .map((term) => tokenizeText(term).join(''))
+    .map((term) => term.match(TOKEN)?.join('') ?? '')
     .filter((term) => term !== '');
 }

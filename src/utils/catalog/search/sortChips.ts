@@ -1,7 +1,7 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 
-/** The digits that number a model within its series, and its suffix: "060 Ti" of "RTX 3060 Ti". */
-const MODEL_WITHIN_SERIES = /(?<=\d)(\d{2,3})(?!\d).*/;
+/** The digits that number a model within its series: "060" of "RTX 3060 Ti". */
+const MODEL_WITHIN_SERIES = /(?<=\d)\d{2,3}(?!\d)/;
 /** Low-power, business and regional editions: "Core i5-12400T", "Ryzen 5 PRO 5650G", "RX 580 2048SP". */
 const NICHE_EDITION = /\d(?:T|S|GE|GT|SP)\b| (?:PRO|OEM|D)\b/;
 /** "GeForce RTX 3060 8GB" */
@@ -13,7 +13,8 @@ const PRIORITY = { desktop: 0, secondary: 1, rare: 2 } as const;
 
 /** "GeForce RTX 3060 Ti" gives "GeForce RTX 3000". */
 function getSeries(name: string): string {
-  return name.replace(MODEL_WITHIN_SERIES, (_match, digits: string) => '0'.repeat(digits.length));
+  const match = MODEL_WITHIN_SERIES.exec(name);
+  return match ? name.slice(0, match.index) + '0'.repeat(match[0].length) : name;
 }
 
 function groupBySeries(chips: readonly ChipEntry[]): Map<string, ChipEntry[]> {
