@@ -22,8 +22,39 @@ describe('names', () => {
     ['cpu', 'Core i7-8700 or Ryzen 7 equivalent', ['Core i7-8700', 'Ryzen 7']],
     ['cpu', 'Core i5-4xxx', ['Core i5-4000']],
     ['cpu', 'Pentium III 800', ['Pentium III']],
+    ['cpu', 'Ryzen AI / Snapdragon X Elite / Xeon E5', ['Ryzen AI', 'Snapdragon X Elite', 'Xeon E5']],
+    ['cpu', 'Core i7-9700K (Pentium and Celeron are not supported)', ['Core i7-9700K']],
+    ['gpu', 'NVIDIA Pascal or AMD RDNA 2', ['Pascal', 'RDNA 2']],
+    ['gpu', 'RTX 20 series (Turing)', ['GeForce RTX 2000']],
+    ['gpu', 'GTX 970 or Radeon graphics', ['GeForce GTX 970']],
+    ['gpu', 'GeForce GTX/RTX 2070', ['GeForce RTX 2070']],
   ])('reads the %s line "%s"', (type, text, expected) => {
     expect(describeRequirement(type, text).names).toEqual(expected);
+  });
+
+  it.each([
+    ['GTX 650 / Radeon 7700', 'Radeon HD 7700'],
+    ['RTX 2080 / Radeon 6800', 'Radeon RX 6800'],
+    ['RTX 3070 or AMD 6000 series', 'Radeon RX 6000'],
+    ['GTX 1070 / 6600', 'Radeon RX 6600'],
+    ['GeForce2 MX 400 or Radeon 7000', 'Radeon 7000'],
+  ])('reads the reused number of "%s" in the era of the other part', (text, expected) => {
+    expect(describeRequirement('gpu', text).names[1]).toBe(expected);
+  });
+
+  it('reads a Radeon series without another part as HD cards', () => {
+    expect(describeRequirement('gpu', 'Radeon 6600M and 6700M Series').names[0]).toMatch(/^Radeon HD 66/);
+  });
+
+  it.each([
+    '10th',
+    'tenth generation',
+    'de 10.ª generación',
+    'de 10ème génération',
+    '10-го покоління',
+    '10:e generationen',
+  ])('reads the generation in "Core i5 %s"', (generation) => {
+    expect(describeRequirement('cpu', `Core i5 ${generation}`).names).toEqual(['Core i5-10000']);
   });
 
   it('flags a model that is not in the catalog', () => {
@@ -41,6 +72,9 @@ describe('CPU facts', () => {
     ['1500 MHz', { clockGhz: 1.5 }],
     ['2.0-3.0 GHz', { clockGhz: 2 }],
     ['4 x 3.2 GHz', { cores: 4, clockGhz: 3.2 }],
+    ['2C; 2.8 GHz', { cores: 2, clockGhz: 2.8 }],
+    ['4 hardware CPU threads', { threads: 4 }],
+    ['four plus cores', { cores: 4 }],
     ['6C/12T', { cores: 6, threads: 12 }],
     ['3 GHz single core or 2 GHz dual core', { cores: 1, clockGhz: 2 }],
     ['2 GHz (quad core recommended)', { clockGhz: 2 }],
@@ -82,6 +116,10 @@ describe('GPU facts', () => {
     ['GTX 970 or RX 590 with 4GB', 4],
     ['4GB GTX 970 / RX 590', 4],
     ['GTX 970 (at least 4 GB)', 4],
+    ['GTX 970 (min. 4 GB) / RX 590 (min. 4 GB)', 4],
+    ['No less than 4 GB', 4],
+    ['Non-integrated card with 4 GB', 4],
+    ['GeForce 7600256 MB', undefined],
     ['GTX 970 4GB or RX 590 8GB', undefined],
     ['RTX 3060 (VRAM 12GB)', undefined],
     ['GTX 970 or RX 590 8GB VRAM', undefined],

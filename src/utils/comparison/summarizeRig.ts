@@ -31,6 +31,9 @@ interface RigSummary {
 /** A name that drivers report for GPUs of very different speed → the common ones among them. */
 const SHARED_DRIVER_NAMES = new Map([
   ['Radeon Graphics', 'Radeon 610M, Radeon Vega 8, Radeon 680M, Radeon 780M'],
+  ['Graphics', 'UHD Graphics 730, Iris Xe Graphics, Arc 130T'],
+  ['UHD Graphics', 'UHD Graphics 605, UHD Graphics 620, UHD Graphics 770'],
+  ['HD Graphics', 'HD Graphics 2000, HD Graphics 4400, HD Graphics 630'],
 ]);
 
 /** Stored components are immutable, so a rig is summarized once for all profiles. */
@@ -44,9 +47,12 @@ function summarizeChip(components: readonly Component[], type: ChipType): RigChi
     if (partVariants.length === 0) unrecognizedName ??= getFullName(component);
     if ((partVariants[0]?.perfScore ?? 0) > (variants[0]?.perfScore ?? 0)) variants = partVariants;
   }
-  const name = getChipName(variants) || (unrecognizedName ?? '');
-  const possibleModels = SHARED_DRIVER_NAMES.get(name);
-  return { name, variants: possibleModels ? identifyChip(type, possibleModels) : variants, unrecognizedName };
+  const entry = variants[0];
+  if (!entry) return { name: unrecognizedName ?? '', variants, unrecognizedName };
+  const possibleModels = SHARED_DRIVER_NAMES.get(entry.name);
+  return possibleModels
+    ? { name: getFullName(entry), variants: identifyChip(type, possibleModels), unrecognizedName }
+    : { name: getChipName(variants), variants, unrecognizedName };
 }
 
 function summarizeCapacity(components: readonly Component[], type: 'ram' | 'storage'): RigCapacity {

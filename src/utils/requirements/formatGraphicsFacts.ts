@@ -8,11 +8,11 @@ export interface GraphicsFacts {
 
 export const FACT_SEPARATOR = '; ';
 
-/** Returns `facts` in the fixed form that the comparison reads: ["4 GB VRAM", "DirectX 12"]. */
+/** Returns `facts` in a language-neutral form that the comparison reads: ["4 GB VRAM", "DirectX 12"]. */
 export function formatGraphicsFacts({ vramGb, directX, requiresRayTracing }: GraphicsFacts): string[] {
   const facts: string[] = [];
   if (vramGb) facts.push(`${vramGb} GB VRAM`);
   if (directX) facts.push(`DirectX ${directX}`);
-  if (requiresRayTracing) facts.push('ray tracing required');
+  if (requiresRayTracing) facts.push('Ray Tracing');
   return facts;
 }

@@ -29,12 +29,10 @@ function formatChipText(alternatives: readonly string[] = [], facts: readonly st
   return [alternatives.join(' / '), ...facts].filter(Boolean).join(FACT_SEPARATOR) || null;
 }
 
+/** Uses the notation of spec sheets, which needs no translation: ["4C/8T", "3 GHz"]. */
 function formatCpuFacts({ coreCount, threadCount, clockGhz }: GameTierFacts): string[] {
-  const facts: string[] = [];
-  if (coreCount) facts.push(`${coreCount} cores`);
-  if (threadCount) facts.push(`${threadCount} threads`);
-  if (clockGhz) facts.push(`${clockGhz} GHz`);
-  return facts;
+  const counts = [coreCount && `${coreCount}C`, threadCount && `${threadCount}T`].filter(Boolean);
+  return [counts.join('/'), clockGhz ? `${clockGhz} GHz` : ''];
 }
 
 function createTier(facts: GameTierFacts): RequirementTier {

@@ -45,7 +45,7 @@ describe('parseRequirementText table cells', () => {
       '\tMinimum\tRecommended\nGPU\tGTX 970\tRTX 3060\nRay tracing\tOptional\tRequired',
     );
 
-    expect([minimum.gpu, recommended.gpu]).toEqual(['GTX 970', 'RTX 3060; ray tracing required']);
+    expect([minimum.gpu, recommended.gpu]).toEqual(['GTX 970', 'RTX 3060; Ray Tracing']);
   });
 
   it('does not take a preset name for a tier', () => {

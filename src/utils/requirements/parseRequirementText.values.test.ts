@@ -110,12 +110,12 @@ describe('parseRequirementText chip text', () => {
     ['Memory: 16 GB RAM, 4 GB VRAM', '4 GB VRAM'],
     ['Additional Notes: SSD required. VRAM 8GB or above.', '8 GB VRAM'],
     ['Additional Notes: 4 GB of video RAM and 16 GB of system RAM', '4 GB VRAM'],
-    ['Additional Notes: GPU hardware ray tracing required', 'ray tracing required'],
-    ['Additional Notes: Requires a GPU with support for ray tracing', 'ray tracing required'],
-    ['Additional Notes: Ray tracing GPU required; 1080p for low settings', 'ray tracing required'],
-    ['Additional Notes: The game will not run without hardware ray tracing', 'ray tracing required'],
-    ['Zusätzliche Anmerkungen: Raytracing-fähige Grafikkarte erforderlich', 'ray tracing required'],
-    ['Ray tracing: required\nDirectX: 12\nVRAM: 4 GB', '4 GB VRAM; DirectX 12; ray tracing required'],
+    ['Additional Notes: GPU hardware ray tracing required', 'Ray Tracing'],
+    ['Additional Notes: Requires a GPU with support for ray tracing', 'Ray Tracing'],
+    ['Additional Notes: Ray tracing GPU required; 1080p for low settings', 'Ray Tracing'],
+    ['Additional Notes: The game will not run without hardware ray tracing', 'Ray Tracing'],
+    ['Zusätzliche Anmerkungen: Raytracing-fähige Grafikkarte erforderlich', 'Ray Tracing'],
+    ['Ray tracing: required\nDirectX: 12\nVRAM: 4 GB', '4 GB VRAM; DirectX 12; Ray Tracing'],
   ])('appends the facts of %j to the GPU text', (lines, facts) => {
     expect(parseLines('Graphics: RTX 2060', lines).minimum.gpu).toBe(`RTX 2060; ${facts}`);
   });

@@ -15,6 +15,23 @@ export const EARLY_FAMILIES: ReadonlySet<string> = new Set([
   'Athlon 64',
 ]);
 
+/** GPU architectures that lines name in place of a model: "Pascal or newer". */
+export const ARCHITECTURE_ROWS: FamilyRow[] = [
+  ['Fermi', 'NVIDIA', 'fermi', /^GeForce GT[SX]? [45]\d\d\b/],
+  ['Kepler', 'NVIDIA', 'kepler', /^GeForce (?:GT 7[1-4]0|GTX 6[5-9]0|GTX 7[6-8]0)/],
+  ['Maxwell', 'NVIDIA', 'maxwell', /^GeForce GTX (?:750|9\d0)/],
+  ['Pascal', 'NVIDIA', 'pascal', /^GeForce GTX? 10\d0/],
+  ['Turing', 'NVIDIA', 'turing', /^GeForce (?:GTX 16|RTX 20)\d0/],
+  ['Ampere', 'NVIDIA', 'ampere', /^GeForce RTX 30/],
+  ['Ada Lovelace', 'NVIDIA', 'lovelace', /^GeForce RTX 40/],
+  ['GCN', 'AMD', 'gcn', /^Radeon (?:HD 7[7-9]|R9 )/],
+  ['Polaris', 'AMD', 'polaris', /^Radeon RX [45]\d0\b/],
+  ['RDNA 4', 'AMD', 'rdna 4', /^Radeon RX 9\d{3}/],
+  ['RDNA 3', 'AMD', 'rdna 3', /^Radeon RX 7\d{3}/],
+  ['RDNA 2', 'AMD', 'rdna 2', /^Radeon RX 6\d{3}/],
+  ['RDNA', 'AMD', 'rdna,navi', /^Radeon RX 5\d{3}/],
+];
+
 /** The first row whose words all occur wins, so a specific family precedes a general one. */
 export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
   cpu: [
@@ -39,8 +56,11 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['Pentium', 'Intel', 'pentium', /^Pentium/],
     ['Celeron', 'Intel', 'celeron', /^Celeron/],
     ['Atom', 'Intel', 'atom'],
+    ['Xeon E3', 'Intel', 'xeon e3', /^Xeon E3-/],
+    ['Xeon E5', 'Intel', 'xeon e5', /^Xeon E5-/],
     ['Xeon', 'Intel', 'xeon', /^Xeon/],
     ['Ryzen Threadripper', 'AMD', 'threadripper', /^Ryzen Threadripper/],
+    ['Ryzen AI', 'AMD', 'ryzen ai', /^Ryzen AI \d/],
     ['Ryzen 3', 'AMD', 'ryzen 3,ryzen r3,amd r3', /^Ryzen 3/],
     ['Ryzen 5', 'AMD', 'ryzen 5,ryzen r5,amd r5', /^Ryzen 5/],
     ['Ryzen 7', 'AMD', 'ryzen 7,ryzen r7,amd r7', /^Ryzen 7/],
@@ -66,6 +86,11 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['A6', 'AMD', 'a6', /^A6-/],
     ['A8', 'AMD', 'a8', /^A8-/],
     ['A10', 'AMD', 'a10', /^A10-/],
+    ['Snapdragon X2 Elite', 'Qualcomm', 'snapdragon x2 elite', /^Snapdragon X2 Elite/],
+    ['Snapdragon X2 Plus', 'Qualcomm', 'snapdragon x2 plus', /^Snapdragon X2 Plus/],
+    ['Snapdragon X Elite', 'Qualcomm', 'snapdragon x elite', /^Snapdragon X Elite/],
+    ['Snapdragon X Plus', 'Qualcomm', 'snapdragon x plus', /^Snapdragon X Plus/],
+    ['Snapdragon X', 'Qualcomm', 'snapdragon x', /^Snapdragon X X1-/],
   ],
   gpu: [
     ['GeForce RTX', 'NVIDIA', 'rtx', /^GeForce RTX/],
@@ -88,5 +113,6 @@ export const FAMILY_ROWS: Record<ChipType, FamilyRow[]> = {
     ['UHD Graphics', 'Intel', 'intel uhd,uhd graphics', /^UHD Graphics/],
     ['HD Graphics', 'Intel', 'intel hd,hd graphics', /^HD Graphics/],
     ['GMA', 'Intel', 'gma'],
+    ...ARCHITECTURE_ROWS,
   ],
 };

@@ -25,6 +25,31 @@ describe('identifyChip', () => {
     expect(identifyChip('gpu', 'GTX 1650 16GB RAM')).toEqual([expect.objectContaining({ vramGb: 4 })]);
   });
 
+  it('returns the same entries for the same text', () => {
+    expect(identifyChip('gpu', 'GTX 550 Ti 3GB')).toBe(identifyChip('gpu', 'GTX 550 Ti 3GB'));
+  });
+
+  it('adds the laptop GPU when only that has the stated size', () => {
+    expect(identifyNames('gpu', 'RTX 4070 8GB')).toEqual(['GeForce RTX 4070 Laptop GPU', 'GeForce RTX 4070']);
+  });
+
+  it.each([
+    'Gaming laptop with RTX 4070',
+    'RTX 4070 portátil',
+    'RTX 4070 pour ordinateur portable',
+    'RTX 4070 ノート',
+  ])('reads "%s" as the laptop GPU', (text) => {
+    expect(identifyNames('gpu', text)).toEqual(['GeForce RTX 4070 Laptop GPU']);
+  });
+
+  it('returns every part number of a Snapdragon that is named without one', () => {
+    expect(identifyNames('cpu', 'Snapdragon X Elite')).toEqual([
+      'Snapdragon X Elite X1E-78-100',
+      'Snapdragon X Elite X1E-80-100',
+      'Snapdragon X Elite X1E-84-100',
+    ]);
+  });
+
   it('returns each model of a driver string that lists several', () => {
     expect(identifyNames('gpu', 'Navi 23 [Radeon RX 6600/6600 XT]')).toEqual([
       'Radeon RX 6600',
@@ -39,6 +64,7 @@ describe('identifyChip', () => {
   it.each([
     ['cpu', 'Intel Core i7'],
     ['gpu', 'AMD Radeon R9 200 Series'],
+    ['gpu', 'Intel Arc'],
     ['gpu', 'The spare card'],
   ])('returns no entry for the %s "%s"', (type, text) => {
     expect(identifyChip(type, text)).toEqual([]);
@@ -46,6 +72,10 @@ describe('identifyChip', () => {
 });
 
 describe('getChipName', () => {
+  it('names the part numbers of a Snapdragon by what they share', () => {
+    expect(getChipName(identifyChip('cpu', 'snapdragon x elite'))).toBe('Snapdragon X Elite');
+  });
+
   it.each([
     ['RX 580 8GB', 'Radeon RX 580 8GB'],
     ['RX 580', 'Radeon RX 580'],

@@ -1,6 +1,8 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { findMentions } from './findMentions';
+import { memoize } from './memoize';
+import { includesWord, type Token } from './text/token';
 import { tokenize } from './text/tokenize';
 import type { Referent } from './types';
 import { getModelName, hasSize, selectVariants, sortWeakestFirst } from './variants';
@@ -8,34 +10,68 @@ import { getModelName, hasSize, selectVariants, sortWeakestFirst } from './varia
 /** Board partners fitted older cards with other sizes up to this. A larger one beside a name is system RAM. */
 const MAX_PARTNER_SIZE_GB = 4;
 
+/** Returns the laptop GPU that has the number of the desktop card `model`, or `model` when there is none. */
+function findLaptopVersion(model: Referent): Referent {
+  const entry = model.entries[0];
+  if (entry?.type !== 'gpu' || entry.segment !== 'desktop') return model;
+  const laptop = findMentions('gpu', tokenize(`${model.name} laptop`))[0]?.referent;
+  return laptop?.kind === 'model' ? laptop : model;
+}
+
+/** Returns a copy of an older card with a size that the catalog lacks ("GTX 650 2GB"), or `null` for any other part. */
+function createPartnerCard(entry: ChipEntry | undefined, sizeGb: number): ChipEntry | null {
+  if (entry?.type !== 'gpu' || entry.vramGb === null) return null;
+  return Math.max(sizeGb, entry.vramGb) <= MAX_PARTNER_SIZE_GB ? { ...entry, vramGb: sizeGb } : null;
+}
+
 /** A stated size selects its variant. Without one, the entry of exactly that name is the standard card. */
-function selectOwnedVariants({ name, entries }: Referent, sizesGb: readonly number[]): readonly ChipEntry[] {
+function selectRigVariants(model: Referent, sizesGb: readonly number[]): readonly ChipEntry[] {
+  const { name, entries } = model;
   const variantSizeGb = sizesGb.find((size) => entries.some((entry) => hasSize(entry, size)));
   if (variantSizeGb) return selectVariants(entries, variantSizeGb);
   const standard = entries.find((entry) => entry.name === name);
+  const variants = standard ? [standard] : entries;
   const sizeGb = sizesGb[0];
-  const base = standard ?? entries[0];
-  if (
-    sizeGb &&
-    sizeGb <= MAX_PARTNER_SIZE_GB &&
-    base?.type === 'gpu' &&
-    (base.vramGb ?? Infinity) <= MAX_PARTNER_SIZE_GB
-  )
-    return [{ ...base, vramGb: sizeGb }];
-  return standard ? [standard] : entries;
+  if (!sizeGb) return variants;
+  const partnerCard = createPartnerCard(variants[0], sizeGb);
+  if (partnerCard) return [partnerCard];
+  // "RTX 4070 8GB" is the laptop GPU, unless the size is system RAM.
+  return variants.concat(findLaptopVersion(model).entries.filter((entry) => hasSize(entry, sizeGb)));
 }
+
+/** A family identifies no part, unless a driver ("UHD Graphics") or a shop ("Snapdragon X Elite") names parts so. */
+function listFamilyVariants(family: Referent, tokens: readonly Token[]): readonly ChipEntry[] {
+  const { namesake, manufacturer, entries } = family;
+  if (!namesake) return manufacturer === 'Qualcomm' ? entries : [];
+  // "Intel Arc" could be a desktop card, but "Intel Arc Graphics" is the integrated GPU.
+  const couldBeCard =
+    entries.some(({ segment }) => segment !== namesake.segment) && !includesWord(tokens, 'graphics');
+  return couldBeCard ? [] : [namesake];
+}
+
+function findVariants(type: ChipType, text: string): readonly ChipEntry[] {
+  const tokens = tokenize(text);
+  const referents = [...new Set(findMentions(type, tokens).map(({ referent }) => referent))];
+  const models = referents.filter(({ kind }) => kind === 'model');
+  if (models.length === 0)
+    return (
+      referents.map((family) => listFamilyVariants(family, tokens)).find(({ length }) => length > 0) ?? []
+    );
+  const sizesGb = [...new Set(tokens.filter(({ kind }) => kind === 'sizeGb').map(({ value }) => value))];
+  const isLaptop = includesWord(tokens, 'laptop');
+  return sortWeakestFirst(
+    models.flatMap((model) => selectRigVariants(isLaptop ? findLaptopVersion(model) : model, sizesGb)),
+  );
+}
+
+const getIdentifier = memoize((type: ChipType) => memoize((text: string) => findVariants(type, text)));
 
 /**
  * Returns every entry that one rig part could be, weakest first; empty when `text` names no specific model.
- * For a card with a memory size that the catalog lacks ("GTX 650 2GB") it returns a copy with that size.
+ * Results are cached, so the same `text` gives the same array.
  */
-export function identifyChip(type: ChipType, text: string): ChipEntry[] {
-  const tokens = tokenize(text);
-  const referents = findMentions(type, tokens).map(({ referent }) => referent);
-  const models = referents.filter(({ kind }) => kind === 'model');
-  if (models.length === 0) return referents.flatMap(({ namesake }) => namesake ?? []).slice(0, 1);
-  const sizesGb = [...new Set(tokens.filter(({ kind }) => kind === 'sizeGb').map(({ value }) => value))];
-  return sortWeakestFirst([...new Set(models)].flatMap((model) => selectOwnedVariants(model, sizesGb)));
+export function identifyChip(type: ChipType, text: string): readonly ChipEntry[] {
+  return getIdentifier(type)(text);
 }
 
 /** Returns the name of a single entry, or the names that several `variants` share without their sizes. */

@@ -28,6 +28,7 @@ describe('CPU spellings', () => {
     ['cores inside the name', 'AMD Athlon(tm) 64 X2 Dual Core Processor 4200+', 'Athlon 64 X2 4200+'],
     ['its integrated GPU', 'AMD Ryzen 7 8845HS w/ Radeon 780M Graphics', 'Ryzen 7 8845HS'],
     ['a Xeon version', 'Xeon(R) CPU E5-2680 v4', 'Xeon E5-2680 v4'],
+    ['Cyrillic lookalike letters', 'Core і7-7700К', 'Core i7-7700K'],
     ['no model number', 'Apple M2 Pro', 'M2 Pro'],
   ])('reads a name with %s', (_kind, text, expected) => {
     expect(matchNames('cpu', text)).toEqual([expected]);
@@ -40,6 +41,8 @@ describe('GPU spellings', () => {
     ['no space before the suffix', 'Radeon RX 6700XT', 'Radeon RX 6700 XT'],
     ['no spaces', 'rtx4070tisuper', 'GeForce RTX 4070 Ti SUPER'],
     ['a misplaced hyphen', 'GTX 1050-Ti', 'GeForce GTX 1050 Ti'],
+    ['a spaced dash before the suffix', 'RTX 3060 - Ti', 'GeForce RTX 3060 Ti'],
+    ['Cyrillic lookalike letters', 'RX 6600 ХТ', 'Radeon RX 6600 XT'],
     ['no line word', 'NVIDIA 4080 Super', 'GeForce RTX 4080 SUPER'],
     ['a board partner and a bare number', 'Aorus Master 5090', 'GeForce RTX 5090'],
     ['a board partner number', 'XFX RX 6600 SWFT 210', 'Radeon RX 6600'],
@@ -60,12 +63,16 @@ describe('GPU spellings', () => {
     expect(matchNames('gpu', text)).toEqual([expected]);
   });
 
-  it.each(['GTX 1060 6GB', 'GTX 1060, 6 GB', 'GTX 1060 (6144 MB)', 'GTX 1060 with 6 Go', '6GB GTX 1060'])(
-    'selects the memory variant of "%s"',
-    (text) => {
-      expect(matchNames('gpu', text)).toEqual(['GeForce GTX 1060 6GB']);
-    },
-  );
+  it.each([
+    'GTX 1060 6GB',
+    'GTX 1060, 6 GB',
+    'GTX 1060 (6144 MB)',
+    'GTX 1060 (6144 VRAM)',
+    'GTX 1060 with 6 Go',
+    '6GB GTX 1060',
+  ])('selects the memory variant of "%s"', (text) => {
+    expect(matchNames('gpu', text)).toEqual(['GeForce GTX 1060 6GB']);
+  });
 
   it.each([
     ['GTX 970M', 'GeForce GTX 970M'],
@@ -77,6 +84,21 @@ describe('GPU spellings', () => {
     ['RTX 4050', 'GeForce RTX 4050 Laptop GPU'],
   ])('reads "%s" as a laptop part', (text, expected) => {
     expect(matchNames('gpu', text)).toEqual([expect.stringContaining(expected)]);
+  });
+});
+
+describe('older parts that requirements name', () => {
+  it.each([
+    ['gpu', 'ATI X1800 GTO', 'Radeon X1800 GTO'],
+    ['gpu', 'ATI X1300XT', 'Radeon X1300 XT'],
+    ['gpu', 'HD 3870 X2', 'Radeon HD 3870 X2'],
+    ['gpu', 'R5 M240', 'Radeon R5 M240'],
+    ['gpu', 'Nvidia GeForce 205', 'GeForce 205'],
+    ['gpu', 'Quadro FX5600', 'Quadro FX 5600'],
+    ['gpu', 'Nvidia FX 5600', 'GeForce FX 5600'],
+    ['cpu', 'AMD A4 6320', 'A4-6320'],
+  ])('matches the %s "%s"', (type, text, expected) => {
+    expect(matchNames(type, text)).toEqual([expected]);
   });
 });
 
@@ -126,6 +148,9 @@ describe('texts without a specific model', () => {
     ['a resolution', 'gpu', '1920×1080, 1280 x 960 or 1080p'],
     ['a year', 'gpu', 'Any card made since 2010'],
     ['a driver version', 'gpu', 'NVIDIA driver 470'],
+    ['a resolution before a semicolon', 'gpu', 'GeForce, 1920×1080;'],
+    ['an unlabelled driver version', 'gpu', 'NVIDIA 460.89'],
+    ['a benchmark score', 'cpu', 'AMD with a Passmark score of 4100'],
     ['a clock', 'cpu', 'Intel 2400 MHz'],
     ['a part of the other type', 'gpu', 'Ryzen 5 5600'],
     ['nothing', 'cpu', ''],

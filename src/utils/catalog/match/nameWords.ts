@@ -84,6 +84,7 @@ export const NON_SUFFIX_WORDS: ReadonlySet<string> = new Set([
   'equivalent',
   'orequivalent',
   'minimum',
+  'required',
   'vram',
   'maxq',
 ]);
@@ -110,3 +111,6 @@ export const LINE_SUBSTITUTES: Readonly<Record<string, readonly string[]>> = {
 
 /** A GPU with one of these words is meant only when one is stated: "GeForce 400" is no GeForce2 MX 400. */
 export const MARKED_LINE_WORDS: ReadonlySet<string> = new Set('2 3 4 mx ti go xpress custom'.split(' '));
+
+/** AMD used the numbers from this one up twice: for Radeon HD cards, and ten years later for Radeon RX cards. */
+export const FIRST_REUSED_NUMBER = 5000;

@@ -1,22 +1,31 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
 import { getChipEntries } from './chipIndex';
-import { EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
+import { ARCHITECTURE_ROWS, EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
 import { createLazy, memoize } from './memoize';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
-const getNonLaptopEntries = memoize((type: ChipType) =>
+const getManufacturerEntries = memoize((type: ChipType) =>
   memoize((manufacturer: string) =>
-    getChipEntries(type).filter((entry) => entry.manufacturer === manufacturer && entry.segment !== 'laptop'),
+    getChipEntries(type).filter((entry) => entry.manufacturer === manufacturer),
   ),
 );
 
-function createFamily(type: ChipType, [name, manufacturer, , memberPattern]: FamilyRow): Referent {
+function createFamily(type: ChipType, row: FamilyRow): Referent {
+  const [name, manufacturer, , memberPattern] = row;
   if (!memberPattern) return { kind: 'family', name, manufacturer, entries: [], predatesCatalog: true };
-  const members = getNonLaptopEntries(type)(manufacturer).filter((entry) => memberPattern.test(entry.name));
-  const predatesCatalog = EARLY_FAMILIES.has(name);
-  return { kind: 'family', name, manufacturer, entries: selectMainstreamMembers(members), predatesCatalog };
+  const members = getManufacturerEntries(type)(manufacturer).filter((entry) =>
+    memberPattern.test(entry.name),
+  );
+  return {
+    kind: 'family',
+    name,
+    manufacturer,
+    entries: selectMainstreamMembers(members),
+    predatesCatalog: EARLY_FAMILIES.has(name),
+    isArchitecture: ARCHITECTURE_ROWS.includes(row),
+  };
 }
 
 const getSpellings = memoize((type: ChipType) =>

@@ -2,14 +2,12 @@ import type { ChipEntry } from '@/src/data/catalog/types';
 
 import { type Candidate, getCandidates } from './chipIndex';
 import { listReadings } from './listReadings';
-import { getNameWords, LINE_SUBSTITUTES, MARKED_LINE_WORDS } from './nameWords';
+import { FIRST_REUSED_NUMBER, getNameWords, LINE_SUBSTITUTES, MARKED_LINE_WORDS } from './nameWords';
 import type { ModelName } from './readModelName';
 import { getModelName, sortWeakestFirst } from './variants';
 
 /** The lines that people name by number alone: "a 1060", "Aorus Master 5090". */
 const BARE_NUMBER_LINES = ['gtx', 'rtx', 'rx', 'i3', 'i5', 'i7', 'i9', 'ryzen'];
-/** "ATI 5700" is never the RX 5700: the brand was retired years before these numbers were reused. */
-const FIRST_REUSED_NUMBER = 5000;
 /** A bare CPU number up to this may be a clock in MHz. */
 const MAX_CLOCK_LIKE_NUMBER = 3000;
 
@@ -46,6 +44,7 @@ export function hasManufacturer({ manufacturer }: ModelName, entry: ChipEntry): 
 /** GPU makers reuse numbers, so the words of `stated` must fit the era of the candidate. */
 export function hasEra({ type, words, number }: ModelName, { name }: Candidate): boolean {
   if (type === 'cpu') return true;
+  // "ATI 5700" is never the RX 5700: that brand was retired years earlier.
   const isReusedAtiNumber =
     number >= FIRST_REUSED_NUMBER && words.includes('ati') && name.words.includes('rx');
   if (isReusedAtiNumber) return words.includes('rx');

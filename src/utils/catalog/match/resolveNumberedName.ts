@@ -32,7 +32,8 @@ function resolveStatedSeries(name: ModelName): Referent | null {
     : null;
 }
 
-const resolveName = memoize(
+/** Returns the model or series that `name` states by itself, or `null`. */
+export const resolveName = memoize(
   (name: ModelName): Referent | null =>
     resolveStatedSeries(name) ??
     createModel(resolveModel(name)) ??

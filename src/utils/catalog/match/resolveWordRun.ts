@@ -17,8 +17,8 @@ interface NumberRange {
 const NUMBERED_LINES = ['geforce', 'gtx', 'rtx', 'rx', 'r7', 'r9', 'vega'];
 /** One digit after these words counts thousands: "GeForce 8" is the 8000 series, "GTX 9" the 900 series. */
 const THOUSANDS_LINES = ['geforce', 'nvidia', 'hd'];
-/** Lines that have no desktop member to stand for them, so they are recognized only with a model number. */
-const MOBILE_LINES = ['snapdragon', 'adreno'];
+/** Most members of these lines are phone parts, which the catalog lacks. */
+const PHONE_LINES = ['snapdragon', 'adreno'];
 /** The family that a generation alone refers to: "Intel 8th gen", "Zen 2". */
 const MAIN_FAMILY_WORDS = new Map<string | null, string[]>([
   ['Intel', ['core', 'i']],
@@ -71,8 +71,9 @@ const resolveRun = memoize(
     const { type, manufacturer, words, generation } = run;
     if (range) return resolveRange(run, range) ?? createUnrecognized(manufacturer);
     if (generation !== null && manufacturer !== null) return resolveGeneration(run, generation);
-    if (words.some((word) => MOBILE_LINES.includes(word))) return createUnrecognized(manufacturer);
     const family = resolveFamily(type, words);
+    if (!family && words.some((word) => PHONE_LINES.includes(word))) return createUnrecognized(manufacturer);
+    if (family?.isArchitecture) return family;
     const entry = findGenericEntry(type, manufacturer ?? family?.manufacturer ?? null, words);
     if (!entry) return family;
     if (!SHARED_NAMES.test(entry.name)) return createModel([entry]);

@@ -6,12 +6,12 @@ export interface Referent {
   /** Display name, without a memory size; empty when unrecognized. */
   name: string;
   manufacturer: string | null;
-  /**
-   * The memory variants of a model or the mainstream desktop members of a family, weakest first.
-   */
+  /** The memory variants of a model or the mainstream desktop members of a family, weakest first. */
   entries: readonly ChipEntry[];
   /** The family also has members that are older, and slower, than any catalog part. */
   predatesCatalog?: boolean;
+  /** The family is a GPU architecture: "Turing". */
+  isArchitecture?: boolean;
   /** The entry that has the family's own name, as a driver reports it: "UHD Graphics". */
   namesake?: ChipEntry;
 }

@@ -4,12 +4,14 @@ import type { Referent } from './types';
 
 /** " 6GB" in "GeForce GTX 1060 6GB", " 512" in "GeForce 8800 GTS 512". */
 const MEMORY_SIZE = / (?:[\d.]+[GM]B|512)$/;
+/** " X1E-80-100" in "Snapdragon X Elite X1E-80-100". */
+const SNAPDRAGON_PART_NUMBER = / X\d[EP]-\d\d-100$/;
 /** Drivers report slightly less than the nominal size: 6,052 MB for 6 GB. */
 const SIZE_TOLERANCE = 0.08;
 
-/** Returns the name that the memory variants of `entry` share. */
+/** Returns the name that the variants of `entry` share. */
 export function getModelName(entry: ChipEntry): string {
-  return entry.type === 'gpu' ? entry.name.replace(MEMORY_SIZE, '') : entry.name;
+  return entry.name.replace(entry.type === 'gpu' ? MEMORY_SIZE : SNAPDRAGON_PART_NUMBER, '');
 }
 
 export function getVramGb(entry: ChipEntry): number | null {

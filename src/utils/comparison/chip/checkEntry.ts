@@ -2,7 +2,14 @@ import type { ChipEntry, GpuEntry } from '@/src/data/catalog/types';
 
 import { checkScore } from './checkScore';
 import { checkAlternativeSizes, checkVram } from './checkVram';
-import { createMet, createNotMet, createUnknown, getWorseOutcome, type Outcome } from './outcome';
+import {
+  createMet,
+  createNotMet,
+  createUnknown,
+  getWorseOutcome,
+  type Outcome,
+  UNRECOGNIZED_REQUIREMENT,
+} from './outcome';
 import { getFactValue } from '../requirement/factValues';
 import type { ChipRequirement, Fact, NumericFactKind } from '../requirement/types';
 import type { NumericReasonCode } from '../types';
@@ -53,16 +60,28 @@ function checkFact(
   }
 }
 
+/** "Intel HD 4000 not supported" covers Intel's slower parts too, unless the line lists one that it supports. */
+function isExcluded(entry: ChipEntry, { excludedEntries, alternatives }: ChipRequirement): boolean {
+  return excludedEntries.some(
+    ({ manufacturer, perfScore }) =>
+      manufacturer === entry.manufacturer &&
+      perfScore >= entry.perfScore &&
+      !alternatives.some((alternative) => alternative.manufacturer === manufacturer),
+  );
+}
+
 /** Compares one catalog entry with a line. The first check with the worst status gives the reason and ratio. */
 export function checkEntry(entry: ChipEntry, requirement: ChipRequirement, ramGb: number | null): Outcome {
   const { alternatives, facts, unrecognizedManufacturers, acceptsAnyPart } = requirement;
-  if (acceptsAnyPart) return createMet();
+  if (acceptsAnyPart) return isExcluded(entry, requirement) ? UNRECOGNIZED_REQUIREMENT : createMet();
   const isReadable = alternatives.length > 0 || (facts.length > 0 && unrecognizedManufacturers.length === 0);
-  if (!isReadable) return createUnknown({ code: 'unrecognized_requirement' });
+  if (!isReadable) return UNRECOGNIZED_REQUIREMENT;
 
   const outcomes = facts.map((fact) => checkFact(entry, fact, requirement, ramGb));
   if (alternatives.length > 0) outcomes.unshift(checkScore(entry, requirement));
-  const hasLineSize = facts.some(({ kind }) => kind === 'vramGb');
-  if (entry.type === 'gpu' && !hasLineSize) outcomes.push(checkAlternativeSizes(entry, ramGb, alternatives));
+  if (entry.type === 'gpu' && !facts.some(({ kind }) => kind === 'vramGb'))
+    outcomes.push(checkAlternativeSizes(entry, ramGb, alternatives));
+  if (requirement.hasUncheckableDemand || isExcluded(entry, requirement))
+    outcomes.push(UNRECOGNIZED_REQUIREMENT);
   return outcomes.reduce(getWorseOutcome);
 }

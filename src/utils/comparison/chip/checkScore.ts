@@ -1,6 +1,6 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 
-import { createMet, createUnknown, type Outcome } from './outcome';
+import { createMet, createUnknown, type Outcome, UNRECOGNIZED_REQUIREMENT } from './outcome';
 import type { Alternative, ChipRequirement } from '../requirement/types';
 
 const CLOSE_CALL_PERCENT = 10;
@@ -71,5 +71,5 @@ export function checkScore(
   // The unrecognized model may be the one that decides, so only a wide margin settles the row.
   const isFarAbove = entry.perfScore >= getStrongest(alternatives).perfScore * MAX_ALTERNATIVE_SPREAD;
   const isFarBelow = entry.perfScore * MAX_ALTERNATIVE_SPREAD <= getWeakest(alternatives).perfScore;
-  return isFarAbove || isFarBelow ? outcome : createUnknown({ code: 'unrecognized_requirement' });
+  return isFarAbove || isFarBelow ? outcome : UNRECOGNIZED_REQUIREMENT;
 }

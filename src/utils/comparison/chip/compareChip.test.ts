@@ -158,7 +158,40 @@ describe('the parts of the rig', () => {
     expect(getResult('gpu', 'RX 580', line)).toBe(expected);
   });
 
-  it('treats the driver name "Radeon Graphics" as several possible GPUs', () => {
-    expect(getResult('gpu', 'AMD Radeon(TM) Graphics', 'GT 1030')).toBe('unknown: ambiguous_variant');
+  it.each([
+    ['AMD Radeon(TM) Graphics', 'GT 1030'],
+    ['Intel(R) Graphics', 'GT 1030'],
+    ['Intel(R) UHD Graphics', 'HD Graphics 520'],
+    ['Intel(R) HD Graphics Family', 'HD Graphics 4000'],
+  ])('treats the driver name "%s" as several possible GPUs', (part, line) => {
+    expect(getResult('gpu', part, line)).toBe('unknown: ambiguous_variant');
+  });
+
+  it('shows a driver name with its manufacturer', () => {
+    expect(getRow('gpu', 'Intel(R) Graphics', 'GT 1030').actual).toBe('Intel Graphics');
+  });
+});
+
+describe('excluded parts', () => {
+  it.each([
+    ['HD Graphics 4000', 'unknown: unrecognized_requirement'],
+    ['HD Graphics 2500', 'unknown: unrecognized_requirement'],
+    ['Iris Xe Graphics', 'met'],
+    ['GeForce GT 610', 'met'],
+  ])('compares a %s with a line that rules out the HD Graphics 4000', (part, expected) => {
+    expect(getResult('gpu', part, 'DirectX 11 (Intel HD 4000 not supported)')).toBe(expected);
+  });
+});
+
+describe('demands that the catalog cannot check', () => {
+  it.each(['PassMark 5000', 'High-end card', 'VR Ready card', 'Mesh shader support'])(
+    'does not let a met DirectX version decide "%s"',
+    (demand) => {
+      expect(getResult('gpu', 'GT 710', `${demand}; DirectX 11`)).toBe('unknown: unrecognized_requirement');
+    },
+  );
+
+  it('lets a listed model decide', () => {
+    expect(getResult('gpu', 'GTX 1070', 'High-end card such as a GTX 970')).toBe('met');
   });
 });

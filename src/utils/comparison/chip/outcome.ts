@@ -8,6 +8,13 @@ export interface Outcome {
   isCloseCall: boolean;
 }
 
+export const UNRECOGNIZED_REQUIREMENT: Outcome = {
+  status: 'unknown',
+  reason: { code: 'unrecognized_requirement' },
+  ratio: null,
+  isCloseCall: false,
+};
+
 const SEVERITY: Record<ComparisonStatus, number> = { met: 0, unknown: 1, not_met: 2 };
 
 export function createMet(ratio: number | null = null): Outcome {

@@ -4,13 +4,13 @@ import type { Token } from '@/src/utils/catalog/match/text/token';
 const UNDEMANDING_WORDS = new Set(
   'any all integrated x64 x86 sse mmx directx opengl webgl vga svga 3d accelerated basic standard'.split(' '),
 );
-/** Words that ask for something the catalog cannot check: "any modern GPU", "any 4K card",  "x64 with AVX2". */
+/** Words that ask for something the catalog cannot check: "any modern GPU", "any 4K card", "x64 with AVX2". */
 const DEMANDING_WORDS = new Set(
-  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx cuda mesh dlss'.split(
+  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx cuda dlss'.split(
     ' ',
   ),
 );
-/** A line of these words alone offers every maker: "Intel or AMD processor". */
+/** A line of these words alone offers every manufacturer: "Intel or AMD processor". */
 const NEUTRAL_WORDS = new Set(
   'intel amd ati nvidia geforce radeon cpu gpu graphics video card compatible supported equivalent orequivalent a the with latest driver +'.split(
     ' ',
@@ -18,12 +18,20 @@ const NEUTRAL_WORDS = new Set(
 );
 const FIRST_CATALOG_YEAR = 2006;
 
-function isDemanding({ kind, text, value }: Token): boolean {
-  if (kind === 'number') return value > FIRST_CATALOG_YEAR;
-  return kind === 'generation' || kind === 'reference' || DEMANDING_WORDS.has(text);
+/** Tells whether `token` sets a class of part that no catalog fact decides: "PassMark 4100", "high-end", "mesh shaders". */
+export function isUncheckableDemand({ kind, text }: Token): boolean {
+  return kind === 'benchmark' || text === 'highend' || text === 'mesh';
 }
 
-function offersEveryMaker(tokens: readonly Token[]): boolean {
+function isDemanding(token: Token): boolean {
+  const { kind, text, value } = token;
+  if (kind === 'number') return value > FIRST_CATALOG_YEAR;
+  return (
+    kind === 'generation' || kind === 'reference' || DEMANDING_WORDS.has(text) || isUncheckableDemand(token)
+  );
+}
+
+function offersEveryManufacturer(tokens: readonly Token[]): boolean {
   return (
     tokens.some(({ text }) => text === 'amd' || text === 'ati' || text === 'radeon') &&
     tokens.some(({ text }) => text === 'intel' || text === 'nvidia' || text === 'geforce') &&
@@ -36,6 +44,6 @@ export function acceptsAnyPart(tokens: readonly Token[]): boolean {
   if (tokens.some(isDemanding)) return false;
   return (
     tokens.some(({ kind, text }) => kind === 'measure' || UNDEMANDING_WORDS.has(text)) ||
-    offersEveryMaker(tokens)
+    offersEveryManufacturer(tokens)
   );
 }

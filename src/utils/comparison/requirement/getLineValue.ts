@@ -23,7 +23,11 @@ function hasNeighbour({ tokens }: Line, { index, owner }: Statement, word: strin
 /** "at least 4 GB", "1GB+". */
 function isLowerBound(line: Line, statement: Statement): boolean {
   const next = getToken(line.tokens, statement.index + 1);
-  return (next.text === '+' && next.isJoined) || hasNeighbour(line, statement, 'minimum');
+  return (
+    (next.text === '+' && next.isJoined) ||
+    hasNeighbour(line, statement, 'minimum') ||
+    hasNeighbour(line, statement, 'required')
+  );
 }
 
 /** Tells whether the wording sets the only quantity of a line apart from the name beside it. */
@@ -49,12 +53,15 @@ function isReachedByEveryPart({ mentions }: Line, { value }: Statement, kind: Co
   );
 }
 
-function isForWholeLine(line: Line, statement: Statement, ownedCount: number, kind: CountedKind): boolean {
-  const { owner } = statement;
-  if (!owner) return true;
-  if (ownedCount > 1) return false;
-  if (isLowerBound(line, statement)) return true;
-  return isWordedForLine(line, statement, owner, kind) && isReachedByEveryPart(line, statement, kind);
+function listBindingStatements(line: Line, kind: CountedKind): readonly Statement[] {
+  const statements = line.statements[kind];
+  const owned = statements.filter(({ owner }) => owner);
+  // "GTX 1060 (min. 6 GB) / RX 580 (min. 6 GB)".
+  if (owned.every((statement) => isLowerBound(line, statement))) return statements;
+  const only = owned.length === 1 ? owned[0] : undefined;
+  const isForWholeLine =
+    only?.owner && isWordedForLine(line, only, only.owner, kind) && isReachedByEveryPart(line, only, kind);
+  return isForWholeLine ? statements : statements.filter(({ owner }) => !owner);
 }
 
 /**
@@ -62,10 +69,8 @@ function isForWholeLine(line: Line, statement: Statement, ownedCount: number, ki
  * the alternative beside it, as in "GTX 1060 6GB or RX 580 8GB".
  */
 export function getLineValue(line: Line, kind: CountedKind): number | undefined {
-  const statements = line.statements[kind];
-  if (statements.length === 0) return undefined;
-  const ownedCount = statements.filter(({ owner }) => owner).length;
-  const binding = statements.filter((statement) => isForWholeLine(line, statement, ownedCount, kind));
+  if (line.statements[kind].length === 0) return undefined;
+  const binding = listBindingStatements(line, kind);
   return binding.length > 0
     ? binding.reduce((lowest, { value }) => Math.min(lowest, value), Infinity)
     : undefined;

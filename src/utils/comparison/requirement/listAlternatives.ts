@@ -1,18 +1,15 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 import { getOwnedValues } from '@/src/utils/catalog/match/findStatements';
-import { getToken } from '@/src/utils/catalog/match/text/token';
-import type { Mention, Referent } from '@/src/utils/catalog/match/types';
+import type { Referent } from '@/src/utils/catalog/match/types';
 import { selectVariants } from '@/src/utils/catalog/match/variants';
 
 import { getFactValue } from './factValues';
 import type { Line } from './readLine';
+import { selectFamilies } from './selectFamilies';
 import type { Alternative, NumericFactKind } from './types';
 
 /** Lines round clocks: 2.66 GHz appears as "2.7 GHz". */
 const CLOCK_TOLERANCE_GHZ = 0.05;
-
-/** A family with a digit has a speed class of its own: "Ryzen 5", unlike "Ryzen". */
-const TIER_DIGIT = /\d/;
 
 /** Drops the `entries` that are weaker than the first to reach `value`; keeps all when none does. */
 function skipBelow(
@@ -57,46 +54,13 @@ function createAlternative(
   };
 }
 
-/** "Core i5 (i5-4460 or better)" and "RTX 3070 (RTX card required)" name one alternative, not two. */
-function containsListedModel(family: Referent, models: readonly Referent[]): boolean {
-  // "HD Graphics" is also a part of its own, so it stays beside "HD Graphics 4000".
-  if (family.namesake) return false;
-  return models.some(
-    ({ name, entries }) =>
-      name.startsWith(family.name) || entries.some((entry) => family.entries.includes(entry)),
-  );
-}
-
-/** "Core i7-8700 or AMD Ryzen equivalent" asks for a Ryzen as fast as that Core, not for any Ryzen. */
-function isEquivalentOfOther({ tokens, mentions }: Line, family: Mention): boolean {
-  if (family === mentions[0] || TIER_DIGIT.test(family.referent.name)) return false;
-  return (
-    getToken(tokens, family.end).text === 'equivalent' ||
-    getToken(tokens, family.start - 1).text.endsWith('equivalent')
-  );
-}
-
-/** Returns the families of `line` that are alternatives in their own right. */
-function listFamilies(line: Line): ReadonlySet<Mention> | null {
-  const families = line.mentions.filter(({ referent }) => referent.kind === 'family');
-  if (families.length === 0) return null;
-  const models = Array.from(new Set(line.mentions.map(({ referent }) => referent))).filter(
-    ({ kind }) => kind === 'model',
-  );
-  return new Set(
-    families.filter(
-      (family) => !containsListedModel(family.referent, models) && !isEquivalentOfOther(line, family),
-    ),
-  );
-}
-
 /** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line, or 0. */
 export function listAlternatives(line: Line, vramGb: number): Alternative[] {
   const { mentions, statements } = line;
   const sizesGb = getOwnedValues(statements.vramGb);
   const coreCounts = getOwnedValues(statements.cores);
   const clocksGhz = getOwnedValues(statements.clockGhz);
-  const families = listFamilies(line);
+  const families = selectFamilies(line);
   const alternatives: Alternative[] = [];
   mentions.forEach((mention) => {
     const { referent } = mention;

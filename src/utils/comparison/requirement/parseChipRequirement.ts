@@ -1,11 +1,17 @@
-import type { ChipType } from '@/src/data/catalog/types';
+import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { findMentions } from '@/src/utils/catalog/match/findMentions';
 import { memoize } from '@/src/utils/catalog/match/memoize';
 
-import { acceptsAnyPart } from './acceptsAnyPart';
+import { acceptsAnyPart, isUncheckableDemand } from './acceptsAnyPart';
 import { listAlternatives } from './listAlternatives';
 import { readFacts } from './readFacts';
-import { readLine } from './readLine';
+import { type Line, readLine } from './readLine';
 import type { ChipRequirement } from './types';
+
+function listExcludedEntries(type: ChipType, { excluded }: Line): ChipEntry[] {
+  if (excluded.length === 0) return [];
+  return findMentions(type, excluded).flatMap(({ referent }) => referent.entries.slice(-1));
+}
 
 function parseLine(type: ChipType, text: string): ChipRequirement {
   const line = readLine(type, text);
@@ -20,6 +26,8 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
     unrecognizedManufacturers: mentions
       .filter(({ referent }) => referent.kind === 'unrecognized')
       .map(({ referent }) => referent.manufacturer),
+    excludedEntries: listExcludedEntries(type, line),
+    hasUncheckableDemand: mentions.length === 0 && tokens.some(isUncheckableDemand),
     acceptsAnyPart: mentions.length === 0 && facts.length === 0 && acceptsAnyPart(tokens),
   };
 }

@@ -42,7 +42,7 @@ export function requiresRayTracing({ tokens, mentions }: Line): boolean {
   const index = tokens.map(({ text }) => text).lastIndexOf('raytracing');
   const next = getToken(tokens, index + 1).text;
   if (SETTING_WORDS.includes(next)) return false;
-  if (next === 'minimum' && getToken(tokens, index + 2).kind !== 'word') return true;
+  if (next === 'required' && getToken(tokens, index + 2).kind !== 'word') return true;
   return mentions.every(
     ({ referent }) =>
       referent.kind !== 'model' ||

@@ -39,5 +39,9 @@ export interface ChipRequirement {
   facts: readonly Fact[];
   /** One item for each unrecognized model; `null` when its manufacturer is not stated. */
   unrecognizedManufacturers: readonly (string | null)[];
+  /** The strongest entry of each model or family that the line rules out. */
+  excludedEntries: readonly ChipEntry[];
+  /** The line names no part, and its facts are not all that it asks for: "high-end GPU; DirectX 11". */
+  hasUncheckableDemand: boolean;
   acceptsAnyPart: boolean;
 }

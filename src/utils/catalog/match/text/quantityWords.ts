@@ -28,7 +28,7 @@ export const LABELS: ReadonlyMap<string, { kind: QuantityKind; maxValue: number 
   ['sse', { kind: 'measure', maxValue: 4.2 }],
   ['windows', { kind: 'reference', maxValue: 2003 }],
   ['driver', { kind: 'reference', maxValue: Infinity }],
-  ['score', { kind: 'reference', maxValue: Infinity }],
+  ['score', { kind: 'benchmark', maxValue: Infinity }],
 ]);
 
 /** Words between a label and its number: "OpenGL version 3.3", "a score of 4100". */
@@ -45,13 +45,14 @@ export const LABEL_MODIFIERS: ReadonlySet<string> = new Set([
 export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
   ...Object.entries({ single: 1, dual: 2, multi: 2, triple: 3, quad: 4, hexa: 6, octa: 8 }),
   ...Object.entries({ first: 1, second: 2, third: 3, fourth: 4, fifth: 5, sixth: 6, seventh: 7, eighth: 8 }),
+  ...Object.entries({ ninth: 9, tenth: 10, eleventh: 11, twelfth: 12 }),
 ]);
 
 export const QUANTITY_START_WORDS: ReadonlySet<string> = new Set([...LABELS.keys(), ...COUNT_WORDS.keys()]);
 
 /** Words between a count and its noun: "4 physical cores", "8th gen", "4-х ядерный". */
 export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(
-  'physical hardware logical cpu x х th st nd rd a e . +'.split(' '),
+  'physical hardware logical plus cpu x th st nd rd a e eme го . : +'.split(' '),
 );
 
 /** After these words "core" is Intel's brand: "Pentium 4 Core i3". */

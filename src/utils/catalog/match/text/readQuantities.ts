@@ -20,7 +20,10 @@ interface Quantity {
 }
 
 const MAX_COUNT = 48;
+const MAX_COUNT_LENGTH = 4;
 const MAX_CLOCK_GHZ = 7;
+const MAX_SIZE_GB = 200;
+const MEMORY_STEP_MB = 256;
 const MIN_SCREEN_SIZE = 200;
 const DIRECTX_ULTIMATE_LEVEL = 12.2;
 
@@ -44,15 +47,20 @@ function readUnit(tokens: readonly Token[], index: number): Quantity | null {
   const unit = UNITS.get(getToken(tokens, index + tokenCount - 1).text);
   if (!unit) return null;
   const value = convertValue(getToken(tokens, index), unit);
+  // A model number that ran into its size: "6800256 MB".
+  if (unit.kind === 'sizeGb' && value > MAX_SIZE_GB) return { kind: 'reference', value, tokenCount };
   return unit.kind === 'clockGhz' && value > MAX_CLOCK_GHZ ? null : { kind: unit.kind, value, tokenCount };
 }
 
-/** Reads "4 cores", "quad core", "8 logical cores" and "6th gen". */
+/** Reads "4 cores", "quad core", "8 logical cores", "4 hardware CPU threads", "6th gen" and "10th". */
 function readCount(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const modifier = getToken(tokens, index + 1).text;
-  const tokenCount = COUNT_MODIFIERS.has(modifier) ? 3 : 2;
+  let tokenCount = 2;
+  while (tokenCount < MAX_COUNT_LENGTH && COUNT_MODIFIERS.has(getToken(tokens, index + tokenCount - 1).text))
+    tokenCount += 1;
   const noun = getToken(tokens, index + tokenCount - 1).text;
   if (noun === 'gen') return { kind: 'generation', value, tokenCount };
+  if (modifier === 'th') return { kind: 'generation', value, tokenCount: 2 };
   if (noun === 'thread' || modifier === 'logical') return { kind: 'threads', value, tokenCount };
   if (noun !== 'core') return null;
   const isBrand =
@@ -101,11 +109,13 @@ function readSmallNumber(tokens: readonly Token[], index: number, value: number)
   return readCount(tokens, index, value) ?? readRange(tokens, index, value);
 }
 
-/** Reads "1080p", and megabytes without their unit: "512M", "256 VRAM", "8800 GT 512". */
+/** Reads "1080p", the driver version "460.89", and megabytes without their unit: "512M", "6144 VRAM", "8800 GT 512". */
 function readLargeNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const { kind, text, isJoined } = getToken(tokens, index + 1);
+  if (!Number.isInteger(value)) return { kind: 'reference', value, tokenCount: 1 };
   if (text === 'p' && SCREEN_HEIGHTS.has(value)) return { kind: 'measure', value, tokenCount: 2 };
-  if (!MEMORY_SIZES_MB.has(value)) return null;
+  const isBesideVram = text === 'vram' || getToken(tokens, index - 1).text === 'vram';
+  if (!MEMORY_SIZES_MB.has(value) && !(isBesideVram && value % MEMORY_STEP_MB === 0)) return null;
   if (text === 'm') return { kind: 'sizeGb', value: value / 1024, tokenCount: 2 };
   return kind === 'word' && isJoined && text !== '+'
     ? null

@@ -13,13 +13,15 @@ const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))/;
 const THREE_D = /x3d2|[dx]?3d(?![a-z])/;
 /** One letter with one or two digits is a word: "i5", "x4", "a10", but not the version "v3.0". */
 const SHORT_CODE = /[a-z]\d\d?(?!\d|\.\d(?!\.|\d\d))/;
+/** An abbreviation whose full stop ends no sentence: "min." in "min. 4 GB". */
+const ABBREVIATION = /(?:mind?|req)\./;
 /** A run of Latin, Cyrillic or Japanese letters: "gtx", "ггц", "コア". */
 const LETTERS = /[a-z\u00df-\u024f]+|[\u0400-\u04ff]+|[\u3040-\u9fff]+/;
 /** A series with wildcard digits, Latin or Cyrillic: "5xxx", "10xx", "5x00". */
 const WILDCARD_SERIES = /\d\d?(?:[xх]{2,3}|x00)/;
 const NON_DIGITS = /\D/g;
-/** "2.4", "2,66", and the feature level "11_0". */
-const DECIMAL = /\d\d?[.,_]\d{1,3}(?!\d)/;
+/** "2.4", "2,66", the feature level "11_0" and the driver version "460.89". */
+const DECIMAL = /\d(?:\d?[.,_]\d{1,3}|\d\d\.\d\d)(?!\d)/;
 /** "970". Snapdragon numbers are written both ways: "78-100", "78100". */
 const INTEGER = /\d\d-100(?!\d)|\d+/;
 /** A dash counts only before a space, so "i5-8400" has none. */
@@ -38,6 +40,7 @@ const getLexemePattern = createLazy(() => {
     TIER_BEFORE_NUMBER,
     THREE_D,
     SHORT_CODE,
+    ABBREVIATION,
     LETTERS,
     WILDCARD_SERIES,
     DECIMAL,

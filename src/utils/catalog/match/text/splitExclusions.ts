@@ -1,4 +1,4 @@
-import { getToken, isModelNumber, type Token } from './token';
+import { getToken, includesWord, isModelNumber, type Token } from './token';
 
 interface SplitTokens {
   /** What the text asks for. */
@@ -16,18 +16,16 @@ interface Clause {
   isWaived: boolean;
 }
 
-const TRIGGERS = new Set(['not', 'except', 'optional', 'recommended', 'for']);
-/** "not" before one of these waives what precedes it: "SSE4 not required". */
-const WAIVING_PREDICATES = ['minimum', 'needed', 'necessary'];
-/** "not" before one of these rules out what precedes it: "GT 710 not supported". */
-const PREDICATES = new Set([
-  ...'supported support officially be work run recommended compatible guaranteed tested sufficient enough'.split(
+const NEGATIONS = ['not', 'non', 'except'];
+const TRIGGERS = new Set([...NEGATIONS, 'optional', 'recommended', 'for']);
+/** A negation before one of these applies to what precedes it: "GT 710 not supported". */
+const PREDICATES = new Set(
+  'supported support officially yet currently be work run recommended required compatible guaranteed tested sufficient enough system requirements specs'.split(
     ' ',
   ),
-  ...WAIVING_PREDICATES,
-]);
+);
 /** A remark that follows the requirement without punctuation starts with one of these. */
-const REMARK_SUBJECTS = new Set(['integrated', 'raytracing', 'dedicated']);
+const REMARK_SUBJECTS = new Set('integrated raytracing dedicated laptop intel sli crossfire'.split(' '));
 const CLAUSE_SEPARATORS = new Set(['stop', 'comma', 'open', 'close']);
 
 function isTrigger({ text }: Token, index: number, tokens: readonly Token[]): boolean {
@@ -55,7 +53,7 @@ function findCutIndex(tokens: readonly Token[], triggerIndex: number, isFirstCla
   // "except X" and "no X" govern what follows; "X not supported" and "X optional" what precedes.
   if (
     trigger === 'except' ||
-    (trigger === 'not' && triggerIndex < tokens.length - 1 && !PREDICATES.has(next))
+    (NEGATIONS.includes(trigger) && triggerIndex < tokens.length - 1 && !PREDICATES.has(next))
   )
     return triggerIndex;
   const subjectIndex = tokens.findIndex(({ text }) => REMARK_SUBJECTS.has(text));
@@ -66,9 +64,8 @@ function createClause(tokens: Token[], separator: Token | null, isFirstClause: b
   const triggerIndex = tokens.findIndex(isTrigger);
   if (triggerIndex < 0) return { tokens, separator, cutIndex: null, isWaived: false };
   const trigger = getToken(tokens, triggerIndex).text;
-  const isNegation = trigger === 'not' || trigger === 'except';
-  const isWaived =
-    !isNegation || tokens.slice(triggerIndex).some(({ text }) => WAIVING_PREDICATES.includes(text));
+  // "SSE4 not required".
+  const isWaived = !NEGATIONS.includes(trigger) || includesWord(tokens.slice(triggerIndex), 'required');
   return { tokens, separator, cutIndex: findCutIndex(tokens, triggerIndex, isFirstClause), isWaived };
 }
 
@@ -83,13 +80,15 @@ function splitClauses(tokens: readonly Token[]): Clause[] {
   return [...clauses, createClause(tokens.slice(start), null, start === 0)];
 }
 
-const isNameOnly = ({ tokens }: Clause): boolean => tokens.every(({ text }) => text !== '');
+const getIncludedTokens = ({ tokens, cutIndex }: Clause): Token[] => tokens.slice(0, cutIndex ?? undefined);
+
+const hasNoQuantity = ({ tokens }: Clause): boolean => tokens.every(({ text }) => text !== '');
 
 /** Extends a cut over the rest of its list: "except A, B" and "not supported: A, B". */
 function cutFollowingItems(clauses: readonly Clause[]): void {
   let isInList = false;
   for (const clause of clauses) {
-    if (isInList && isNameOnly(clause)) clause.cutIndex ??= 0;
+    if (isInList && hasNoQuantity(clause)) clause.cutIndex ??= 0;
     const { tokens, separator, cutIndex } = clause;
     const opensList =
       cutIndex !== null &&
@@ -106,9 +105,29 @@ function cutPrecedingItems(clauses: readonly Clause[]): void {
   );
   let isInList = false;
   for (const clause of clauses.slice(listEnd + 1).reverse()) {
-    isInList &&= clause.separator?.kind === 'comma' && isNameOnly(clause);
+    isInList &&= clause.separator?.kind === 'comma' && hasNoQuantity(clause);
     if (isInList) clause.cutIndex ??= 0;
     isInList ||= clause.cutIndex === 0 && !clause.isWaived && clause.tokens.some(isModelNumber);
+  }
+}
+
+/** Extends a cut back to the start of its sentence or bracket: "(Pentium and Celeron not supported)". */
+function cutFirstOfPair(clauses: readonly Clause[]): void {
+  clauses.forEach((clause, index) => {
+    const next = clauses[index + 1];
+    if (clause.separator?.text !== 'and' || next?.cutIndex !== 0 || next.isWaived) return;
+    const opening = clauses[index - 1]?.separator?.kind;
+    const isSubject = !NEGATIONS.includes(getToken(next.tokens, 0).text) && hasNoQuantity(clause);
+    if (isSubject && (opening === 'open' || opening === 'stop')) clause.cutIndex ??= 0;
+  });
+}
+
+/** "RTX 2060 for ray tracing" is an extra only beside a model for playing without it. */
+function restoreOnlyModel(clauses: readonly Clause[]): void {
+  if (clauses.some((clause) => getIncludedTokens(clause).some(isModelNumber))) return;
+  for (const clause of clauses) {
+    const { tokens, isWaived } = clause;
+    if (isWaived && tokens.some(isModelNumber) && includesWord(tokens, 'raytracing')) clause.cutIndex = null;
   }
 }
 
@@ -117,13 +136,15 @@ export function splitExclusions(tokens: readonly Token[]): SplitTokens {
   if (!tokens.some(isTrigger)) return { included: tokens, excluded: [] };
   const clauses = splitClauses(tokens);
   cutPrecedingItems(clauses);
+  cutFirstOfPair(clauses);
   cutFollowingItems(clauses);
+  restoreOnlyModel(clauses);
   return {
-    included: clauses.flatMap((clause) =>
-      clause.tokens.slice(0, clause.cutIndex ?? undefined).concat(clause.separator ?? []),
-    ),
+    included: clauses.flatMap((clause) => getIncludedTokens(clause).concat(clause.separator ?? [])),
     excluded: clauses.flatMap((clause) =>
-      clause.cutIndex === null || clause.isWaived ? [] : clause.tokens.slice(clause.cutIndex),
+      clause.cutIndex === null || clause.isWaived
+        ? []
+        : clause.tokens.slice(clause.cutIndex).concat(clause.separator ?? []),
     ),
   };
 }

@@ -1,6 +1,6 @@
 /**
  * A number with its unit or label. Every part satisfies a `measure` ("64-bit", "1080p");
- * a `reference` cannot be checked ("driver 470", "PassMark 4100").
+ * a `benchmark` ("PassMark 4100") and a `reference` ("driver 470", "60 fps") cannot be checked.
  */
 export type QuantityKind =
   | 'sizeGb'
@@ -14,6 +14,7 @@ export type QuantityKind =
   | 'vulkan'
   | 'generation'
   | 'measure'
+  | 'benchmark'
   | 'reference';
 
 export type SeparatorKind = 'or' | 'comma' | 'open' | 'close' | 'stop';
@@ -34,6 +35,10 @@ const END_OF_TEXT: Token = { kind: 'stop', text: '', value: 0, isJoined: false }
 /** Returns a `stop` token for an `index` outside `tokens`, so rules need no bounds checks. */
 export function getToken(tokens: readonly Token[], index: number): Token {
   return (index >= 0 && tokens[index]) || END_OF_TEXT;
+}
+
+export function includesWord(tokens: readonly Token[], word: string): boolean {
+  return tokens.some(({ text }) => text === word);
 }
 
 /** A model number has three to five digits: "970", "12400". */
