@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createGpu, createRig } from '@/tests/support/factories';
 import { getButton, getField, getTab } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
 import { DESKTOP, LAPTOP, renderResult } from './fixtures';
-import { renderRoute } from './renderRoute';
 
 const getHeading = (name) => screen.getByRole('heading', { name });
 const createRigWithGpu = (name) => createRig({ components: [createGpu(name)] });
@@ -175,7 +175,7 @@ describe('sharing', () => {
 });
 
 it('shows the not-found screen for an unknown profile id', async () => {
-  await renderRoute({ path: '/profiles/missing' });
+  await renderApp({ path: '/profiles/missing' });
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });

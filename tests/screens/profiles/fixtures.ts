@@ -7,8 +7,7 @@ import {
   createRam,
   createRig,
 } from '@/tests/support/factories';
-
-import { renderRoute } from './renderRoute';
+import { renderApp } from '@/tests/support/renderApp';
 
 export const DESKTOP = createRig({
   name: 'Desk PC',
@@ -27,12 +26,12 @@ export const LAPTOP = createRig({
 });
 
 export function renderProfileList(profiles, rigs = [DESKTOP]) {
-  return renderRoute({ path: '/profiles', document: createDocument({ rigs, profiles }) });
+  return renderApp({ path: '/profiles', document: createDocument({ rigs, profiles }) });
 }
 
 export function renderResult(profileFields, rigs = [DESKTOP]) {
   const profile = createProfile(profileFields);
-  return renderRoute({
+  return renderApp({
     path: `/profiles/${profile.id}`,
     document: createDocument({ rigs, profiles: [profile] }),
   });
@@ -40,7 +39,7 @@ export function renderResult(profileFields, rigs = [DESKTOP]) {
 
 /** Opens the editor for `savedProfile`, or for a new profile without one. */
 export function renderEditor(savedProfile = null) {
-  return renderRoute({
+  return renderApp({
     path: savedProfile ? `/profiles/${savedProfile.id}/edit` : '/profiles/new',
     document: createDocument({ rigs: [DESKTOP], profiles: savedProfile ? [savedProfile] : [] }),
   });

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { readStoredDocument } from '@/tests/support/device';
 import { createProfile } from '@/tests/support/factories';
 import { getButton, getField, getTab } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
 import { renderEditor, renderProfileList } from './fixtures';
-import { renderRoute } from './renderRoute';
 
 const SAVED_PROFILE = createProfile({ title: 'Iron Meridian', minRamGb: 12, recommendedRamGb: 16 });
 
@@ -68,7 +68,7 @@ describe('saving', () => {
     await user.press(getButton('Save'));
 
     screen.unmount();
-    await renderRoute({ path: '/profiles', device });
+    await renderApp({ path: '/profiles', device });
 
     expect(getButton(/^Night Circuit/)).toHaveTextContent(/Meets minimum/);
   });
@@ -239,7 +239,7 @@ describe('leaving', () => {
 });
 
 it('shows the not-found screen for an unknown profile id', async () => {
-  await renderRoute({ path: '/profiles/missing/edit' });
+  await renderApp({ path: '/profiles/missing/edit' });
 
   expect(screen.getByText('Nothing here')).toBeOnTheScreen();
 });

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { readStoredDocument } from '@/tests/support/device';
 import { createDocument, createProfile } from '@/tests/support/factories';
 import { getButton, getField, getTab } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
 import { DESKTOP, LAPTOP, renderProfileList } from './fixtures';
-import { renderRoute } from './renderRoute';
 
 const PUZZLE_GAME = createProfile({ title: 'Café Cascade', minRamGb: 4, recommendedRamGb: 16 });
 const ACTION_GAME = createProfile({ title: 'Iron Meridian', minGpu: 'GeForce GTX 1070', minRamGb: 12 });
@@ -84,7 +84,7 @@ describe('verdicts', () => {
 
   it('starts with the rig whose detail opened the list', async () => {
     const document = createDocument({ rigs: [DESKTOP, LAPTOP], profiles: PROFILES });
-    const { user } = await renderRoute({ path: `/rigs/${LAPTOP.id}`, document });
+    const { user } = await renderApp({ path: `/rigs/${LAPTOP.id}`, document });
 
     await user.press(getButton('Compare'));
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createDocument, createProfile } from '@/tests/support/factories';
 import { getButton, getField, getRadio } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
 import { LAPTOP, renderProfileList, renderResult } from './fixtures';
-import { renderRoute } from './renderRoute';
 
 const PROFILES = [
   createProfile({ title: 'Night Circuit', minGpu: 'GeForce GTX 1070' }),
@@ -15,7 +15,7 @@ const PROFILES = [
 const PROMPT = 'Pick a part to see which verdicts change.';
 
 function renderPreview() {
-  return renderRoute({
+  return renderApp({
     path: '/profiles/upgrade',
     document: createDocument({ rigs: [LAPTOP], profiles: PROFILES }),
   });

@@ -5,7 +5,7 @@ import { createComponent, createCpu, createDocument, createGpu, createRig } from
 import { getButton, getField, getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
-import { createFans, listTexts, renderEditor, renderRoute, saveRig } from './helpers';
+import { createFans, listTexts, renderEditor, saveRig } from './helpers';
 
 it('shows a RAM total of 32 GB for a new rig with two 16 GB modules', async () => {
   const { user } = await renderApp();
@@ -28,7 +28,7 @@ it('shows a RAM total of 32 GB for a new rig with two 16 GB modules', async () =
 
 describe('saving', () => {
   async function renderNamedDraft(name, document = null) {
-    const app = await renderRoute('/rigs/new', { document });
+    const app = await renderApp({ path: '/rigs/new', document });
     await app.user.paste(getField('Rig name'), name);
     return app;
   }

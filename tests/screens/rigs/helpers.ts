@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { readStoredDocument } from '@/tests/support/device';
@@ -16,17 +15,10 @@ export function createFans(count) {
   return Array.from({ length: count }, (_, index) => createComponent('other_hw', `Fan ${index + 1}`));
 }
 
-/** Navigates to `path` after the start, because a launch URL reaches only home and rig detail. */
-export async function renderRoute(path, options = {}) {
-  const app = await renderApp(options);
-  await act(async () => router.navigate(path));
-  return app;
-}
-
 /** Starts in the editor of a saved rig named "Desk PC". */
 export function renderEditor(components = []) {
   const document = createDocument({ rigs: [createRig({ id: 'desk', components })] });
-  return renderRoute('/rigs/desk/edit', { document });
+  return renderApp({ path: '/rigs/desk/edit', document });
 }
 
 /** Presses the editor's Save and resolves the first stored rig. */
@@ -37,7 +29,7 @@ export async function saveRig({ user, device }) {
 
 export function restartApp(device, path = '/') {
   screen.unmount();
-  return renderRoute(path, { device });
+  return renderApp({ path, device });
 }
 
 /** Android Back, or the iOS edge swipe, on the screen that shows the heading `title`. */

@@ -12,7 +12,7 @@ import {
 import { getButton } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
-import { getHeading, listTexts, renderRoute } from './helpers';
+import { getHeading, listTexts } from './helpers';
 
 function renderDetail(components = []) {
   const rig = createRig({ id: 'desk', photoFileName: 'desk.jpg', components });
@@ -117,7 +117,7 @@ describe('delete', () => {
 
 describe('not found', () => {
   it.each(['/rigs/deleted', '/rigs/deleted/edit', '/unknown'])('leads home from %s', async (path) => {
-    const { user } = await renderRoute(path);
+    const { user } = await renderApp({ path });
     expect(getHeading('Nothing here')).toBeOnTheScreen();
 
     await user.press(getButton('Go to your rigs'));

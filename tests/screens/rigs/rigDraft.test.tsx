@@ -4,16 +4,9 @@ import { DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
 import { createDeviceWith, readStoredDocument } from '@/tests/support/device';
 import { createDocument, createRig } from '@/tests/support/factories';
 import { getButton, getField } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
-import {
-  dismissOverlay,
-  getHeading,
-  navigateBack,
-  renderEditor,
-  renderRoute,
-  restartApp,
-  saveRig,
-} from './helpers';
+import { dismissOverlay, getHeading, navigateBack, renderEditor, restartApp, saveRig } from './helpers';
 
 async function renderRenamedRig() {
   const app = await renderEditor();
@@ -62,7 +55,7 @@ describe('discard confirmation', () => {
 
 describe('restart', () => {
   it('offers the draft of a new rig on the home screen', async () => {
-    const { user, device } = await renderRoute('/rigs/new');
+    const { user, device } = await renderApp({ path: '/rigs/new' });
     await user.press(getButton('Add: Processor'));
     await user.paste(getField('Name'), 'Ryzen 5 5600X');
     await user.press(getButton('Save'));
@@ -174,7 +167,7 @@ describe('changing a photo', () => {
     const rig = createRig({ id: 'desk', photoFileName: 'old.jpg' });
     const device = createDeviceWith(createDocument({ rigs: [rig] }));
     device.state.photoFiles.set('old.jpg', '/9j/old');
-    const app = await renderRoute('/rigs/desk/edit', { device });
+    const app = await renderApp({ path: '/rigs/desk/edit', device });
     await app.user.press(getButton('Change photo'));
     await app.user.press(getButton(menuItemName));
     return app;

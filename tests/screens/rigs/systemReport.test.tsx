@@ -5,7 +5,7 @@ import { createCpu } from '@/tests/support/factories';
 import { getButton, getCheckbox, getField, getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
-import { createFans, getHeading, renderEditor, renderRoute, saveRig } from './helpers';
+import { createFans, getHeading, renderEditor, saveRig } from './helpers';
 
 const TYPED_LIST = 'CPU: 5800x3d / GPU: RTX 3070 / RAM: 2x16';
 const DXDIAG_REPORT = [
@@ -20,7 +20,7 @@ const DXDIAG_REPORT = [
   '          DirectX Version: DirectX 12',
 ].join('\r\n');
 
-const renderSource = () => renderRoute('/rigs/system-report');
+const renderSource = () => renderApp({ path: '/rigs/system-report' });
 
 async function openSource(app) {
   await app.user.press(getButton(/Fill in from a system report/));
@@ -50,7 +50,7 @@ describe('adding components', () => {
   });
 
   it('returns to the open editor of a new rig and keeps its name', async () => {
-    const app = await renderRoute('/rigs/new');
+    const app = await renderApp({ path: '/rigs/new' });
     await app.user.paste(getField('Rig name'), 'Studio PC');
     await pasteReport(await openSource(app), TYPED_LIST);
     await app.user.press(getButton('Add 3 components'));

@@ -6,12 +6,12 @@ import { createTheme } from '@/src/data/themes';
 import { createDeviceWith } from '@/tests/support/device';
 import { createDocument } from '@/tests/support/factories';
 import { getButton, getRadio } from '@/tests/support/queries';
+import { renderApp } from '@/tests/support/renderApp';
 
 import { mockSystemLanguage, selectLanguage } from './languageControls';
-import { renderRoute } from '../profiles/renderRoute';
 
 const renderSettings = (settings = {}) =>
-  renderRoute({ path: '/settings', document: createDocument({ settings }) });
+  renderApp({ path: '/settings', document: createDocument({ settings }) });
 const getHeading = (name) => screen.getByRole('heading', { name });
 // The status bar renders no host element, so no role or label finds it.
 const getStatusBarStyle = () => screen.UNSAFE_getByType(StatusBar).props.barStyle;
@@ -19,7 +19,7 @@ const getStatusBarStyle = () => screen.UNSAFE_getByType(StatusBar).props.barStyl
 function renderWithDonationOutcome(outcome) {
   const device = createDeviceWith(null);
   device.outcomes.donation = outcome;
-  return renderRoute({ path: '/settings', device });
+  return renderApp({ path: '/settings', device });
 }
 
 beforeEach(() => {
@@ -30,7 +30,7 @@ describe('theme', () => {
   it('is blue and dark on a fresh install, whatever the system appearance', async () => {
     jest.mocked(useColorScheme).mockReturnValue('light');
 
-    await renderRoute({ path: '/settings' });
+    await renderApp({ path: '/settings' });
 
     expect(getRadio('Blue')).toBeChecked();
     expect(getHeading('Settings')).toHaveStyle({ color: createTheme('blue', 'dark').colors.text });
@@ -43,7 +43,7 @@ describe('theme', () => {
     await user.press(getRadio('Light'));
 
     screen.unmount();
-    await renderRoute({ path: '/settings', device });
+    await renderApp({ path: '/settings', device });
 
     expect(getRadio('Green')).toBeChecked();
     expect(getRadio('Light')).toBeChecked();
@@ -162,7 +162,7 @@ describe('donations', () => {
       .spyOn(device.services.donations, 'loadTiers')
       .mockRejectedValue(new Error('Simulated store failure'));
 
-    await renderRoute({ path: '/settings', device });
+    await renderApp({ path: '/settings', device });
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Donations unavailable right now');
   });

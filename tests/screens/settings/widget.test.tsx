@@ -9,7 +9,6 @@ import { getButton, getField, getRadio } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
 import { selectLanguage } from './languageControls';
-import { renderRoute } from '../profiles/renderRoute';
 
 const DESKTOP = createRig({ name: 'Desk PC', components: [createRam(16, 2)] });
 const LAPTOP = createRig({
@@ -19,7 +18,7 @@ const LAPTOP = createRig({
 });
 
 function renderWithRigs(path, settings = {}) {
-  return renderRoute({ path, document: createDocument({ rigs: [DESKTOP, LAPTOP], settings }) });
+  return renderApp({ path, document: createDocument({ rigs: [DESKTOP, LAPTOP], settings }) });
 }
 
 async function renameRig(user, name) {
@@ -140,7 +139,7 @@ describe('widget rig', () => {
   });
 
   it('previews the empty widget when there is no rig', async () => {
-    const { user } = await renderRoute({ path: '/settings' });
+    const { user } = await renderApp({ path: '/settings' });
 
     await user.press(getButton(/^Widget rig/));
 
@@ -154,7 +153,7 @@ describe('link from a cold start', () => {
       document: createDocument({ rigs: [DESKTOP, LAPTOP], settings: { widgetRigId: LAPTOP.id } }),
     });
     screen.unmount();
-    return renderApp({ path: device.widget.getSnapshot()?.url, device });
+    return renderApp({ launchUrl: device.widget.getSnapshot()?.url, device });
   }
 
   it('opens the detail of the widget rig', async () => {
