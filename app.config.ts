@@ -15,6 +15,7 @@ const BACKGROUND_COLOR = createTheme(DEFAULT_SETTINGS.theme, 'dark').colors.back
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.VIBRATE',
 ];
 
 /** A development build loads its bundle from Metro and draws debugging overlays. A release does neither. */

@@ -35,7 +35,7 @@ export function LibrarySummary({
   const { colors } = useTheme();
   return (
     <Card isPadded>
-      <Text role="heading" aria-live="polite" variant="title">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="title">
         {t('profiles.runsGames', { met: countGames(comparisons, 'met'), count: comparisons.length })}
       </Text>
       <Row aria-hidden style={styles.bar}>

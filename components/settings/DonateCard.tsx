@@ -12,6 +12,7 @@ import { Column, Grid, Row } from '@/components/ui/layout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { DonationResult } from '@/src/data/services/types';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useDonations } from '@/src/hooks/useDonations';
 
 import { DonationTierButton } from './DonationTierButton';
@@ -25,9 +26,11 @@ const RESULT_STYLES = {
 
 function DonationStatus({ status }: DonationResult): ReactNode {
   const { t } = useTranslation();
+  const message = t(`donate.result.${status}`);
+  useAnnouncement(message);
   return (
-    <Column role="alert" aria-live="polite" accessible style={{ flexShrink: 1 }}>
-      <Hint {...RESULT_STYLES[status]} text={t(`donate.result.${status}`)} />
+    <Column role="alert" accessible style={{ flexShrink: 1 }}>
+      <Hint {...RESULT_STYLES[status]} text={message} />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { Geologica_600SemiBold } from '@expo-google-fonts/geologica/600SemiBold'
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
@@ -37,6 +38,7 @@ export function AppShell({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <NavigationBar style="auto" />
         {children}
         <ToastHost />
       </KeyboardProvider>

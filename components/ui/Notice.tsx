@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { Action } from '@/src/hooks/usePendingAction';
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 
@@ -23,14 +24,11 @@ interface NoticeProps {
 
 export function Notice({ icon, title, body, isWarning, onPress, action }: NoticeProps): ReactNode {
   const { isNarrow } = useWindowSize();
+  useAnnouncement([title, body].filter(Boolean).join('\n'));
   const hasInlineAction = action !== undefined && !isNarrow;
   const rowProps: ListRowProps = { icon, title, subtitle: body, color: isWarning ? 'notMet' : undefined };
   return (
-    <Card
-      aria-live="polite"
-      borderColor={isWarning ? 'notMet' : 'accent'}
-      style={hasInlineAction && styles.inline}
-    >
+    <Card borderColor={isWarning ? 'notMet' : 'accent'} style={hasInlineAction && styles.inline}>
       <View style={hasInlineAction && styles.inlineMessage}>
         {onPress ? (
           <ActionRow {...rowProps} hasChevron={false} onPress={onPress} />

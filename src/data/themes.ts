@@ -20,7 +20,7 @@ interface PaletteColors {
   onAccent: HexColor;
 }
 
-export type ThemeColors = SchemeColors & PaletteColors;
+type ThemeColors = SchemeColors & PaletteColors;
 export type ColorName = keyof ThemeColors;
 export type Gradient = readonly [HexColor, HexColor];
 

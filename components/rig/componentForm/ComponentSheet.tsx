@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
@@ -35,36 +35,33 @@ export function ComponentSheet({
 
   return (
     <>
-      {/* Screen readers must reach only the dialog while it covers the sheet. */}
-      <View aria-hidden={isConfirmingDiscard} collapsable={false} style={StyleSheet.absoluteFill}>
-        <Sheet
-          isFullHeight
-          title={t(isNew ? 'rigEditor.addComponent' : 'componentForm.editTitle')}
-          canSwipeToClose={!isDirty}
-          onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-        >
-          <FormScroll isInSheet>
-            <ComponentFields form={form} />
-            <Column gap="sm" style={styles.actions}>
-              <Row wrap gap="sm">
-                {onDelete && (
-                  <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={onDelete} />
-                )}
-                <Column style={styles.save}>
-                  <Button label={t('common.save')} onPress={form.handleSubmit(onSave)} />
-                </Column>
-              </Row>
-              {onSaveAndAdd && (
-                <Button
-                  variant="secondary"
-                  label={t('componentForm.saveAndAdd')}
-                  onPress={form.handleSubmit(onSaveAndAdd)}
-                />
+      <Sheet
+        isFullHeight
+        title={t(isNew ? 'rigEditor.addComponent' : 'componentForm.editTitle')}
+        canSwipeToClose={!isDirty}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <FormScroll isInSheet>
+          <ComponentFields form={form} />
+          <Column gap="sm" style={styles.actions}>
+            <Row wrap gap="sm">
+              {onDelete && (
+                <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={onDelete} />
               )}
-            </Column>
-          </FormScroll>
-        </Sheet>
-      </View>
+              <Column style={styles.save}>
+                <Button label={t('common.save')} onPress={form.handleSubmit(onSave)} />
+              </Column>
+            </Row>
+            {onSaveAndAdd && (
+              <Button
+                variant="secondary"
+                label={t('componentForm.saveAndAdd')}
+                onPress={form.handleSubmit(onSaveAndAdd)}
+              />
+            )}
+          </Column>
+        </FormScroll>
+      </Sheet>
       {isConfirmingDiscard && (
         <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}

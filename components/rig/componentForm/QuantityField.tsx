@@ -24,7 +24,7 @@ export function QuantityField({ form }: { form: ComponentForm }): ReactNode {
           disabled={value <= 1}
           onPress={() => void onChange(value - 1)}
         />
-        <Text variant="bodyStrong" aria-live="polite">
+        <Text variant="bodyStrong" accessibilityLiveRegion="polite">
           {value}
         </Text>
         <IconButton

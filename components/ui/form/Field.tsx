@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { type ColorName, CONTROL_HEIGHT, radius } from '@/src/data/themes';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import { Row } from '../layout';
 import { Text } from '../Text';
@@ -13,6 +14,7 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<{ label: string; error?: string }>): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <Text variant="caption" color="textMuted">
@@ -20,7 +22,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="notMet">
+        <Text role="alert" variant="caption" color="notMet">
           {error}
         </Text>
       ) : null}

@@ -8,7 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { CONTROL_HEIGHT, spacing, typography } from '@/src/data/themes';
 
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { BASE_TEXT_STYLE, Text } from '../Text';
 import { Field, FieldBox } from './Field';
 import { useFieldGroup } from './FieldGroup';
 
@@ -76,8 +76,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
+    ...BASE_TEXT_STYLE,
     flex: 1,
-    minWidth: 0,
     minHeight: CONTROL_HEIGHT - 2,
     // A long paste scrolls inside the field instead of pushing the form off screen.
     maxHeight: 4 * CONTROL_HEIGHT,

@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+
 import { useOverlay } from './useOverlay';
 
 const FADE_DURATION_MS = 140;
@@ -17,11 +19,13 @@ export interface OverlayProps {
  * a picker or share sheet while one of those is being dismissed.
  */
 export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayProps>): ReactNode {
-  useOverlay(onClose);
+  const { isCovered } = useOverlay(onClose);
+  useAnnouncement(title);
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      aria-hidden={isCovered}
+      accessibilityViewIsModal={!isCovered}
       aria-label={title}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}

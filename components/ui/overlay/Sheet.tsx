@@ -62,6 +62,8 @@ export function Sheet({
         animationConfigs={ANIMATION_CONFIG}
         backgroundComponent={null}
         handleComponent={Handle}
+        // On Android the sheet's own drag would take every gesture from a keyboard-aware scroll view.
+        enableContentPanningGesture={!isFullHeight}
         enableDynamicSizing={!isFullHeight}
         overDragResistanceFactor={0}
         enablePanDownToClose={canSwipeToClose}

@@ -6,22 +6,26 @@ import {
   use,
   useCallback,
   useEffect,
+  useId,
   useRef,
 } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-export const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+/** The ids of a screen's open overlays, bottom first, and their setter. */
+export const OverlayStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(null);
 
 /** Makes the calling component modal: it covers its screen, and Android Back calls `onClose`. */
-export function useOverlay(onClose: () => void): void {
-  const setOverlayCount = use(OverlayCountContext);
-  if (!setOverlayCount) throw new Error('A sheet or dialog must be rendered in the overlay prop of Screen');
+export function useOverlay(onClose: () => void): { isCovered: boolean } {
+  const stack = use(OverlayStackContext);
+  if (!stack) throw new Error('A sheet or dialog must be rendered in the overlay prop of Screen');
+  const [overlayIds, setOverlayIds] = stack;
+  const overlayId = useId();
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   // The newest listener runs first, so resubscribing on each render would reorder stacked overlays.
   const onCloseRef = useRef(onClose);
@@ -37,4 +41,6 @@ export function useOverlay(onClose: () => void): void {
       return () => subscription.remove();
     }, []),
   );
+
+  return { isCovered: overlayIds.slice(0, -1).includes(overlayId) };
 }

@@ -8,7 +8,7 @@ import { spacing } from '@/src/data/themes';
 import { applyOpacity, getGlowColor } from '@/src/utils/format/color';
 
 import { Column } from '../layout';
-import { OverlayCountContext } from '../overlay/useOverlay';
+import { OverlayStackContext } from '../overlay/useOverlay';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,12 +21,12 @@ interface ScreenProps {
 export function Screen({ header, footer, overlay, children }: PropsWithChildren<ScreenProps>): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const { background } = theme.colors;
   return (
     <Column fill style={[styles.screen, { backgroundColor: background }]}>
       <LinearGradient colors={[getGlowColor(theme), background]} style={styles.glow} />
-      <Column fill aria-hidden={overlayCount > 0} style={{ paddingBottom: insets.bottom }}>
+      <Column fill aria-hidden={overlayIds.length > 0} style={{ paddingBottom: insets.bottom }}>
         {header}
         <Column fill>{children}</Column>
         {footer ? (
@@ -36,7 +36,7 @@ export function Screen({ header, footer, overlay, children }: PropsWithChildren<
           </Column>
         ) : null}
       </Column>
-      <OverlayCountContext value={setOverlayCount}>{overlay}</OverlayCountContext>
+      <OverlayStackContext value={[overlayIds, setOverlayIds]}>{overlay}</OverlayStackContext>
     </Column>
   );
 }

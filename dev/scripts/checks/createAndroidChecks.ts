@@ -23,9 +23,9 @@ function createManifestChecks(manifest: string): Check[] {
   const application = manifest.slice(manifest.indexOf('<application'));
   return [
     {
-      name: 'requests only the haptics permission',
+      name: 'requests no permission',
       actual: findCaptures(manifest, REQUESTED_PERMISSION),
-      expected: ['VIBRATE'],
+      expected: [],
     },
     {
       name: "blocks the libraries' unused permissions",
@@ -37,6 +37,7 @@ function createManifestChecks(manifest: string): Check[] {
         'READ_EXTERNAL_STORAGE',
         'RECORD_AUDIO',
         'SYSTEM_ALERT_WINDOW',
+        'VIBRATE',
         'WRITE_EXTERNAL_STORAGE',
       ],
     },

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { LANGUAGES } from '../schemas/settings';
@@ -52,3 +52,21 @@ it.each(LANGUAGES.filter((language) => language !== 'en'))(
     expect(untranslated).toEqual([]);
   },
 );
+
+function readSourceCode() {
+  return ['app', 'components', 'plugins', 'src']
+    .flatMap((directory) =>
+      readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name)),
+    )
+    .filter((filePath) => /(?<!\.test)\.tsx?$/.test(filePath))
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join('');
+}
+
+it('uses every English key in the source, literally or through a template of its group', () => {
+  const sourceCode = readSourceCode();
+  const keys = [...englishStrings.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
+  const isUsed = (key) => sourceCode.includes(`'${key}'`) || sourceCode.includes(key.replace(/\w+$/, '${'));
+
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
+});

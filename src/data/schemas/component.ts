@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './common';
 import { LIMITS } from './limits';
 
-export const HARDWARE_TYPES = [
+const HARDWARE_TYPES = [
   'cpu',
   'gpu',
   'ram',
@@ -18,7 +18,7 @@ export const HARDWARE_TYPES = [
   'other_hw',
 ] as const;
 
-export const PERIPHERAL_TYPES = [
+const PERIPHERAL_TYPES = [
   'monitor',
   'keyboard',
   'mouse',
@@ -38,13 +38,8 @@ export type ComponentType = (typeof COMPONENT_TYPES)[number];
 export const SECTIONS = ['hardware', 'peripheral'] as const;
 export type Section = (typeof SECTIONS)[number];
 
-export const TYPES_BY_SECTION: Record<Section, readonly ComponentType[]> = {
-  hardware: HARDWARE_TYPES,
-  peripheral: PERIPHERAL_TYPES,
-};
-
 export function getSection(type: ComponentType): Section {
-  return TYPES_BY_SECTION.hardware.includes(type) ? 'hardware' : 'peripheral';
+  return HARDWARE_TYPES.some((hardwareType) => hardwareType === type) ? 'hardware' : 'peripheral';
 }
 
 /** A component as a form or a system report provides it, before it belongs to a rig. */
@@ -55,18 +50,19 @@ export const componentInputSchema = z
     name: z.string().trim().min(1).max(LIMITS.componentNameLength),
     manufacturer: z.string().trim().max(LIMITS.manufacturerLength).nullable(),
     quantity: z.int().min(1).max(LIMITS.quantity),
-    capacityGb: z.number().positive().max(LIMITS.storageGb).nullable(),
+    capacityGb: z.number().positive().nullable(),
     watts: z.int().min(LIMITS.minWatts).max(LIMITS.maxWatts).nullable(),
     sizeInch: z.number().positive().max(LIMITS.sizeInch).nullable(),
     refreshHz: z.int().positive().max(LIMITS.refreshHz).nullable(),
     notes: z.string().trim().max(LIMITS.componentNotesLength),
   })
   .superRefine(({ type, capacityGb }, context) => {
-    if (type === 'ram' && capacityGb !== null && capacityGb > LIMITS.ramModuleGb) {
+    const maximum = type === 'ram' ? LIMITS.ramModuleGb : LIMITS.storageGb;
+    if (capacityGb !== null && capacityGb > maximum) {
       context.addIssue({
         code: 'too_big',
         origin: 'number',
-        maximum: LIMITS.ramModuleGb,
+        maximum,
         path: ['capacityGb'],
       });
     }

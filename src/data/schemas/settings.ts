@@ -6,7 +6,6 @@ export const THEME_NAMES = ['red', 'green', 'blue', 'enthusiast'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 export const APPEARANCES = ['dark', 'light', 'system'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
 
 export const LANGUAGES = [
   'bg',

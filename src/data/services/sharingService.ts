@@ -22,7 +22,8 @@ function createSharedFile(fileName: string): File {
 }
 
 function capturePngBase64(viewRef: RefObject<View | null>): Promise<string> {
-  return captureRef(viewRef, { format: 'png', result: 'base64' });
+  // iOS's default capture method can return a blank image for a tall view.
+  return captureRef(viewRef, { format: 'png', result: 'base64', useRenderInContext: true });
 }
 
 export const sharingService: SharingService = {
