@@ -24,6 +24,8 @@ describe('names', () => {
     ['cpu', 'Pentium III 800', ['Pentium III']],
     ['cpu', 'Ryzen AI / Snapdragon X Elite / Xeon E5', ['Ryzen AI', 'Snapdragon X Elite', 'Xeon E5']],
     ['cpu', 'Core i7-9700K (Pentium and Celeron are not supported)', ['Core i7-9700K']],
+    ['cpu', '6th generation (or later) Intel Core i5', ['Core i5-6000']],
+    ['gpu', 'GTX 970, avoid the GT 1030', ['GeForce GTX 970']],
     ['gpu', 'NVIDIA Pascal or AMD RDNA 2', ['Pascal', 'RDNA 2']],
     ['gpu', 'RTX 20 series (Turing)', ['GeForce RTX 2000']],
     ['gpu', 'GTX 970 or Radeon graphics', ['GeForce GTX 970']],

@@ -2,20 +2,28 @@ import { getCpuEntries } from '@/src/data/catalog/cpus/getCpuEntries';
 import { getGpuEntries } from '@/src/data/catalog/gpus/getGpuEntries';
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
-import { memoize } from './memoize';
+import { memoize, memoizeByType } from './memoize';
+import { MARKED_LINE_WORDS } from './nameWords';
 import { type ModelName, readModelName } from './readModelName';
 import { isModelNumber } from './text/token';
 import { tokenize } from './text/tokenize';
 
+interface CatalogName extends Pick<ModelName, 'words' | 'letter' | 'suffix' | 'formFactor' | 'qualifier'> {
+  /** Those of `words` that are in `MARKED_LINE_WORDS`. */
+  markedWords: readonly string[];
+}
+
 export interface Candidate {
   entry: ChipEntry;
-  name: Omit<ModelName, 'number'>;
+  name: CatalogName;
 }
 
 /** The name or one alias of an entry. */
 interface EntryLabel {
   entry: ChipEntry;
   label: string;
+  /** The model number as `label` writes it; empty when it has none. */
+  digits: string;
   /** Set on lookup, so first use tokenizes only the names that a text asks for. */
   candidate: Candidate | null;
 }
@@ -30,17 +38,22 @@ export function getChipEntries(type: ChipType): readonly ChipEntry[] {
   return type === 'cpu' ? getCpuEntries() : getGpuEntries();
 }
 
+const findDigits = (label: string): string => MODEL_NUMBER.exec(label)?.[0] ?? '';
+const parseDigits = (digits: string): number => (digits ? Number(digits.replace('-', '')) : NO_NUMBER);
+
 export function getModelNumber(label: string): number {
-  return Number(MODEL_NUMBER.exec(label)?.[0].replace('-', '') ?? NO_NUMBER);
+  return parseDigits(findDigits(label));
 }
 
-export const getLabelsByNumber = memoize((type: ChipType): ReadonlyMap<number, readonly EntryLabel[]> => {
+export const getLabelsByNumber = memoizeByType((type): ReadonlyMap<number, readonly EntryLabel[]> => {
   const labelsByNumber = new Map<number, EntryLabel[]>();
   const addLabel = (entry: ChipEntry, label: string): void => {
-    const number = getModelNumber(label);
+    const digits = findDigits(label);
+    const number = parseDigits(digits);
     const labels = labelsByNumber.get(number);
-    if (labels) labels.push({ entry, label, candidate: null });
-    else labelsByNumber.set(number, [{ entry, label, candidate: null }]);
+    const entryLabel = { entry, label, digits, candidate: null };
+    if (labels) labels.push(entryLabel);
+    else labelsByNumber.set(number, [entryLabel]);
   };
   getChipEntries(type).forEach((entry) => {
     addLabel(entry, entry.name);
@@ -50,29 +63,39 @@ export const getLabelsByNumber = memoize((type: ChipType): ReadonlyMap<number, r
 });
 
 /** Names that differ only in their number share one reading: "Core i5-99999K". */
-const readNamePattern = memoize(
-  ({ type, pattern }: { type: ChipType; pattern: string }): Candidate['name'] => {
+const getPatternReader = memoizeByType((type) =>
+  memoize((pattern: string): CatalogName => {
     const tokens = tokenize(pattern);
-    return readModelName(type, tokens, tokens.findIndex(isModelNumber), 0);
-  },
-  ({ type, pattern }) => type + pattern,
+    const { words, letter, suffix, formFactor, qualifier } = readModelName(
+      type,
+      tokens,
+      tokens.findIndex(isModelNumber),
+      0,
+    );
+    const markedWords = type === 'gpu' ? words.filter((word) => MARKED_LINE_WORDS.has(word)) : [];
+    return { words, letter, suffix, formFactor, qualifier, markedWords };
+  }),
 );
 
-function createCandidate({ entry, label }: EntryLabel): Candidate {
-  return {
-    entry,
-    name: readNamePattern({ type: entry.type, pattern: label.replace(MODEL_NUMBER, PLACEHOLDER_NUMBER) }),
-  };
+function createCandidate({ entry, label, digits }: EntryLabel): Candidate {
+  return { entry, name: getPatternReader(entry.type)(label.replace(digits, PLACEHOLDER_NUMBER)) };
 }
 
-/** Returns the catalog names with the model number `number` whose entry passes `isEligible`. */
-export function getCandidates(
-  type: ChipType,
-  number: number,
-  isEligible: (entry: ChipEntry) => boolean,
-): Candidate[] {
-  const labels = getLabelsByNumber(type).get(number) ?? [];
-  return labels
-    .filter(({ entry }) => isEligible(entry))
-    .map((label) => (label.candidate ??= createCandidate(label)));
+export function getCandidate(label: EntryLabel): Candidate {
+  return (label.candidate ??= createCandidate(label));
+}
+
+/** A `manufacturer` of `null` stands for any. */
+export function hasManufacturer(entry: ChipEntry, manufacturer: string | null): boolean {
+  return manufacturer === null || manufacturer === entry.manufacturer;
+}
+
+/** Returns the catalog names of `manufacturer` with the model number `number`. */
+export function getCandidates(type: ChipType, number: number, manufacturer: string | null): Candidate[] {
+  const candidates: Candidate[] = [];
+  const labels = getLabelsByNumber(type).get(number);
+  labels?.forEach((label) => {
+    if (hasManufacturer(label.entry, manufacturer)) candidates.push(getCandidate(label));
+  });
+  return candidates;
 }

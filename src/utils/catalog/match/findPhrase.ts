@@ -1,7 +1,7 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { getLabelsByNumber, NO_NUMBER } from './chipIndex';
-import { memoize } from './memoize';
+import { memoizeByType } from './memoize';
 import { getNameWords } from './nameWords';
 import { readPrefix } from './readModelName';
 import { getToken, type Token } from './text/token';
@@ -48,7 +48,7 @@ function getGenericKey(manufacturer: string | null, words: readonly string[]): s
   return `${manufacturer} ${keyWords.join(' ')} ${needsGraphics && words.includes('graphics')}`;
 }
 
-const getPhraseIndex = memoize((type: ChipType): PhraseIndex => {
+const getPhraseIndex = memoizeByType((type): PhraseIndex => {
   const nameWords = getNameWords(type);
   const index: PhraseIndex = {
     distinctiveEntries: new Map(),

@@ -1,7 +1,7 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { findMentions } from './findMentions';
-import { memoize } from './memoize';
+import { memoize, memoizeByType } from './memoize';
 import { includesWord, type Token } from './text/token';
 import { tokenize } from './text/tokenize';
 import type { Referent } from './types';
@@ -64,7 +64,7 @@ function findVariants(type: ChipType, text: string): readonly ChipEntry[] {
   );
 }
 
-const getIdentifier = memoize((type: ChipType) => memoize((text: string) => findVariants(type, text)));
+const getIdentifier = memoizeByType((type) => memoize((text: string) => findVariants(type, text)));
 
 /**
  * Returns every entry that one rig part could be, weakest first; empty when `text` names no specific model.

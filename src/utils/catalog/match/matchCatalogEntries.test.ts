@@ -144,7 +144,7 @@ describe('texts without a specific model', () => {
     ['a tier that the number does not have', 'cpu', 'Core i7-8400'],
     ['a wrong prefix with two readings', 'gpu', 'GeForce GT 750'],
     ['a laptop version that does not exist', 'gpu', 'RTX 3090 Laptop GPU'],
-    ['a number that two makers use', 'cpu', '7600'],
+    ['a number that two manufacturers use', 'cpu', '7600'],
     ['a resolution', 'gpu', '1920×1080, 1280 x 960 or 1080p'],
     ['a year', 'gpu', 'Any card made since 2010'],
     ['a driver version', 'gpu', 'NVIDIA driver 470'],

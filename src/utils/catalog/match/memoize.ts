@@ -1,3 +1,5 @@
+import type { ChipType } from '@/src/data/catalog/types';
+
 /** Covers the distinct words of a full document: 300 profiles with four CPU and GPU fields each. */
 const MAX_CACHE_SIZE = 5000;
 
@@ -17,6 +19,15 @@ export function memoize<Key, Value extends object | string | null>(
     }
     return value;
   };
+}
+
+/** Caches one table for each chip type. The lookup is cheaper than that of `memoize`, and rules repeat it often. */
+export function memoizeByType<Value extends object>(
+  create: (type: ChipType) => Value,
+): (type: ChipType) => Value {
+  let cpuValue: Value | undefined;
+  let gpuValue: Value | undefined;
+  return (type) => (type === 'cpu' ? (cpuValue ??= create(type)) : (gpuValue ??= create(type)));
 }
 
 /** Defers `create` to the first call, so importing a module builds no table. */

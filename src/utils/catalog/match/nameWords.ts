@@ -1,11 +1,11 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
 import { CORE_GENERATIONS, RYZEN_GENERATIONS } from './generations';
-import { memoize } from './memoize';
+import { memoizeByType } from './memoize';
 
 interface NameWord {
   /**
-   * `manufacturer` names only the maker. A `line` word must agree with the entry ("i5", "rx").
+   * `manufacturer` names only the company. A `line` word must agree with the entry ("i5", "rx").
    * A `hint` only ranks entries ("duo", "x4"). A `filler` says nothing ("cpu").
    */
   role: 'manufacturer' | 'line' | 'hint' | 'filler';
@@ -51,7 +51,7 @@ const NAME_WORDS: Record<ChipType, NameWordRow[]> = {
   ],
 };
 
-export const getNameWords = memoize((type: ChipType): ReadonlyMap<string, NameWord> => {
+export const getNameWords = memoizeByType((type): ReadonlyMap<string, NameWord> => {
   const nameWords = new Map<string, NameWord>();
   for (const [role, manufacturer, words] of NAME_WORDS[type]) {
     for (const word of words.split(' ')) nameWords.set(word, { role, manufacturer });
@@ -65,8 +65,8 @@ const SUFFIX_WORDS: Record<ChipType, string> = {
   gpu: 'ti super boost xt xtx gre gme x m mx gt gts gtx gto gs gso ge le se pro ultra xl x2 v2 ada',
 };
 
-export const getSuffixWords = memoize(
-  (type: ChipType): ReadonlySet<string> => new Set(SUFFIX_WORDS[type].split(' ')),
+export const getSuffixWords = memoizeByType(
+  (type): ReadonlySet<string> => new Set(SUFFIX_WORDS[type].split(' ')),
 );
 
 /** Words that are not a suffix even when joined to the number: "970OC", "965BE", "4000series". */

@@ -24,6 +24,11 @@ export interface ModelName {
   end: number;
 }
 
+interface NamePrefix extends Pick<ModelName, 'manufacturer' | 'words' | 'start'> {
+  /** "Mobility Radeon", "Notebook NVIDIA RTX". */
+  isLaptop: boolean;
+}
+
 const MAX_PREFIX_LENGTH = 8;
 const MAX_TAIL_LENGTH = 6;
 const LATIN_WORD = /^[a-z]/;
@@ -31,10 +36,16 @@ const LATIN_WORD = /^[a-z]/;
 /** A letter counts when it is joined to the number or follows a name word, unlike the article in "a 1060". */
 function readLetter(type: ChipType, tokens: readonly Token[], index: number): string {
   const { kind, text } = getToken(tokens, index - 1);
+  if (kind !== 'word' || text.length > 2) return '';
   const nameWords = getNameWords(type);
-  if (kind !== 'word' || text.length > 2 || nameWords.has(text) || !LATIN_WORD.test(text)) return '';
+  if (nameWords.has(text) || !LATIN_WORD.test(text)) return '';
   const followsNameWord = text.length === 1 && nameWords.has(getToken(tokens, index - 2).text);
   return getToken(tokens, index).isJoined || followsNameWord ? text : '';
+}
+
+/** "Dual Core" in "Athlon 64 X2 Dual Core 4200+", "+" in "Ryzen AI Max+ 395". */
+function isInsidePrefix({ kind, text, isJoined }: Token): boolean {
+  return kind === 'cores' || kind === 'generation' || (text === '+' && isJoined);
 }
 
 /** Reads name words backwards from `end`, up to a word of another manufacturer. */
@@ -43,32 +54,42 @@ export function readPrefix(
   tokens: readonly Token[],
   minStart: number,
   end: number,
-): Pick<ModelName, 'manufacturer' | 'words' | 'start'> {
+): NamePrefix {
   const nameWords = getNameWords(type);
   const words: string[] = [];
   let manufacturer: string | null = null;
   let start = end;
-  for (let index = end - 1; index >= minStart && index >= end - MAX_PREFIX_LENGTH; index -= 1) {
-    const { kind, text, isJoined } = getToken(tokens, index);
-    // "Athlon 64 X2 Dual Core 4200+", "Ryzen AI Max+ 395".
-    if (kind === 'cores' || kind === 'generation' || (text === '+' && isJoined)) continue;
+  let isLaptop = false;
+  const minIndex = Math.max(minStart, end - MAX_PREFIX_LENGTH);
+  for (let index = end - 1; index >= minIndex; index -= 1) {
+    const token = getToken(tokens, index);
+    const { text } = token;
     const nameWord = nameWords.get(text);
-    if (!nameWord || (manufacturer && nameWord.manufacturer && nameWord.manufacturer !== manufacturer)) break;
-    manufacturer ??= nameWord.manufacturer;
-    if (nameWord.role !== 'filler') words.push(text);
+    if (!nameWord) {
+      if (isInsidePrefix(token)) continue;
+      break;
+    }
+    const { role, manufacturer: wordManufacturer } = nameWord;
+    if (manufacturer && wordManufacturer && wordManufacturer !== manufacturer) break;
+    manufacturer ??= wordManufacturer;
+    if (role !== 'filler') words.push(text);
+    isLaptop ||= text === 'laptop';
     start = index;
-    if (nameWord.role === 'manufacturer') break;
+    if (role === 'manufacturer') {
+      isLaptop ||= index > minStart && getToken(tokens, index - 1).text === 'laptop';
+      break;
+    }
   }
-  return { manufacturer, words: words.reverse(), start };
+  return { manufacturer, words: words.reverse(), start, isLaptop };
 }
 
 function isSuffix(type: ChipType, tokens: readonly Token[], index: number): boolean {
   const { kind, text, isJoined } = getToken(tokens, index);
+  if ((kind !== 'word' && kind !== 'number') || NON_SUFFIX_WORDS.has(text)) return false;
   const next = getToken(tokens, index + 1);
   // "RX 580 2048SP", "9800 GX2".
   if (kind === 'number')
     return next.text === 'sp' || (text === '2' && getToken(tokens, index - 1).text === 'gx');
-  if (kind !== 'word' || NON_SUFFIX_WORDS.has(text)) return false;
   const nameWord = getNameWords(type).get(text);
   // The word starts the next name: "GTX 970 GTX 1060", "X800 X1300".
   if (!isJoined && isModelNumber(next) && (nameWord?.role === 'line' || next.isJoined)) return false;
@@ -101,9 +122,10 @@ function readFormFactor(type: ChipType, tokens: readonly Token[], start: number)
 }
 
 function readQualifier(tokens: readonly Token[], index: number): string {
-  const { kind, text } = getToken(tokens, getToken(tokens, index).kind === 'open' ? index + 1 : index);
+  const token = getToken(tokens, index);
+  const { kind, text } = token.kind === 'open' ? getToken(tokens, index + 1) : token;
   // The "+" that stands for "or better" is not joined, unlike the one in "9800 GTX+".
-  if (text === '+') return getToken(tokens, index).isJoined ? text : '';
+  if (text === '+') return token.isJoined ? text : '';
   return kind === 'word' || kind === 'number' ? text : '';
 }
 
@@ -115,15 +137,17 @@ export function readModelName(
   minStart: number,
 ): ModelName {
   const letter = index > minStart ? readLetter(type, tokens, index) : '';
-  const { manufacturer, words, start } = readPrefix(type, tokens, minStart, letter ? index - 1 : index);
+  const { manufacturer, words, start, isLaptop } = readPrefix(
+    type,
+    tokens,
+    minStart,
+    letter ? index - 1 : index,
+  );
   let suffix = '';
   let end = index + 1;
   for (; end <= index + MAX_TAIL_LENGTH && isSuffix(type, tokens, end); end += 1)
     suffix += getToken(tokens, end).text;
-  let formFactor = readFormFactor(type, tokens, end);
-  for (let prefixIndex = Math.max(start - 1, minStart); prefixIndex < index; prefixIndex += 1) {
-    if (formFactor === 'unstated' && getToken(tokens, prefixIndex).text === 'laptop') formFactor = 'laptop';
-  }
+  const formFactor = readFormFactor(type, tokens, end);
   return {
     type,
     manufacturer,
@@ -131,7 +155,7 @@ export function readModelName(
     letter,
     number: getToken(tokens, index).value,
     suffix,
-    formFactor,
+    formFactor: isLaptop && formFactor === 'unstated' ? 'laptop' : formFactor,
     qualifier: readQualifier(tokens, end),
     start,
     end,

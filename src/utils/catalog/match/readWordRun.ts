@@ -1,7 +1,7 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
 import { GENERATIONS } from './generations';
-import { memoize } from './memoize';
+import { memoizeByType } from './memoize';
 import { getNameWords } from './nameWords';
 import { listFamilyWords } from './resolveFamily';
 import { getToken, type Token } from './text/token';
@@ -20,8 +20,8 @@ const CORE_TIERS = ['i3', 'i5', 'i7', 'i9'];
 /** How far after a run its generation may stand: "Core i5 2.5 GHz (4th gen)". */
 const GENERATION_DISTANCE = 3;
 
-export const getRunWords = memoize(
-  (type: ChipType): ReadonlySet<string> => new Set([...getNameWords(type).keys(), ...listFamilyWords(type)]),
+export const getRunWords = memoizeByType(
+  (type): ReadonlySet<string> => new Set([...getNameWords(type).keys(), ...listFamilyWords(type)]),
 );
 
 /** Reads "4th gen", "Haswell" and "Zen 2". */

@@ -1,23 +1,26 @@
-import type { ChipType } from '@/src/data/catalog/types';
+import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { getChipEntries } from './chipIndex';
 import { ARCHITECTURE_ROWS, EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
-import { createLazy, memoize } from './memoize';
+import { createLazy, memoize, memoizeByType } from './memoize';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
-const getManufacturerEntries = memoize((type: ChipType) =>
+const getDesktopEntries = memoizeByType((type) =>
   memoize((manufacturer: string) =>
-    getChipEntries(type).filter((entry) => entry.manufacturer === manufacturer),
+    getChipEntries(type).filter(
+      (entry) => entry.segment === 'desktop' && entry.manufacturer === manufacturer,
+    ),
   ),
 );
 
 function createFamily(type: ChipType, row: FamilyRow): Referent {
   const [name, manufacturer, , memberPattern] = row;
   if (!memberPattern) return { kind: 'family', name, manufacturer, entries: [], predatesCatalog: true };
-  const members = getManufacturerEntries(type)(manufacturer).filter((entry) =>
-    memberPattern.test(entry.name),
-  );
+  const isMember = (entry: ChipEntry): boolean => memberPattern.test(entry.name);
+  // Only a family without desktop members is represented by its others.
+  const desktopMembers = getDesktopEntries(type)(manufacturer).filter(isMember);
+  const members = desktopMembers.length > 0 ? desktopMembers : getChipEntries(type).filter(isMember);
   return {
     kind: 'family',
     name,
@@ -28,7 +31,7 @@ function createFamily(type: ChipType, row: FamilyRow): Referent {
   };
 }
 
-const getSpellings = memoize((type: ChipType) =>
+const getSpellings = memoizeByType((type) =>
   FAMILY_ROWS[type].flatMap((row) => {
     const [, , spellings] = row;
     const getFamily = createLazy(() => createFamily(type, row));

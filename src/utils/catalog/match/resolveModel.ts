@@ -1,8 +1,8 @@
-import type { ChipEntry } from '@/src/data/catalog/types';
+import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
 import { type Candidate, getCandidates } from './chipIndex';
-import { listReadings } from './listReadings';
-import { FIRST_REUSED_NUMBER, getNameWords, LINE_SUBSTITUTES, MARKED_LINE_WORDS } from './nameWords';
+import { getFirstReading, listOtherReadings } from './listReadings';
+import { FIRST_REUSED_NUMBER, getNameWords, LINE_SUBSTITUTES } from './nameWords';
 import type { ModelName } from './readModelName';
 import { getModelName, sortWeakestFirst } from './variants';
 
@@ -31,25 +31,17 @@ function hasFormFactor(
   );
 }
 
-/** Returns the line words of `stated` that the candidate's name lacks. */
-export function listForeignLines(stated: ModelName, { name }: Candidate): string[] {
-  const nameWords = getNameWords(stated.type);
-  return stated.words.filter((word) => !name.words.includes(word) && nameWords.get(word)?.role === 'line');
+/** Tells whether `word` names a product line that the candidate is not from. */
+export function isForeignLine(type: ChipType, word: string, { name }: Candidate): boolean {
+  return !name.words.includes(word) && getNameWords(type).get(word)?.role === 'line';
 }
 
-export function hasManufacturer({ manufacturer }: ModelName, entry: ChipEntry): boolean {
-  return manufacturer === null || manufacturer === entry.manufacturer;
-}
-
-/** GPU makers reuse numbers, so the words of `stated` must fit the era of the candidate. */
-export function hasEra({ type, words, number }: ModelName, { name }: Candidate): boolean {
-  if (type === 'cpu') return true;
+/** GPU manufacturers reuse numbers, so the words of `stated` must fit the era of the candidate. */
+export function hasEra({ words, number }: ModelName, { name }: Candidate): boolean {
   // "ATI 5700" is never the RX 5700: that brand was retired years earlier.
-  const isReusedAtiNumber =
-    number >= FIRST_REUSED_NUMBER && words.includes('ati') && name.words.includes('rx');
-  if (isReusedAtiNumber) return words.includes('rx');
-  const markedWords = name.words.filter((word) => MARKED_LINE_WORDS.has(word));
-  return markedWords.length === 0 || markedWords.some((word) => words.includes(word));
+  if (number >= FIRST_REUSED_NUMBER && words.includes('ati') && name.words.includes('rx'))
+    return words.includes('rx');
+  return name.markedWords.length === 0 || name.markedWords.some((word) => words.includes(word));
 }
 
 const countSharedWords = (stated: ModelName, { name }: Candidate): number =>
@@ -57,12 +49,13 @@ const countSharedWords = (stated: ModelName, { name }: Candidate): number =>
 
 /** A wrong line word is corrected only when it has one reading: "GT 750" may be a GT 750M, so it is no GTX 750. */
 function hasLine(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
-  return listForeignLines(stated, candidate).every(
+  return stated.words.every(
     (word) =>
-      candidate.entry.segment !== 'workstation' &&
-      LINE_SUBSTITUTES[word]?.some((substitute) => candidate.name.words.includes(substitute)) &&
-      (stated.suffix !== '' ||
-        !candidates.some(({ name }) => name.words.includes(word) || name.suffix === word)),
+      !isForeignLine(stated.type, word, candidate) ||
+      (candidate.entry.segment !== 'workstation' &&
+        LINE_SUBSTITUTES[word]?.some((substitute) => candidate.name.words.includes(substitute)) &&
+        (stated.suffix !== '' ||
+          !candidates.some(({ name }) => name.words.includes(word) || name.suffix === word))),
   );
 }
 
@@ -71,14 +64,14 @@ function isKnownByNumber({ entry, name }: Candidate, number: number): boolean {
   return entry.segment === 'desktop' && name.words.some((word) => BARE_NUMBER_LINES.includes(word));
 }
 
+/** `candidate` has the number and suffix of `stated`. */
 function isMatch(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
   const { entry, name } = candidate;
-  if (name.suffix !== stated.suffix || !hasEra(stated, candidate)) return false;
-  if (!hasFormFactor(stated, candidate, candidates)) return false;
+  if (!hasEra(stated, candidate) || !hasFormFactor(stated, candidate, candidates)) return false;
   // A letter and a number identify a part whatever its line is called: "Core 2 Duo Q6600".
   if (stated.letter) return stated.letter === name.letter;
   if (!hasLine(stated, candidate, candidates)) return false;
-  const sharesWord = countSharedWords(stated, candidate) > 0;
+  const sharesWord = name.words.some((word) => stated.words.includes(word));
   if (name.letter) return sharesWord && (entry.segment === 'desktop' || entry.segment === 'integrated');
   if (sharesWord || stated.suffix || (name.qualifier && name.qualifier === stated.qualifier)) return true;
   return stated.manufacturer ? entry.segment !== 'workstation' : isKnownByNumber(candidate, stated.number);
@@ -109,10 +102,12 @@ function getBetterCandidate(stated: ModelName, left: Candidate, right: Candidate
 }
 
 function resolveReading(stated: ModelName): ChipEntry[] {
-  const candidates = getCandidates(stated.type, stated.number, (entry) => hasManufacturer(stated, entry));
-  const matches = candidates.filter((candidate) => isMatch(stated, candidate, candidates));
+  const candidates = getCandidates(stated.type, stated.number, stated.manufacturer);
+  const matches = candidates.filter(
+    (candidate) => candidate.name.suffix === stated.suffix && isMatch(stated, candidate, candidates),
+  );
+  if (matches.length < 2) return matches[0] ? [matches[0].entry] : [];
   const entries = matches.map(({ entry }) => entry);
-  if (entries.length < 2) return entries;
   const best = matches.reduce((left, right) => getBetterCandidate(stated, left, right)).entry;
   // A bare "7600" is a Core i5 or a Ryzen 5.
   const isBare = stated.words.length === 0 && stated.qualifier !== '+';
@@ -123,7 +118,9 @@ function resolveReading(stated: ModelName): ChipEntry[] {
 
 /** Returns the memory variants of the model that `stated` names, weakest first, or none. */
 export function resolveModel(stated: ModelName): ChipEntry[] {
-  for (const reading of listReadings(stated)) {
+  const firstVariants = resolveReading(getFirstReading(stated));
+  if (firstVariants.length > 0) return firstVariants;
+  for (const reading of listOtherReadings(stated)) {
     const variants = resolveReading(reading);
     if (variants.length > 0) return variants;
   }

@@ -39,16 +39,8 @@ export const resolveName = memoize(
     createModel(resolveModel(name)) ??
     resolveEarlyFamily(name) ??
     resolveImpliedSeries(name),
-  (name) =>
-    [
-      name.type,
-      name.words.join(' '),
-      name.letter,
-      name.number,
-      name.suffix,
-      name.formFactor,
-      name.qualifier,
-    ].join(),
+  ({ type, words, letter, number, suffix, formFactor, qualifier }) =>
+    `${type} ${words.join()} ${letter}${number}${suffix} ${formFactor} ${qualifier}`,
 );
 
 /** A GPU name in a CPU text, or the reverse: "Ryzen 7 8845HS w/ Radeon 780M". */
@@ -58,7 +50,7 @@ function isOtherType({ type, manufacturer, start }: ModelName, tokens: readonly 
   return nameWord?.role === 'line';
 }
 
-/** A letter or suffix makes a number recognizable even when the context is another maker's: "GTX 1660 / 5600 XT". */
+/** A letter or suffix makes a number recognizable even when the context is another manufacturer's: "GTX 1660 / 5600 XT". */
 function resolveInContext(name: ModelName, { manufacturer, words }: NameContext): Referent | null {
   return (
     resolveName({ ...name, manufacturer, words }) ?? (name.letter || name.suffix ? resolveName(name) : null)

@@ -1,9 +1,9 @@
-import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import type { ChipEntry } from '@/src/data/catalog/types';
 
-import { type Candidate, getCandidates, getLabelsByNumber, NO_NUMBER } from './chipIndex';
-import { memoize } from './memoize';
+import { type Candidate, getCandidate, getLabelsByNumber, hasManufacturer, NO_NUMBER } from './chipIndex';
+import { memoizeByType } from './memoize';
 import type { ModelName } from './readModelName';
-import { hasEra, hasManufacturer, listForeignLines } from './resolveModel';
+import { hasEra, isForeignLine } from './resolveModel';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
@@ -19,7 +19,7 @@ export function getSeriesSpan(number: number): number {
 }
 
 /** No series crosses a thousand, so one group holds all of its numbers. */
-const getNumbersByThousand = memoize((type: ChipType): readonly (readonly number[])[] => {
+const getNumbersByThousand = memoizeByType((type): readonly (readonly number[])[] => {
   const groups: number[][] = [];
   for (const number of getLabelsByNumber(type).keys()) {
     if (number !== NO_NUMBER) (groups[Math.floor(number / 1000)] ??= []).push(number);
@@ -36,7 +36,7 @@ function isMember(stated: ModelName, candidate: Candidate): boolean {
   return (
     candidate.name.letter === stated.letter &&
     hasEra(stated, candidate) &&
-    listForeignLines(stated, candidate).length === 0
+    !stated.words.some((word) => isForeignLine(stated.type, word, candidate))
   );
 }
 
@@ -52,14 +52,20 @@ function getSeriesName(stated: ModelName, memberName: string): string {
 
 /** Returns the family of the `span` model numbers from `stated.number` up, or `null` when it has no member. */
 export function resolveSeries(stated: ModelName, span: number): Referent | null {
-  const isEligible = (entry: ChipEntry): boolean =>
-    hasManufacturer(stated, entry) && hasSegment(stated, entry);
+  const { type, manufacturer, number: firstNumber } = stated;
+  const labelsByNumber = getLabelsByNumber(type);
   const members: ChipEntry[] = [];
-  const numbers = getNumbersByThousand(stated.type)[Math.floor(stated.number / 1000)] ?? [];
+  const numbers = getNumbersByThousand(type)[Math.floor(firstNumber / 1000)] ?? [];
   numbers.forEach((number) => {
-    if (number < stated.number || number >= stated.number + span) return;
-    getCandidates(stated.type, number, isEligible).forEach((candidate) => {
-      if (isMember(stated, candidate)) members.push(candidate.entry);
+    if (number < firstNumber || number >= firstNumber + span) return;
+    labelsByNumber.get(number)?.forEach((label) => {
+      const { entry } = label;
+      if (
+        hasManufacturer(entry, manufacturer) &&
+        hasSegment(stated, entry) &&
+        isMember(stated, getCandidate(label))
+      )
+        members.push(entry);
     });
   });
   const entries = selectMainstreamMembers(members);

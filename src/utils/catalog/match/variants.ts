@@ -11,7 +11,8 @@ const SIZE_TOLERANCE = 0.08;
 
 /** Returns the name that the variants of `entry` share. */
 export function getModelName(entry: ChipEntry): string {
-  return entry.name.replace(entry.type === 'gpu' ? MEMORY_SIZE : SNAPDRAGON_PART_NUMBER, '');
+  if (entry.manufacturer === 'Qualcomm') return entry.name.replace(SNAPDRAGON_PART_NUMBER, '');
+  return entry.type === 'gpu' ? entry.name.replace(MEMORY_SIZE, '') : entry.name;
 }
 
 export function getVramGb(entry: ChipEntry): number | null {

@@ -47,6 +47,7 @@ function checkFact(
   requirement: ChipRequirement,
   ramGb: number | null,
 ): Outcome {
+  if ('manufacturer' in fact && fact.manufacturer !== entry.manufacturer) return createMet();
   if (entry.type === 'cpu') return 'value' in fact ? checkNumber(entry, fact.kind, fact.value) : createMet();
   switch (fact.kind) {
     case 'vramGb':

@@ -21,9 +21,9 @@ describe('alternatives', () => {
     ['the laptop version', 'RTX 4090 Laptop GPU', 'RTX 4090', 'not_met: lower_score'],
     ['the weakest of its manufacturer', 'GTX 970', 'RTX 2060 or GTX 950', 'met'],
     ['its own manufacturer only', 'GTX 1650', 'RX 550 or RTX 2060', 'not_met: lower_score'],
-    ['above both other makers', 'Arc B580', 'RX 550 or GTX 970', 'met'],
-    ['between the other makers', 'Arc A750', 'RX 550 or RTX 4080', 'unknown: between_alternatives'],
-    ['below both other makers', 'Arc A310', 'RX 6800 or RTX 4080', 'not_met: lower_score'],
+    ['above both other manufacturers', 'Arc B580', 'RX 550 or GTX 970', 'met'],
+    ['between the other manufacturers', 'Arc A750', 'RX 550 or RTX 4080', 'unknown: between_alternatives'],
+    ['below both other manufacturers', 'Arc A310', 'RX 6800 or RTX 4080', 'not_met: lower_score'],
     ['the weakest variant of a bare name', 'GTX 1060 3GB', 'GTX 1060', 'met'],
   ])('compares %s', (_kind, part, line, expected) => {
     expect(getResult('gpu', part, line)).toBe(expected);
@@ -83,6 +83,9 @@ describe('facts', () => {
     ['cpu', 'Core i5-8400', 'Quad core 3.5 GHz', 'met'],
     ['cpu', 'Core i3-6100', 'Quad core', 'not_met: too_few_cores'],
     ['cpu', 'Core i5-8400', '8 threads; Core i7-2600', 'not_met: too_few_threads'],
+    ['cpu', 'Core i3-6100', 'Core i3 or AMD quad-core', 'met'],
+    ['cpu', 'Athlon 3000G', 'Core i3 or AMD quad-core', 'not_met: too_few_cores'],
+    ['cpu', 'Core i3-6100', 'Intel or AMD quad-core, such as a Core i5-750', 'not_met: too_few_cores'],
     ['cpu', 'Core i5-8400', '4.5 GHz', 'unknown: lower_clock'],
     ['cpu', 'Core i3-6100', 'Quad core 4.5 GHz', 'not_met: too_few_cores'],
     ['gpu', 'GTX 1060 3GB', 'GTX 1050 Ti; 4 GB VRAM', 'not_met: too_little_vram'],

@@ -7,8 +7,9 @@ import type { ChipRequirement } from '../requirement/types';
 import type { RigChip } from '../summarizeRig';
 import type { ChipRow } from '../types';
 
-/** When the variants agree, the one closest to the other status speaks for them. */
+/** When the variants agree, the outcome is that of the strongest for `not_met`, otherwise that of the weakest. */
 function checkVariants({ variants }: RigChip, requirement: ChipRequirement, ramGb: number | null): Outcome {
+  if (variants.length === 1 && variants[0]) return checkEntry(variants[0], requirement, ramGb);
   const outcomes = variants.map((variant) => checkEntry(variant, requirement, ramGb));
   const outcome = outcomes.reduce((weaker, stronger) => (weaker.status === 'not_met' ? stronger : weaker));
   if (outcomes.every(({ status }) => status === outcome.status)) return outcome;

@@ -12,9 +12,9 @@ const NEIGHBOUR_DISTANCE = 3;
 /** Looks for `word` near the statement, within its own sentence and after its owner. */
 function hasNeighbour({ tokens }: Line, { index, owner }: Statement, word: string): boolean {
   const start = Math.max(index - NEIGHBOUR_DISTANCE, owner && owner.end <= index ? owner.end : 0);
-  for (let position = start; position <= index + NEIGHBOUR_DISTANCE; position += 1) {
-    const { kind, text } = getToken(tokens, position);
-    if (position > index && kind !== 'word') return false;
+  for (let tokenIndex = start; tokenIndex <= index + NEIGHBOUR_DISTANCE; tokenIndex += 1) {
+    const { kind, text } = getToken(tokens, tokenIndex);
+    if (tokenIndex > index && kind !== 'word') return false;
     if (text === word) return true;
   }
   return false;
@@ -42,8 +42,8 @@ function isWordedForLine(line: Line, statement: Statement, owner: Mention, kind:
   const followsComma = tokens.slice(owner.end, statement.index).some((token) => token.kind === 'comma');
   if (kind !== 'vramGb') return followsComma;
   // "GTX 660 / HD 7850, 2 GB", "GTX 1060 / RX 580 (6GB VRAM)" and "GTX 970, 4 GB VRAM", but not "RTX 3060 (12GB VRAM)".
-  const signs = [followsComma, mentions.length > 1, hasNeighbour(line, statement, 'vram')];
-  return signs.filter(Boolean).length >= 2;
+  const indicators = [followsComma, mentions.length > 1, hasNeighbour(line, statement, 'vram')];
+  return indicators.filter(Boolean).length >= 2;
 }
 
 function isReachedByEveryPart({ mentions }: Line, { value }: Statement, kind: CountedKind): boolean {

@@ -1,6 +1,6 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import { findMentions } from '@/src/utils/catalog/match/findMentions';
-import { memoize } from '@/src/utils/catalog/match/memoize';
+import { memoize, memoizeByType } from '@/src/utils/catalog/match/memoize';
 
 import { acceptsAnyPart, isUncheckableDemand } from './acceptsAnyPart';
 import { listAlternatives } from './listAlternatives';
@@ -21,7 +21,7 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
   const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : 0);
   return {
     alternatives,
-    names: Array.from(new Set(alternatives.map(({ name }) => name))),
+    names: [...new Set(alternatives.map(({ name }) => name))],
     facts,
     unrecognizedManufacturers: mentions
       .filter(({ referent }) => referent.kind === 'unrecognized')
@@ -32,12 +32,9 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
   };
 }
 
-const PARSERS: Record<ChipType, (text: string) => ChipRequirement> = {
-  cpu: memoize((text: string) => parseLine('cpu', text)),
-  gpu: memoize((text: string) => parseLine('gpu', text)),
-};
+const getLineParser = memoizeByType((type) => memoize((text: string) => parseLine(type, text)));
 
 /** Interprets one CPU or GPU line. Results are cached, because each line is compared with every rig. */
 export function parseChipRequirement(type: ChipType, text: string): ChipRequirement {
-  return PARSERS[type](text);
+  return getLineParser(type)(text);
 }

@@ -1,5 +1,6 @@
 import type { ChipType } from '@/src/data/catalog/types';
-import type { Token } from '@/src/utils/catalog/match/text/token';
+import { getNameWords } from '@/src/utils/catalog/match/nameWords';
+import { getToken, type Token } from '@/src/utils/catalog/match/text/token';
 
 import { getFactValue } from './factValues';
 import { getLineValue } from './getLineValue';
@@ -35,9 +36,26 @@ function isBareClock({ kind, text, value }: Token): boolean {
   return kind === 'number' && text.length > 2 && value <= MAX_BARE_CLOCK_GHZ;
 }
 
+function getNamedManufacturer({ text }: Token): string | null {
+  const nameWord = getNameWords('cpu').get(text);
+  return nameWord?.role === 'manufacturer' ? nameWord.manufacturer : null;
+}
+
+/** "Core i3 or AMD quad-core" asks only AMD parts for four cores, unlike "Intel or AMD quad-core". */
+function readManufacturerCores({ tokens, mentions, statements }: Line): Fact | null {
+  const statement = statements.cores[0];
+  if (!statement || statements.cores.length > 1 || mentions.length === 0) return null;
+  const manufacturer = getNamedManufacturer(getToken(tokens, statement.index - 1));
+  if (!manufacturer || getNamedManufacturer(getToken(tokens, statement.index - 3))) return null;
+  const hasListedPart = mentions.some(({ referent }) => referent.manufacturer === manufacturer);
+  return hasListedPart ? null : { kind: 'cores', value: statement.value, manufacturer };
+}
+
 function readCpuFacts(line: Line): Fact[] {
   const facts: Fact[] = [];
-  addFact(facts, line, 'cores', getLineValue(line, 'cores'));
+  const manufacturerCores = readManufacturerCores(line);
+  if (manufacturerCores) facts.push(manufacturerCores);
+  else addFact(facts, line, 'cores', getLineValue(line, 'cores'));
   addFact(facts, line, 'threads', getLineValue(line, 'threads'));
   // Clocks of different architectures do not compare, so beside a name the clock only describes it.
   if (line.mentions.length === 0)

@@ -2,7 +2,7 @@ import type { ChipType } from '@/src/data/catalog/types';
 import { findMentions } from '@/src/utils/catalog/match/findMentions';
 import { findStatements, type Statement } from '@/src/utils/catalog/match/findStatements';
 import { splitExclusions } from '@/src/utils/catalog/match/text/splitExclusions';
-import type { QuantityKind, Token, TokenKind } from '@/src/utils/catalog/match/text/token';
+import type { Token, TokenKind } from '@/src/utils/catalog/match/text/token';
 import { tokenize } from '@/src/utils/catalog/match/text/tokenize';
 import type { Mention } from '@/src/utils/catalog/match/types';
 
@@ -20,6 +20,8 @@ export interface Line {
   statements: Record<'vramGb' | 'cores' | 'threads' | 'clockGhz', readonly Statement[]>;
 }
 
+const NO_STATEMENTS: readonly Statement[] = [];
+
 export function readLine(type: ChipType, text: string): Line {
   const { included: tokens, excluded } = splitExclusions(tokenize(text));
   const mentions = findMentions(type, tokens);
@@ -30,13 +32,12 @@ export function readLine(type: ChipType, text: string): Line {
     else if (token.text === '')
       lowestValues[token.kind] = Math.min(token.value, lowestValues[token.kind] ?? Infinity);
   });
-  const listStatements = (kind: QuantityKind): Statement[] =>
-    lowestValues[kind] ? findStatements(tokens, mentions, kind) : [];
+  const { sizeGb, cores, threads, clockGhz } = lowestValues;
   const statements = {
-    vramGb: listStatements('sizeGb'),
-    cores: listStatements('cores'),
-    threads: listStatements('threads'),
-    clockGhz: listStatements('clockGhz'),
+    vramGb: sizeGb ? findStatements(tokens, mentions, 'sizeGb') : NO_STATEMENTS,
+    cores: cores ? findStatements(tokens, mentions, 'cores') : NO_STATEMENTS,
+    threads: threads ? findStatements(tokens, mentions, 'threads') : NO_STATEMENTS,
+    clockGhz: clockGhz ? findStatements(tokens, mentions, 'clockGhz') : NO_STATEMENTS,
   };
   return { tokens, excluded, mentions, words, lowestValues, statements };
 }

@@ -46,7 +46,7 @@ function isPrefixOfNextModel({ tokens }: Line, { end }: Mention): boolean {
 export function selectFamilies(line: Line): ReadonlySet<Mention> | null {
   const families = line.mentions.filter(({ referent }) => referent.kind === 'family');
   if (families.length === 0) return null;
-  const referents = Array.from(new Set(line.mentions.map(({ referent }) => referent)));
+  const referents = [...new Set(line.mentions.map(({ referent }) => referent))];
   const models = referents.filter(({ kind }) => kind === 'model');
   return new Set(
     families.filter(

@@ -26,7 +26,8 @@ export type NumericFactKind =
 
 /** Something that the whole line asks of a part. */
 export type Fact =
-  | { kind: NumericFactKind; value: number }
+  /** With a `manufacturer`, the fact binds only the parts of that manufacturer. */
+  | { kind: NumericFactKind; value: number; manufacturer?: string }
   | { kind: 'rayTracing' }
   /** Without `isCertain` an integrated GPU is Unknown instead of Not met. */
   | { kind: 'dedicated'; isCertain: boolean };

@@ -43,9 +43,10 @@ function convertValue({ text, value }: Token, { kind, factor }: Unit): number {
 
 /** Reads "4 GB" and "2.0+ GHz", but not the name "HD 7970 GHz Edition". */
 function readUnit(tokens: readonly Token[], index: number): Quantity | null {
-  const tokenCount = getToken(tokens, index + 1).text === '+' ? 3 : 2;
-  const unit = UNITS.get(getToken(tokens, index + tokenCount - 1).text);
+  const next = getToken(tokens, index + 1).text;
+  const unit = UNITS.get(next === '+' ? getToken(tokens, index + 2).text : next);
   if (!unit) return null;
+  const tokenCount = next === '+' ? 3 : 2;
   const value = convertValue(getToken(tokens, index), unit);
   // A model number that ran into its size: "6800256 MB".
   if (unit.kind === 'sizeGb' && value > MAX_SIZE_GB) return { kind: 'reference', value, tokenCount };
@@ -109,13 +110,17 @@ function readSmallNumber(tokens: readonly Token[], index: number, value: number)
   return readCount(tokens, index, value) ?? readRange(tokens, index, value);
 }
 
+function isLabelledMemorySize(tokens: readonly Token[], index: number, value: number): boolean {
+  if (value % MEMORY_STEP_MB !== 0) return false;
+  return getToken(tokens, index - 1).text === 'vram' || getToken(tokens, index + 1).text === 'vram';
+}
+
 /** Reads "1080p", the driver version "460.89", and megabytes without their unit: "512M", "6144 VRAM", "8800 GT 512". */
 function readLargeNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const { kind, text, isJoined } = getToken(tokens, index + 1);
   if (!Number.isInteger(value)) return { kind: 'reference', value, tokenCount: 1 };
   if (text === 'p' && SCREEN_HEIGHTS.has(value)) return { kind: 'measure', value, tokenCount: 2 };
-  const isBesideVram = text === 'vram' || getToken(tokens, index - 1).text === 'vram';
-  if (!MEMORY_SIZES_MB.has(value) && !(isBesideVram && value % MEMORY_STEP_MB === 0)) return null;
+  if (!MEMORY_SIZES_MB.has(value) && !isLabelledMemorySize(tokens, index, value)) return null;
   if (text === 'm') return { kind: 'sizeGb', value: value / 1024, tokenCount: 2 };
   return kind === 'word' && isJoined && text !== '+'
     ? null
@@ -138,6 +143,7 @@ function readLabel(tokens: readonly Token[], index: number, text: string): Quant
 
 function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
+  if (getToken(tokens, index + 1).kind !== 'word') return readBareNumber(tokens, index, value);
   return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
 }
 

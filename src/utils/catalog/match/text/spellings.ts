@@ -22,7 +22,7 @@ const SPELLINGS: Record<string, string> = {
   required: 'requires,req.,must,needed,necessary,erforderlich,requis,requerido,wymagane,必須',
   with: 'w /,mit,avec,con,com,met,med,ile,搭載',
   not: 'no,less minimum,too slow,too weak,insufficient,can t,not es,not son,not está,not é,not são,not jest,not są,not се,není,nejsou,desteklenmez,desteklenmiyor,nicht,keine,pas,nie,não,ikke,inte,niet,не,unsupported,incompatible,cannot,isn t,aren t,won t,doesn t,don t,非対応,対象外',
-  except: 'excluding,excludes,without,außer,sauf,excepto,exceto,кроме,крім',
+  except: 'avoid,excluding,excludes,without,außer,sauf,excepto,exceto,кроме,крім',
   optional: 'optionally,optionnel,opcional,preferred,preferably,ideally',
   '*': '×',
   // These negations name a way to play, so they rule out no part: "No RT: GTX 1070".

@@ -19,6 +19,7 @@ const ABBREVIATION = /(?:mind?|req)\./;
 const LETTERS = /[a-z\u00df-\u024f]+|[\u0400-\u04ff]+|[\u3040-\u9fff]+/;
 /** A series with wildcard digits, Latin or Cyrillic: "5xxx", "10xx", "5x00". */
 const WILDCARD_SERIES = /\d\d?(?:[xх]{2,3}|x00)/;
+const DIGITS = /^\d+$/;
 const NON_DIGITS = /\D/g;
 /** "2.4", "2,66", the feature level "11_0" and the driver version "460.89". */
 const DECIMAL = /\d(?:\d?[.,_]\d{1,3}|\d\d\.\d\d)(?!\d)/;
@@ -70,6 +71,10 @@ const getLexemeTokens = memoize((lexeme: string): Token[] => {
 });
 
 /** Returns the tokens of folded text without spaces. Texts reuse few chunks, so their tokens are shared. */
-export const splitChunk = memoize((chunk: string): readonly Token[] =>
-  (` ${chunk}`.match(getLexemePattern()) ?? []).flatMap(getLexemeTokens),
-);
+export const splitChunk = memoize((chunk: string): readonly Token[] => {
+  // Many new chunks are bare model numbers, which need no lexing.
+  if (DIGITS.test(chunk)) return [{ kind: 'number', text: chunk, value: Number(chunk), isJoined: false }];
+  const tokens: Token[] = [];
+  ` ${chunk}`.match(getLexemePattern())?.forEach((lexeme) => tokens.push(...getLexemeTokens(lexeme)));
+  return tokens;
+});

@@ -18,24 +18,27 @@ const getPairTokens = createLazy(() => {
   return pairTokens;
 });
 
+/** Removes the first word of `pairToken` from `tokens` and returns the token to add. A pair can end another: "without ray tracing". */
+function mergePair(tokens: Token[], pairToken: Token): Token {
+  tokens.pop();
+  const outerPairToken = getPairTokens()
+    .get(getToken(tokens, tokens.length - 1).text)
+    ?.get(pairToken.text);
+  return outerPairToken ? mergePair(tokens, outerPairToken) : pairToken;
+}
+
 /** Splits `text` into canonical words, numbers, quantities and separators. */
 export function tokenize(text: string): Token[] {
   const pairTokens = getPairTokens();
   const tokens: Token[] = [];
   let previousText = '';
-  const addToken = (token: Token): void => {
-    let pairToken = pairTokens.get(previousText)?.get(token.text);
+  const addToken = (nextToken: Token): void => {
+    const pairToken = pairTokens.get(previousText)?.get(nextToken.text);
+    const token = pairToken ? mergePair(tokens, pairToken) : nextToken;
     // The dash of "i7 - 7500U" separates no clauses.
     if (previousText === '-' && token.kind === 'number') tokens.pop();
-    let merged = token;
-    // A pair can end another pair: "without ray tracing".
-    while (pairToken) {
-      merged = pairToken;
-      tokens.pop();
-      pairToken = pairTokens.get(getToken(tokens, tokens.length - 1).text)?.get(merged.text);
-    }
-    tokens.push(merged);
-    previousText = merged.text;
+    tokens.push(token);
+    previousText = token.text;
   };
   // The "x" of "Direct X11" would otherwise join the version.
   const chunks = foldText(text).replaceAll('direct x', 'directx').split(' ');

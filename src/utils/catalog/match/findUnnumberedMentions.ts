@@ -1,0 +1,61 @@
+import type { ChipType } from '@/src/data/catalog/types';
+
+import { findPhrase, getPhraseWords } from './findPhrase';
+import { memoizeByType } from './memoize';
+import { getRunWords, readWordRun, type WordRun } from './readWordRun';
+import { resolveWordRun } from './resolveWordRun';
+import { getToken, type Token } from './text/token';
+import type { Mention } from './types';
+
+/** The words that can start a name without a model number. */
+const getStartWords = memoizeByType((type) => new Set([...getRunWords(type), ...getPhraseWords(type)]));
+
+function hasStartWord(type: ChipType, tokens: readonly Token[], start: number, end: number): boolean {
+  for (let index = start; index < end; index += 1) {
+    const { kind, text } = getToken(tokens, index);
+    if (kind === 'word' && getStartWords(type).has(text)) return true;
+  }
+  return false;
+}
+
+function findFamilies(type: ChipType, tokens: readonly Token[], start: number, end: number): Mention[] {
+  const runWords = getRunWords(type);
+  const mentions: Mention[] = [];
+  let previous: WordRun | null = null;
+  for (let index = start; index < end; index += 1) {
+    const { kind, text } = getToken(tokens, index);
+    if (!runWords.has(text) && kind !== 'generation') continue;
+    const run = readWordRun(type, tokens, index, end);
+    if (run.end === index) continue;
+    // "4th gen Core i3, i5 or i7", "5th generation (or later) Core i5".
+    if (previous && (previous.manufacturer ?? run.manufacturer) === run.manufacturer)
+      run.generation ??= previous.generation;
+    const referent = resolveWordRun(run, tokens);
+    if (referent) mentions.push({ referent, start: index, end: run.end });
+    previous = run;
+    index = run.end - 1;
+  }
+  return mentions;
+}
+
+/** Finds the names without a model number between `start` and `end`. */
+export function findUnnumberedMentions(
+  type: ChipType,
+  tokens: readonly Token[],
+  start: number,
+  end: number,
+): Mention[] {
+  // Most ranges hold only separators and quantities.
+  if (!hasStartWord(type, tokens, start, end)) return [];
+  const phraseWords = getPhraseWords(type);
+  const mentions: Mention[] = [];
+  let gapStart = start;
+  for (let index = start; index < end; index += 1) {
+    const phrase = phraseWords.has(getToken(tokens, index).text) && findPhrase(type, tokens, index, end);
+    if (!phrase) continue;
+    mentions.push(...findFamilies(type, tokens, gapStart, phrase.start), phrase);
+    gapStart = phrase.end;
+    index = phrase.end - 1;
+  }
+  return mentions.concat(findFamilies(type, tokens, gapStart, end));
+}
