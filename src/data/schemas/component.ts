@@ -50,19 +50,18 @@ export const componentInputSchema = z
     name: z.string().trim().min(1).max(LIMITS.componentNameLength),
     manufacturer: z.string().trim().max(LIMITS.manufacturerLength).nullable(),
     quantity: z.int().min(1).max(LIMITS.quantity),
-    capacityGb: z.number().positive().nullable(),
+    capacityGb: z.number().positive().max(LIMITS.storageGb).nullable(),
     watts: z.int().min(LIMITS.minWatts).max(LIMITS.maxWatts).nullable(),
     sizeInch: z.number().positive().max(LIMITS.sizeInch).nullable(),
     refreshHz: z.int().positive().max(LIMITS.refreshHz).nullable(),
     notes: z.string().trim().max(LIMITS.componentNotesLength),
   })
   .superRefine(({ type, capacityGb }, context) => {
-    const maximum = type === 'ram' ? LIMITS.ramModuleGb : LIMITS.storageGb;
-    if (capacityGb !== null && capacityGb > maximum) {
+    if (type === 'ram' && capacityGb !== null && capacityGb > LIMITS.ramModuleGb) {
       context.addIssue({
         code: 'too_big',
         origin: 'number',
-        maximum,
+        maximum: LIMITS.ramModuleGb,
         path: ['capacityGb'],
       });
     }
