@@ -26,5 +26,8 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
     { name: 'benchmark', testDir: 'tests/benchmarks', timeout: 600_000 },
   ],
-  webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, port },
+  webServer: {
+    command: `sirv dev/dist --single --quiet --maxage 3600 --host 127.0.0.1 --port ${port}`,
+    port,
+  },
 });

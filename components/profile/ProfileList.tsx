@@ -34,7 +34,8 @@ export const ProfileList = memo(function ProfileList({
     <FlatList
       data={profiles}
       keyExtractor={({ id }) => id}
-      initialNumToRender={8}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

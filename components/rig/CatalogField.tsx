@@ -5,7 +5,7 @@ import { SuggestionField } from '@/components/ui/form/SuggestionField';
 import type { TextFieldProps } from '@/components/ui/form/TextField';
 import type { CatalogEntry } from '@/src/data/catalog/types';
 import type { ComponentType } from '@/src/data/schemas/component';
-import { searchCatalog } from '@/src/utils/catalog/search/searchCatalog';
+import { getCatalogIndex, searchCatalog } from '@/src/utils/catalog/search/searchCatalog';
 import { formatCatalogDetail } from '@/src/utils/format/formatComponent';
 
 interface CatalogFieldProps extends TextFieldProps {
@@ -30,6 +30,7 @@ export function CatalogField({
           detail: formatCatalogDetail(entry, t),
         }))
       }
+      onFocus={() => getCatalogIndex(type)}
       onPick={({ entry }) => onPick(entry)}
       {...fieldProps}
     />

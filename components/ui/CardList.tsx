@@ -1,16 +1,18 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { Children, isValidElement, type ReactNode, useDeferredValue } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { Card, Divider } from './Card';
 
-const FIRST_PAINT_ROW_COUNT = 10;
-
-/** A card of rows with dividers. Rows below the first screenful render after the first paint. */
-export function CardList({ children }: PropsWithChildren): ReactNode {
+/** A card of rows with dividers. Those beyond `initialRowCount`, a screenful, render after the first paint. */
+export function CardList({
+  initialRowCount = 8,
+  children,
+  style,
+}: ViewProps & { initialRowCount?: number }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
-  const visibleRowCount = useDeferredValue(Infinity, FIRST_PAINT_ROW_COUNT);
+  const visibleRowCount = useDeferredValue(Infinity, initialRowCount);
   return (
-    <Card>
+    <Card style={style}>
       {rows.slice(0, visibleRowCount).map((row, index) => (
         <View key={row.key}>
           {index > 0 && <Divider />}

@@ -1,12 +1,23 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/src/data/themes';
 
+const ALIGN_STYLES = StyleSheet.create({
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  'flex-start': { alignItems: 'flex-start' },
+});
+
+const JUSTIFY_STYLES = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof ALIGN_STYLES;
+  justify?: keyof typeof JUSTIFY_STYLES;
   /** Takes the space that its siblings leave. */
   fill?: boolean;
 }
@@ -15,8 +26,10 @@ export function Column({ gap, align, justify, fill, style, ...props }: StackProp
   return (
     <View
       style={[
-        { gap: gap && spacing[gap], alignItems: align, justifyContent: justify },
-        fill && { flex: 1 },
+        gap && { gap: spacing[gap] },
+        align && ALIGN_STYLES[align],
+        justify && JUSTIFY_STYLES[justify],
+        fill && styles.fill,
         style,
       ]}
       {...props}
@@ -25,13 +38,7 @@ export function Column({ gap, align, justify, fill, style, ...props }: StackProp
 }
 
 export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
-  return (
-    <Column
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-      {...props}
-    />
-  );
+  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 /** Equal columns that stack when one would be narrower than `minColumnWidth` at the user's font scale. */
@@ -47,3 +54,9 @@ export function Grid({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

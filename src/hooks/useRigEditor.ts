@@ -32,14 +32,14 @@ export function useRigEditor(savedRig: Rig | undefined): RigEditor {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const save = useSave();
-  const { draft: liveDraft, changeDraft } = useRigDraft(savedRig);
+  const live = useRigDraft(savedRig);
   // Saving removes the live draft; the submitted one stays on screen while the editor closes.
-  const [submittedDraft, setSubmittedDraft] = useState<RigDraft | null>(null);
+  const [submitted, setSubmitted] = useState<typeof live | null>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isConfirmingRevert, setIsConfirmingRevert] = useState(false);
-  const draft = submittedDraft ?? liveDraft;
+  const { draft, changeDraft } = submitted ?? live;
   const guard = useDiscardGuard(
-    liveDraft.isPickingPhoto || hasUnsavedChanges(liveDraft, savedRig),
+    live.draft.isPickingPhoto || hasUnsavedChanges(live.draft, savedRig),
     discardChanges,
   );
   const nameResult = rigSchema.shape.name.safeParse(draft.name, {
@@ -54,17 +54,17 @@ export function useRigEditor(savedRig: Rig | undefined): RigEditor {
   async function submit(onInvalidName: () => void): Promise<void> {
     setShowsErrors(true);
     if (!nameResult.success) return onInvalidName();
-    setSubmittedDraft(draft);
+    setSubmitted(live);
     const isSaved = !hasUnsavedChanges(draft, savedRig) || (await save(saveRig(draft)));
     if (isSaved) guard.exitScreen(savedRig ? undefined : `/rigs/${draft.rigId}`);
-    else setSubmittedDraft(null);
+    else setSubmitted(null);
   }
 
   return {
     draft,
     changeDraft,
     isRestored: useAppSelector(selectRestoredDraftKeys).includes(getDraftKey(draft)),
-    isOutdated: !submittedDraft && savedRig !== undefined && savedRig.updatedAt !== draft.baseUpdatedAt,
+    isOutdated: !submitted && savedRig !== undefined && savedRig.updatedAt !== draft.baseUpdatedAt,
     nameError: showsErrors ? nameResult.error?.issues[0]?.message : undefined,
     discardPrompt: isConfirmingRevert
       ? { onConfirm: discardChanges, onClose: () => setIsConfirmingRevert(false) }

@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { CardList } from '@/components/ui/CardList';
 import { Hint } from '@/components/ui/Hint';
@@ -14,6 +15,8 @@ import { joinDetails } from '@/src/utils/format/formatValues';
 import { getFullName } from '@/src/utils/rig/identifyComponent';
 
 import { COMPONENT_ICONS } from '../componentIcons';
+
+const VISIBLE_ROW_COUNT = 5;
 
 function ComponentRow({ component }: { component: Component }): ReactNode {
   const { t } = useTranslation();
@@ -35,6 +38,11 @@ function ComponentRow({ component }: { component: Component }): ReactNode {
   );
 }
 
+/** A save recreates every component object, so rows are compared by value. */
+const MemoizedComponentRow = memo(ComponentRow, (previous, next) =>
+  shallowEqual(previous.component, next.component),
+);
+
 export const ComponentSections = memo(function ComponentSections({
   components,
 }: {
@@ -46,13 +54,13 @@ export const ComponentSections = memo(function ComponentSections({
   );
   return (
     <>
-      {sections.map((section) => (
+      {sections.map((section, index) => (
         <Section key={section} title={t(`section.${section}`)}>
-          <CardList>
+          <CardList initialRowCount={index === 0 ? VISIBLE_ROW_COUNT : 0}>
             {components
               .filter((component) => component.section === section)
               .map((component) => (
-                <ComponentRow key={component.id} component={component} />
+                <MemoizedComponentRow key={component.id} component={component} />
               ))}
           </CardList>
         </Section>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +14,7 @@ import { selectProfiles } from '@/context/store/documentSlice';
 import { useAppSelector } from '@/context/store/hooks';
 import type { Rig } from '@/src/data/schemas/rig';
 import { radius } from '@/src/data/themes';
-import { useComparisons } from '@/src/hooks/useComparison';
+import { useBackgroundComparisons } from '@/src/hooks/useComparison';
 import { usePhotoUri } from '@/src/hooks/usePhotoUri';
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 import { joinDetails } from '@/src/utils/format/formatValues';
@@ -28,12 +28,10 @@ const CARD_SPEC_TYPES = ['cpu', 'gpu', 'ram'] as const;
 
 function RigStatistics({ rig }: { rig: Rig }): ReactNode {
   const { t } = useTranslation();
-  // Verdicts for hundreds of profiles wait until the card is on screen.
-  const profiles = useDeferredValue(useAppSelector(selectProfiles), []);
-  const comparisons = useComparisons(rig, profiles);
+  const comparisons = useBackgroundComparisons(rig, useAppSelector(selectProfiles));
   const games =
-    profiles.length > 0 &&
-    t('home.runsGames', { met: countGames(comparisons, 'met'), count: profiles.length });
+    comparisons.length > 0 &&
+    t('home.runsGames', { met: countGames(comparisons, 'met'), count: comparisons.length });
   return (
     <Text variant="caption" color="textMuted" style={styles.statistics}>
       {joinDetails([t('format.components', { count: rig.components.length }), games])}

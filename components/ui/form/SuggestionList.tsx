@@ -1,13 +1,15 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { CONTROL_HEIGHT, radius, spacing } from '@/src/data/themes';
 import { splitHighlights } from '@/src/utils/catalog/search/splitHighlights';
 
-import { Card, Divider } from '../Card';
+import { CardList } from '../CardList';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const ROW_COUNT_ABOVE_KEYBOARD = 3;
 
 export interface Suggestion {
   name: string;
@@ -43,24 +45,25 @@ export function SuggestionList<Item extends Suggestion>({
 }: SuggestionListProps<Item>): ReactNode {
   const { colors } = useTheme();
   return (
-    <Card style={{ borderRadius: radius.control, backgroundColor: colors.background }}>
+    <CardList
+      initialRowCount={ROW_COUNT_ABOVE_KEYBOARD}
+      style={{ borderRadius: radius.control, backgroundColor: colors.background }}
+    >
       {suggestions.map((suggestion, index) => (
         // Index keys let a keystroke update the rows instead of remounting them.
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <Touchable
-            aria-label={[suggestion.name, suggestion.detail].filter(Boolean).join(', ')}
-            onPress={() => onPick(suggestion)}
-            style={styles.row}
-          >
-            <HighlightedName name={suggestion.name} query={query} />
-            <Text variant="caption" color="textMuted" align="right" style={styles.detail}>
-              {suggestion.detail}
-            </Text>
-          </Touchable>
-        </Fragment>
+        <Touchable
+          key={index}
+          aria-label={[suggestion.name, suggestion.detail].filter(Boolean).join(', ')}
+          onPress={() => onPick(suggestion)}
+          style={styles.row}
+        >
+          <HighlightedName name={suggestion.name} query={query} />
+          <Text variant="caption" color="textMuted" align="right" style={styles.detail}>
+            {suggestion.detail}
+          </Text>
+        </Touchable>
       ))}
-    </Card>
+    </CardList>
   );
 }
 

@@ -8,7 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { CONTROL_HEIGHT, spacing, typography } from '@/src/data/themes';
 
 import { IconButton } from '../IconButton';
-import { BASE_TEXT_STYLE, Text } from '../Text';
+import { FONT_VARIANT, Text } from '../Text';
 import { Field, FieldBox } from './Field';
 import { useFieldGroup } from './FieldGroup';
 
@@ -31,6 +31,7 @@ export function TextField({
   unit,
   isClearable,
   fieldId,
+  onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +53,10 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
-          onFocus={() => setActiveFieldId(id)}
+          onFocus={(event) => {
+            setActiveFieldId(id);
+            onFocus?.(event);
+          }}
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />
@@ -76,7 +80,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
-    ...BASE_TEXT_STYLE,
+    minWidth: 0,
     flex: 1,
     minHeight: CONTROL_HEIGHT - 2,
     // A long paste scrolls inside the field instead of pushing the form off screen.
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
+    fontVariant: FONT_VARIANT,
   },
   unit: { flexShrink: 0, paddingRight: 14 },
 });

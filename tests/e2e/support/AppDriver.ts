@@ -45,9 +45,13 @@ export class AppDriver {
     return this.getButton(name).click();
   }
 
-  /** Taps the first button whose label contains `text`, such as a card, row or suggestion. */
+  /** Returns the first button whose label contains `text`, such as a card, row or suggestion. */
+  getRow(text) {
+    return this.page.getByRole('button', { name: text }).first();
+  }
+
   tapRow(text) {
-    return this.page.getByRole('button', { name: text }).first().click();
+    return this.getRow(text).click();
   }
 
   tapTab(name) {

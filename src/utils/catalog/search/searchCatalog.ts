@@ -27,9 +27,14 @@ function createCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> {
   return createSearchIndex(sortedEntries, getSearchText);
 }
 
+/** Builds the index of `type` on the first call. A form calls it early, so no keystroke waits for it. */
+export function getCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> {
+  return (indexesByType[type] ??= createCatalogIndex(type));
+}
+
 /** Returns the autosuggest entries of `type` for `query`, best first. */
 export function searchCatalog(type: ComponentType, query: string): CatalogEntry[] {
   // A word can change a chip's score ("4060 mobile"), so such text is left to the matcher.
   const allowsExtraTerm = type !== 'cpu' && type !== 'gpu';
-  return getSuggestions(() => (indexesByType[type] ??= createCatalogIndex(type)), query, { allowsExtraTerm });
+  return getSuggestions(() => getCatalogIndex(type), query, { allowsExtraTerm });
 }
