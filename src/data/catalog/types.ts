@@ -1,8 +1,13 @@
 import type { ComponentType } from '../schemas/component';
+import type architectureFactors from './cpus/architectureFactors.json';
 
 /** The component types that have a performance score. */
 export type ChipType = 'cpu' | 'gpu';
 export type ProductType = Exclude<ComponentType, ChipType>;
+
+export function isChipType(type: ComponentType): type is ChipType {
+  return type === 'cpu' || type === 'gpu';
+}
 
 interface BaseEntry {
   /** Official model name without the manufacturer: "GeForce RTX 3070", "Core i5-8400". */
@@ -21,6 +26,7 @@ interface BaseChipEntry extends BaseEntry {
 export interface CpuEntry extends BaseChipEntry {
   type: 'cpu';
   segment: 'desktop' | 'laptop' | 'handheld' | 'workstation';
+  architecture: keyof typeof architectureFactors;
   coreCount: number;
   threadCount: number;
   /** The base clock for a part without boost. */

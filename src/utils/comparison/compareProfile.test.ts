@@ -18,6 +18,23 @@ describe('compareProfile', () => {
     expect(compareProfile(rig, createProfile(fields)).verdict).toBe(expected);
   });
 
+  it('does not read the recommended tier for the verdict of a missed minimum', () => {
+    const getRecommendedGpu = jest.fn();
+    const profile = Object.defineProperty(createProfile({ minRamGb: 32 }), 'recommendedGpu', {
+      get: getRecommendedGpu,
+    });
+
+    compareProfile(rig, profile);
+
+    expect(getRecommendedGpu).not.toHaveBeenCalled();
+  });
+
+  it('compares the recommended tier on access after a missed minimum', () => {
+    const { recommended } = compareProfile(rig, createProfile({ minRamGb: 32, recommendedRamGb: 64 }));
+
+    expect(recommended.rows).toMatchObject([{ requiredGb: 64, status: 'not_met' }]);
+  });
+
   it('has no recommended comparison when that tier is blank', () => {
     expect(compareProfile(rig, createProfile({ minRamGb: 8 })).recommended).toBeNull();
   });

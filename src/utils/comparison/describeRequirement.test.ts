@@ -7,27 +7,27 @@ describe('names', () => {
   it.each([
     ['gpu', 'GTX 1060 or RX 580 8GB', ['GeForce GTX 1060', 'Radeon RX 580 8GB']],
     ['gpu', 'GTX 1060 / RX 590, 6 GB VRAM', ['GeForce GTX 1060 6GB', 'Radeon RX 590']],
-    ['gpu', 'GTX 700/RX 500 series', ['GeForce GTX 700', 'Radeon RX 500']],
-    ['gpu', 'RTX 30 series or Radeon HD 77xx', ['GeForce RTX 3000', 'Radeon HD 7700']],
-    ['gpu', 'GeForce 400 series', ['GeForce 400']],
-    ['gpu', 'GeForce 8800', ['GeForce 8800']],
+    ['gpu', 'GTX 700/RX 500 series', ['GeForce GTX 7xx', 'Radeon RX 5xx']],
+    ['gpu', 'RTX 30 series or Radeon HD 77xx', ['GeForce RTX 30xx', 'Radeon HD 77xx']],
+    ['gpu', 'GeForce 400 series', ['GeForce 4xx']],
+    ['gpu', 'GeForce 8800', ['GeForce 88xx']],
     ['gpu', 'Intel HD Graphics or better', ['HD Graphics']],
     ['cpu', 'Intel i5 / AMD Phenom II X4', ['Core i5', 'Phenom II X4']],
-    ['cpu', 'Core i5/i7 8th gen', ['Core i5-8000', 'Core i7-8000']],
-    ['cpu', 'Haswell i5 or Zen 2', ['Core i5-4000', 'Ryzen 3 3000']],
+    ['cpu', 'Core i5/i7 8th gen', ['Core i5-8xxx', 'Core i7-8xxx']],
+    ['cpu', 'Haswell i5 or Zen 2', ['Core i5-4xxx', 'Ryzen 3 3xxx']],
     ['cpu', 'Core i5 (i5-4460 or better)', ['Core i5-4460']],
     ['gpu', 'RTX 3070 (RTX card required)', ['GeForce RTX 3070']],
     ['cpu', 'Core i7-8700 or AMD Ryzen equivalent', ['Core i7-8700']],
     ['gpu', 'GTX 970 or equivalent Radeon graphics', ['GeForce GTX 970']],
     ['cpu', 'Core i7-8700 or Ryzen 7 equivalent', ['Core i7-8700', 'Ryzen 7']],
-    ['cpu', 'Core i5-4xxx', ['Core i5-4000']],
+    ['cpu', 'Core i5-4xxx', ['Core i5-4xxx']],
     ['cpu', 'Pentium III 800', ['Pentium III']],
     ['cpu', 'Ryzen AI / Snapdragon X Elite / Xeon E5', ['Ryzen AI', 'Snapdragon X Elite', 'Xeon E5']],
     ['cpu', 'Core i7-9700K (Pentium and Celeron are not supported)', ['Core i7-9700K']],
-    ['cpu', '6th generation (or later) Intel Core i5', ['Core i5-6000']],
+    ['cpu', '6th generation (or later) Intel Core i5', ['Core i5-6xxx']],
     ['gpu', 'GTX 970, avoid the GT 1030', ['GeForce GTX 970']],
     ['gpu', 'NVIDIA Pascal or AMD RDNA 2', ['Pascal', 'RDNA 2']],
-    ['gpu', 'RTX 20 series (Turing)', ['GeForce RTX 2000']],
+    ['gpu', 'RTX 20 series (Turing)', ['GeForce RTX 20xx']],
     ['gpu', 'GTX 970 or Radeon graphics', ['GeForce GTX 970']],
     ['gpu', 'GeForce GTX/RTX 2070', ['GeForce RTX 2070']],
   ])('reads the %s line "%s"', (type, text, expected) => {
@@ -35,9 +35,9 @@ describe('names', () => {
   });
 
   it.each([
-    ['GTX 650 / Radeon 7700', 'Radeon HD 7700'],
+    ['GTX 650 / Radeon 7700', 'Radeon HD 77xx'],
     ['RTX 2080 / Radeon 6800', 'Radeon RX 6800'],
-    ['RTX 3070 or AMD 6000 series', 'Radeon RX 6000'],
+    ['RTX 3070 or AMD 6000 series', 'Radeon RX 6xxx'],
     ['GTX 1070 / 6600', 'Radeon RX 6600'],
     ['GeForce2 MX 400 or Radeon 7000', 'Radeon 7000'],
   ])('reads the reused number of "%s" in the era of the other part', (text, expected) => {
@@ -56,7 +56,16 @@ describe('names', () => {
     '10-го покоління',
     '10:e generationen',
   ])('reads the generation in "Core i5 %s"', (generation) => {
-    expect(describeRequirement('cpu', `Core i5 ${generation}`).names).toEqual(['Core i5-10000']);
+    expect(describeRequirement('cpu', `Core i5 ${generation}`).names).toEqual(['Core i5-10xxx']);
+  });
+
+  it.each([
+    ['Core 2 Duo 3.0 GHz', true],
+    ['Core i5-8400 or Ryzen 5', true],
+    ['Core i5-8400', false],
+    ['Quad core', false],
+  ])('sets hasFamily for "%s" to %s', (text, expected) => {
+    expect(describeRequirement('cpu', text).hasFamily).toBe(expected);
   });
 
   it('flags a model that is not in the catalog', () => {

@@ -16,6 +16,8 @@ export interface RequirementDescription {
   /** What the whole line asks of a part. */
   facts: RequirementFact[];
   acceptsAnyPart: boolean;
+  /** One of `names` is a family or series, which omits the clock or core count stated beside it. */
+  hasFamily: boolean;
   hasUnrecognizedModel: boolean;
 }
 
@@ -28,11 +30,15 @@ function describeFact(fact: Fact): RequirementFact {
 
 /** Returns what a comparison reads in the CPU or GPU line `text`. */
 export function describeRequirement(type: ChipType, text: string): RequirementDescription {
-  const { names, facts, acceptsAnyPart, unrecognizedManufacturers } = parseChipRequirement(type, text);
+  const { alternatives, names, facts, acceptsAnyPart, unrecognizedManufacturers } = parseChipRequirement(
+    type,
+    text,
+  );
   return {
     names: [...names],
     facts: facts.map(describeFact),
     acceptsAnyPart,
+    hasFamily: alternatives.some(({ isFamily }) => isFamily),
     hasUnrecognizedModel: unrecognizedManufacturers.length > 0,
   };
 }

@@ -1,6 +1,7 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import type { Component } from '@/src/data/schemas/component';
-import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
+import { getChipName } from '@/src/utils/catalog/match/identifyChip';
+import { listPossibleModels } from '@/src/utils/catalog/match/listPossibleModels';
 import { getFullName, identifyComponent } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb } from '@/src/utils/rig/totals';
 
@@ -28,14 +29,6 @@ interface RigSummary {
   storage: RigCapacity;
 }
 
-/** A name that drivers report for GPUs of very different speed → the common ones among them. */
-const SHARED_DRIVER_NAMES = new Map([
-  ['Radeon Graphics', 'Radeon 610M, Radeon Vega 8, Radeon 680M, Radeon 780M'],
-  ['Graphics', 'UHD Graphics 730, Iris Xe Graphics, Arc 130T'],
-  ['UHD Graphics', 'UHD Graphics 605, UHD Graphics 620, UHD Graphics 770'],
-  ['HD Graphics', 'HD Graphics 2000, HD Graphics 4400, HD Graphics 630'],
-]);
-
 /** Stored components are immutable, so a rig is summarized once for all profiles. */
 const summaries = new WeakMap<readonly Component[], RigSummary>();
 
@@ -49,10 +42,9 @@ function summarizeChip(components: readonly Component[], type: ChipType): RigChi
   }
   const entry = variants[0];
   if (!entry) return { name: unrecognizedName ?? '', variants, unrecognizedName };
-  const possibleModels = SHARED_DRIVER_NAMES.get(entry.name);
-  return possibleModels
-    ? { name: getFullName(entry), variants: identifyChip(type, possibleModels), unrecognizedName }
-    : { name: getChipName(variants), variants, unrecognizedName };
+  const possibleModels = listPossibleModels(variants);
+  const name = possibleModels.includes(entry) ? getChipName(variants) : getFullName(entry);
+  return { name, variants: possibleModels, unrecognizedName };
 }
 
 function summarizeCapacity(components: readonly Component[], type: 'ram' | 'storage'): RigCapacity {

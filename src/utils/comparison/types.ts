@@ -14,7 +14,7 @@ export type NumericReasonCode =
   | 'fewer_threads_than_family'
   | 'less_vram_than_alternatives';
 
-export type PlainReasonCode =
+type PlainReasonCode =
   | 'lower_score'
   | 'no_ray_tracing'
   | 'no_vulkan'
@@ -71,7 +71,7 @@ export type ProfileVerdict = 'recommended' | ComparisonStatus;
 
 export interface ProfileComparison {
   minimum: Comparison;
-  /** `null` when the profile states no recommended requirement. */
+  /** `null` when the profile states no recommended requirement. Computed on first access. */
   recommended: Comparison | null;
   verdict: ProfileVerdict;
 }

@@ -11,7 +11,7 @@ export interface UpgradeAdvice {
 /** Ties go to the earlier key. */
 const KEYS: readonly ComparisonKey[] = ['gpu', 'cpu', 'ram', 'storage'];
 
-function countGames(comparisons: readonly ProfileComparison[], key: ComparisonKey): UpgradeAdvice {
+function createAdvice(comparisons: readonly ProfileComparison[], key: ComparisonKey): UpgradeAdvice {
   const blocked = comparisons.filter(({ minimum }) =>
     minimum.rows.some((row) => row.key === key && row.status === 'not_met'),
   );
@@ -21,12 +21,12 @@ function countGames(comparisons: readonly ProfileComparison[], key: ComparisonKe
   return { key, blockedCount: blocked.length, unlockedCount: unlocked.length };
 }
 
-/** Returns the part whose upgrade unlocks the most games, or `null` when no minimum row is `not_met`. */
+/** Returns the part with the highest `blockedCount`, then `unlockedCount`, or `null` when no minimum row is `not_met`. */
 export function getUpgradeAdvice(comparisons: readonly ProfileComparison[]): UpgradeAdvice | null {
-  const [advice] = KEYS.map((key) => countGames(comparisons, key))
+  const [advice] = KEYS.map((key) => createAdvice(comparisons, key))
     .filter(({ blockedCount }) => blockedCount > 0)
     .sort(
-      (left, right) => right.unlockedCount - left.unlockedCount || right.blockedCount - left.blockedCount,
+      (left, right) => right.blockedCount - left.blockedCount || right.unlockedCount - left.unlockedCount,
     );
   return advice ?? null;
 }

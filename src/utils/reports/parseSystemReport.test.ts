@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
+import { REPORTS } from '@/dev/samples/systemReports';
 import { COMPONENT_TYPES, componentInputSchema } from '@/src/data/schemas/component';
 import { LIMITS } from '@/src/data/schemas/limits';
+import { parseComponents, parseNames } from '@/tests/support/reportQueries';
 
 import { parseSystemReport } from './parseSystemReport';
-import { REPORTS } from './testFixtures';
-import { parseComponents, parseNames } from './testHelpers';
 
 describe.each(Object.entries(REPORTS))('a %s report', (format, text) => {
   it('is detected', () => {

@@ -1,8 +1,9 @@
 import { getGameFacts } from '@/src/data/catalog/games/getGameFacts';
-import type { GameFacts, GameTierFacts } from '@/src/data/catalog/games/types';
+import type { GameTierFacts } from '@/src/data/catalog/games/types';
 import type { RequirementTier } from '@/src/data/schemas/profile';
+import { createLazy } from '@/src/utils/cache/memoize';
 import { getSuggestions } from '@/src/utils/catalog/search/getSuggestions';
-import { createSearchIndex, type SearchIndex } from '@/src/utils/catalog/search/searchIndex';
+import { createSearchIndex } from '@/src/utils/catalog/search/searchIndex';
 
 import { FACT_SEPARATOR, formatGraphicsFacts } from './formatGraphicsFacts';
 
@@ -16,14 +17,9 @@ export interface KnownGame {
   requiresSsd: boolean;
 }
 
-let searchIndex: SearchIndex<GameFacts> | undefined;
-
-function getSearchIndex(): SearchIndex<GameFacts> {
-  searchIndex ??= createSearchIndex(getGameFacts(), ({ title, aliases = [] }) =>
-    [title, ...aliases].join('\n'),
-  );
-  return searchIndex;
-}
+const getSearchIndex = createLazy(() =>
+  createSearchIndex(getGameFacts(), ({ title, aliases = [] }) => [title, ...aliases].join('\n')),
+);
 
 function formatChipText(alternatives: readonly string[] = [], facts: readonly string[]): string | null {
   return [alternatives.join(' / '), ...facts].filter(Boolean).join(FACT_SEPARATOR) || null;

@@ -22,6 +22,7 @@ describe('getCpuEntries', () => {
     expect(getEntry('Core i5-8400')).toEqual({
       type: 'cpu',
       name: 'Core i5-8400',
+      architecture: 'Skylake',
       manufacturer: 'Intel',
       aliases: [],
       segment: 'desktop',

@@ -12,6 +12,7 @@ function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
     manufacturer: group.manufacturer,
     aliases: model.aliases ?? [],
     segment: group.segment,
+    architecture: group.architecture,
     releaseYear: group.releaseYear,
     coreCount: model.coreCount,
     threadCount: model.threadCount,

@@ -1,7 +1,4 @@
 import type { CpuEntry } from '../types';
-import type architectureFactors from './architectureFactors.json';
-
-export type CpuArchitecture = keyof typeof architectureFactors;
 
 /** One line of a data file. */
 export interface CpuModel extends Pick<CpuEntry, 'name' | 'coreCount' | 'threadCount' | 'boostGhz'> {
@@ -14,7 +11,9 @@ export interface CpuModel extends Pick<CpuEntry, 'name' | 'coreCount' | 'threadC
 }
 
 /** Models that share a manufacturer, architecture, segment and release year. */
-export interface CpuGroup extends Pick<CpuEntry, 'manufacturer' | 'segment' | 'releaseYear'> {
-  architecture: CpuArchitecture;
+export interface CpuGroup extends Pick<
+  CpuEntry,
+  'manufacturer' | 'architecture' | 'segment' | 'releaseYear'
+> {
   models: CpuModel[];
 }

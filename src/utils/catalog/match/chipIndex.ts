@@ -1,8 +1,8 @@
 import { getCpuEntries } from '@/src/data/catalog/cpus/getCpuEntries';
 import { getGpuEntries } from '@/src/data/catalog/gpus/getGpuEntries';
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { memoize, memoizeByType } from '@/src/utils/cache/memoize';
 
-import { memoize, memoizeByType } from './memoize';
 import { MARKED_LINE_WORDS } from './nameWords';
 import { type ModelName, readModelName } from './readModelName';
 import { isModelNumber } from './text/token';
@@ -30,7 +30,8 @@ interface EntryLabel {
 
 /** The first model number of a name: "8800" in "GeForce 8800 GT 512MB", "78-100" in "Snapdragon X1E-78-100". */
 const MODEL_NUMBER = /\d\d(?:\d+|-100)/;
-const PLACEHOLDER_NUMBER = '99999';
+/** Its first digit is no tier, so the tokenizer keeps it whole after a letter. */
+const PLACEHOLDER_NUMBER = '88888';
 /** The key of names without a model number: "Radeon VII". */
 export const NO_NUMBER = 0;
 
@@ -62,7 +63,7 @@ export const getLabelsByNumber = memoizeByType((type): ReadonlyMap<number, reado
   return labelsByNumber;
 });
 
-/** Names that differ only in their number share one reading: "Core i5-99999K". */
+/** Names that differ only in their number share one reading: "Core i5-88888K". */
 const getPatternReader = memoizeByType((type) =>
   memoize((pattern: string): CatalogName => {
     const tokens = tokenize(pattern);

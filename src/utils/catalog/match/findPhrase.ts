@@ -1,7 +1,7 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { memoizeByType } from '@/src/utils/cache/memoize';
 
 import { getLabelsByNumber, NO_NUMBER } from './chipIndex';
-import { memoizeByType } from './memoize';
 import { getNameWords } from './nameWords';
 import { readPrefix } from './readModelName';
 import { getToken, type Token } from './text/token';

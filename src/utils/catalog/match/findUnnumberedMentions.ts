@@ -1,7 +1,7 @@
 import type { ChipType } from '@/src/data/catalog/types';
+import { memoizeByType } from '@/src/utils/cache/memoize';
 
 import { findPhrase, getPhraseWords } from './findPhrase';
-import { memoizeByType } from './memoize';
 import { getRunWords, readWordRun, type WordRun } from './readWordRun';
 import { resolveWordRun } from './resolveWordRun';
 import { getToken, type Token } from './text/token';

@@ -1,6 +1,7 @@
 import { getChipEntries } from './chipIndex';
 import { getChipName, identifyChip } from './identifyChip';
 import { matchCatalogEntries } from './matchCatalogEntries';
+import { getModelName, sortWeakestFirst } from './variants';
 
 const identifyNames = (type, text) => identifyChip(type, text).map(({ name }) => name);
 
@@ -86,10 +87,16 @@ describe('getChipName', () => {
   });
 });
 
+function getWeakestVariant(entry) {
+  const variants = getChipEntries(entry.type).filter((other) => getModelName(other) === entry.name);
+  return sortWeakestFirst(variants)[0] ?? entry;
+}
+
 describe.each([
-  ['identifyChip', identifyChip],
-  ['matchCatalogEntries', matchCatalogEntries],
-])('%s over the whole catalog', (_name, findEntries) => {
+  ['identifyChip', identifyChip, (entry) => entry],
+  // A name without a size gives the weakest variant of its model.
+  ['matchCatalogEntries', matchCatalogEntries, getWeakestVariant],
+])('%s over the whole catalog', (_name, findEntries, getExpectedEntry) => {
   it.each(['cpu', 'gpu'])('resolves every %s name and alias to its own entry', (type) => {
     const labels = getChipEntries(type).flatMap((entry) =>
       [entry.name, ...entry.aliases].map((label) => ({ entry, text: `${entry.manufacturer} ${label}` })),
@@ -97,7 +104,7 @@ describe.each([
 
     const mismatches = labels.filter(({ entry, text }) => {
       const entries = findEntries(type, text);
-      return entries.length !== 1 || entries[0] !== entry;
+      return entries.length !== 1 || entries[0] !== getExpectedEntry(entry);
     });
 
     expect(labels.length).toBeGreaterThan(650);

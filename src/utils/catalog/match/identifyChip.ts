@@ -1,14 +1,11 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { memoize, memoizeByType } from '@/src/utils/cache/memoize';
 
 import { findMentions } from './findMentions';
-import { memoize, memoizeByType } from './memoize';
 import { includesWord, type Token } from './text/token';
 import { tokenize } from './text/tokenize';
 import type { Referent } from './types';
-import { getModelName, hasSize, selectVariants, sortWeakestFirst } from './variants';
-
-/** Board partners fitted older cards with other sizes up to this. A larger one beside a name is system RAM. */
-const MAX_PARTNER_SIZE_GB = 4;
+import { getModelName, hasSize, isPartnerSize, selectVariants, sortWeakestFirst } from './variants';
 
 /** Returns the laptop GPU that has the number of the desktop card `model`, or `model` when there is none. */
 function findLaptopVersion(model: Referent): Referent {
@@ -16,12 +13,6 @@ function findLaptopVersion(model: Referent): Referent {
   if (entry?.type !== 'gpu' || entry.segment !== 'desktop') return model;
   const laptop = findMentions('gpu', tokenize(`${model.name} laptop`))[0]?.referent;
   return laptop?.kind === 'model' ? laptop : model;
-}
-
-/** Returns a copy of an older card with a size that the catalog lacks ("GTX 650 2GB"), or `null` for any other part. */
-function createPartnerCard(entry: ChipEntry | undefined, sizeGb: number): ChipEntry | null {
-  if (entry?.type !== 'gpu' || entry.vramGb === null) return null;
-  return Math.max(sizeGb, entry.vramGb) <= MAX_PARTNER_SIZE_GB ? { ...entry, vramGb: sizeGb } : null;
 }
 
 /** A stated size selects its variant. Without one, the entry of exactly that name is the standard card. */
@@ -33,20 +24,20 @@ function selectRigVariants(model: Referent, sizesGb: readonly number[]): readonl
   const variants = standard ? [standard] : entries;
   const sizeGb = sizesGb[0];
   if (!sizeGb) return variants;
-  const partnerCard = createPartnerCard(variants[0], sizeGb);
-  if (partnerCard) return [partnerCard];
+  const [card] = variants;
+  if (card?.type === 'gpu' && isPartnerSize(card, sizeGb)) return [{ ...card, vramGb: sizeGb }];
   // "RTX 4070 8GB" is the laptop GPU, unless the size is system RAM.
   return variants.concat(findLaptopVersion(model).entries.filter((entry) => hasSize(entry, sizeGb)));
 }
 
 /** A family identifies no part, unless a driver ("UHD Graphics") or a shop ("Snapdragon X Elite") names parts so. */
 function listFamilyVariants(family: Referent, tokens: readonly Token[]): readonly ChipEntry[] {
-  const { namesake, manufacturer, entries } = family;
-  if (!namesake) return manufacturer === 'Qualcomm' ? entries : [];
+  const { sameNameEntry, manufacturer, entries } = family;
+  if (!sameNameEntry) return manufacturer === 'Qualcomm' ? entries : [];
   // "Intel Arc" could be a desktop card, but "Intel Arc Graphics" is the integrated GPU.
   const couldBeCard =
-    entries.some(({ segment }) => segment !== namesake.segment) && !includesWord(tokens, 'graphics');
-  return couldBeCard ? [] : [namesake];
+    entries.some(({ segment }) => segment !== sameNameEntry.segment) && !includesWord(tokens, 'graphics');
+  return couldBeCard ? [] : [sameNameEntry];
 }
 
 function findVariants(type: ChipType, text: string): readonly ChipEntry[] {

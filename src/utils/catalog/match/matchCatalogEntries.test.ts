@@ -87,6 +87,36 @@ describe('GPU spellings', () => {
   });
 });
 
+describe('names without spaces', () => {
+  it.each([
+    ['cpu', 'Ryzen53500U', 'Ryzen 5 3500U'],
+    ['cpu', 'AMDRyzen75800X3D', 'Ryzen 7 5800X3D'],
+    ['cpu', 'Ryzen5600X', 'Ryzen 5 5600X'],
+    ['cpu', 'R53600', 'Ryzen 5 3600'],
+    ['cpu', 'CeleronN2840', 'Celeron N2840'],
+    ['cpu', 'IntelPentiumG4560', 'Pentium G4560'],
+    ['cpu', 'Core2DuoE8400', 'Core 2 Duo E8400'],
+    ['cpu', 'CoreUltra7155H', 'Core Ultra 7 155H'],
+    ['cpu', 'XeonE52680v4', 'Xeon E5-2680 v4'],
+    ['gpu', 'QuadroP620', 'Quadro P620'],
+    ['gpu', 'IntelArcA750', 'Arc A750'],
+    ['gpu', 'IntelUHDGraphics620', 'UHD Graphics 620'],
+    ['gpu', 'RTX4060LaptopGPU', 'GeForce RTX 4060 Laptop GPU'],
+    ['gpu', 'NVIDIAGeForceRTX3070TiLaptopGPU', 'GeForce RTX 3070 Ti Laptop GPU'],
+  ])('matches the %s "%s"', (type, text, expected) => {
+    expect(matchNames(type, text)).toEqual([expected]);
+  });
+});
+
+describe('a name without a size', () => {
+  it.each([
+    ['GTX 1060', 'GeForce GTX 1060 3GB'],
+    ['RTX 3060', 'GeForce RTX 3060 8GB'],
+  ])('gives the weakest variant of "%s"', (text, expected) => {
+    expect(matchNames('gpu', text)).toEqual([expected]);
+  });
+});
+
 describe('older parts that requirements name', () => {
   it.each([
     ['gpu', 'ATI X1800 GTO', 'Radeon X1800 GTO'],

@@ -1,7 +1,7 @@
 import type { ChipType } from '@/src/data/catalog/types';
+import { memoizeByType } from '@/src/utils/cache/memoize';
 
 import { CORE_GENERATIONS, RYZEN_GENERATIONS } from './generations';
-import { memoizeByType } from './memoize';
 
 interface NameWord {
   /**

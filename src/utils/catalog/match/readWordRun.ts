@@ -1,7 +1,7 @@
 import type { ChipType } from '@/src/data/catalog/types';
+import { memoizeByType } from '@/src/utils/cache/memoize';
 
 import { GENERATIONS } from './generations';
-import { memoizeByType } from './memoize';
 import { getNameWords } from './nameWords';
 import { listFamilyWords } from './resolveFamily';
 import { getToken, type Token } from './text/token';

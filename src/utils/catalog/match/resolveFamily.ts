@@ -1,8 +1,8 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { createLazy, memoize, memoizeByType } from '@/src/utils/cache/memoize';
 
 import { getChipEntries } from './chipIndex';
 import { ARCHITECTURE_ROWS, EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
-import { createLazy, memoize, memoizeByType } from './memoize';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 

@@ -1,5 +1,6 @@
+import { memoize } from '@/src/utils/cache/memoize';
+
 import type { NameContext } from './findNameContext';
-import { memoize } from './memoize';
 import { getNameWords } from './nameWords';
 import type { ModelName } from './readModelName';
 import { resolveFamily } from './resolveFamily';

@@ -1,7 +1,7 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
+import { memoizeByType } from '@/src/utils/cache/memoize';
 
 import { type Candidate, getCandidate, getLabelsByNumber, hasManufacturer, NO_NUMBER } from './chipIndex';
-import { memoizeByType } from './memoize';
 import type { ModelName } from './readModelName';
 import { hasEra, isForeignLine } from './resolveModel';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
@@ -40,14 +40,19 @@ function isMember(stated: ModelName, candidate: Candidate): boolean {
   );
 }
 
-/** Names a series after a member, keeping its brand and the stated line: "GeForce GTX 900 series". */
-function getSeriesName(stated: ModelName, memberName: string): string {
+/** Writes the digits that vary within `span` as "x", so that a series never reads as a model: "8xxx", "9xx". */
+export function formatSeriesNumber(firstNumber: number, span: number): string {
+  return String(firstNumber / span).padEnd(String(firstNumber).length, 'x');
+}
+
+/** Names a series after a member, keeping its brand and the stated line: "GeForce GTX 9xx". */
+function getSeriesName(stated: ModelName, span: number, memberName: string): string {
   const prefix = memberName
     .replace(FROM_MODEL_NUMBER, '')
     .replace(NAME_PART, (part, offset) =>
       offset === 0 || stated.words.includes(part.slice(0, -1).toLowerCase()) ? part : '',
     );
-  return `${prefix}${stated.number}${stated.suffix === 'm' ? 'M' : ''}`;
+  return `${prefix}${formatSeriesNumber(stated.number, span)}${stated.suffix === 'm' ? 'M' : ''}`;
 }
 
 /** Returns the family of the `span` model numbers from `stated.number` up, or `null` when it has no member. */
@@ -73,7 +78,7 @@ export function resolveSeries(stated: ModelName, span: number): Referent | null 
   return weakest
     ? {
         kind: 'family',
-        name: getSeriesName(stated, weakest.name),
+        name: getSeriesName(stated, span, weakest.name),
         manufacturer: weakest.manufacturer,
         entries,
       }

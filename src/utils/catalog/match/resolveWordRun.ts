@@ -1,9 +1,10 @@
+import { memoize } from '@/src/utils/cache/memoize';
+
 import { getModelNumber } from './chipIndex';
 import { findGenericEntry } from './findPhrase';
-import { memoize } from './memoize';
 import type { WordRun } from './readWordRun';
 import { resolveFamily } from './resolveFamily';
-import { FROM_MODEL_NUMBER, resolveSeries } from './resolveSeries';
+import { formatSeriesNumber, FROM_MODEL_NUMBER, resolveSeries } from './resolveSeries';
 import { getToken, type Token } from './text/token';
 import type { Referent } from './types';
 import { createModel, createUnrecognized, sortWeakestFirst } from './variants';
@@ -26,6 +27,8 @@ const MAIN_FAMILY_WORDS = new Map<string | null, string[]>([
 ]);
 /** Names that drivers report for many different integrated GPUs. In a requirement they mean a whole family. */
 const SHARED_NAMES = /^(?:(?:U?HD|Arc|Radeon) )?Graphics$|^GeForce\d$/;
+/** The count of model numbers in one CPU generation. */
+const GENERATION_SPAN = 1000;
 
 const BARE_NAME = {
   letter: '',
@@ -58,11 +61,15 @@ function resolveGeneration({ manufacturer, words }: WordRun, generation: number)
   const family =
     resolveFamily('cpu', words) ?? resolveFamily('cpu', MAIN_FAMILY_WORDS.get(manufacturer) ?? []);
   if (!family || generation === 1) return family;
-  const firstNumber = generation * 1000;
+  const firstNumber = generation * GENERATION_SPAN;
   const entries = family.entries.filter(({ name }) => getModelNumber(name) >= firstNumber);
   const weakest = entries[0];
   return weakest
-    ? { ...family, name: weakest.name.replace(FROM_MODEL_NUMBER, String(firstNumber)), entries }
+    ? {
+        ...family,
+        name: weakest.name.replace(FROM_MODEL_NUMBER, formatSeriesNumber(firstNumber, GENERATION_SPAN)),
+        entries,
+      }
     : createUnrecognized(manufacturer);
 }
 
@@ -80,7 +87,14 @@ const resolveRun = memoize(
     const name = entry.name === 'Graphics' ? `${entry.manufacturer} Graphics` : entry.name;
     // "Radeon graphics" and "Intel graphics" have no family, so they ask for no particular speed.
     const entries = family ? sortWeakestFirst([entry, ...family.entries]) : [];
-    return { kind: 'family', name, manufacturer: entry.manufacturer, ...family, entries, namesake: entry };
+    return {
+      kind: 'family',
+      name,
+      manufacturer: entry.manufacturer,
+      ...family,
+      entries,
+      sameNameEntry: entry,
+    };
   },
   ({ run, range }) =>
     `${run.type} ${run.manufacturer} ${run.words.join()} ${run.generation} ${range?.number} ${range?.span}`,

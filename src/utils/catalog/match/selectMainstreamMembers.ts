@@ -7,7 +7,7 @@ const HIGH_END_DESKTOP = /^Core i(?:7-\d[89]\d\dK|\d-\d+XE?)$/;
 /** Low-power and cut-down editions: "Core i5-4570T", "Athlon II X4 600e", "GeForce 7300 LE". */
 const REDUCED_EDITION = /(?:\d(?:T|S|TE|GE|e|u)| LE| SE| OEM)$/;
 
-function keepIfAny(
+function filterWithFallback(
   entries: readonly ChipEntry[],
   predicate: (entry: ChipEntry) => boolean,
 ): readonly ChipEntry[] {
@@ -17,8 +17,11 @@ function keepIfAny(
 
 /** Returns the mainstream desktop `members` of a family, weakest first, or all of them when it has no such member. */
 export function selectMainstreamMembers(members: readonly ChipEntry[]): ChipEntry[] {
-  const desktopMembers = keepIfAny(members, ({ segment }) => segment === 'desktop');
+  const desktopMembers = filterWithFallback(members, ({ segment }) => segment === 'desktop');
   return sortWeakestFirst(
-    keepIfAny(desktopMembers, ({ name }) => !REDUCED_EDITION.test(name) && !HIGH_END_DESKTOP.test(name)),
+    filterWithFallback(
+      desktopMembers,
+      ({ name }) => !REDUCED_EDITION.test(name) && !HIGH_END_DESKTOP.test(name),
+    ),
   );
 }

@@ -13,7 +13,7 @@ export interface Referent {
   /** The family is a GPU architecture: "Turing". */
   isArchitecture?: boolean;
   /** The entry that has the family's own name, as a driver reports it: "UHD Graphics". */
-  namesake?: ChipEntry;
+  sameNameEntry?: ChipEntry;
 }
 
 /** A name in a text, with its token range (`end` exclusive). */

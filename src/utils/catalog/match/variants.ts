@@ -8,6 +8,8 @@ const MEMORY_SIZE = / (?:[\d.]+[GM]B|512)$/;
 const SNAPDRAGON_PART_NUMBER = / X\d[EP]-\d\d-100$/;
 /** Drivers report slightly less than the nominal size: 6,052 MB for 6 GB. */
 const SIZE_TOLERANCE = 0.08;
+/** Board partners fitted older cards with other sizes up to this. A larger one beside a name is system RAM. */
+const MAX_PARTNER_SIZE_GB = 4;
 
 /** Returns the name that the variants of `entry` share. */
 export function getModelName(entry: ChipEntry): string {
@@ -27,6 +29,12 @@ export function sortWeakestFirst(entries: readonly ChipEntry[]): ChipEntry[] {
 
 export function hasSize(entry: ChipEntry, sizeGb: number): boolean {
   return Math.abs((getVramGb(entry) ?? 0) - sizeGb) <= sizeGb * SIZE_TOLERANCE;
+}
+
+/** Tells whether `entry` is an older card that may exist with a `sizeGb` that the catalog lacks: "GTX 650 2GB". */
+export function isPartnerSize(entry: ChipEntry, sizeGb: number): boolean {
+  const standardGb = getVramGb(entry);
+  return standardGb !== null && Math.max(sizeGb, standardGb) <= MAX_PARTNER_SIZE_GB;
 }
 
 /** Returns the `variants` that have `sizeGb`, or all of them when none has. */

@@ -1,5 +1,5 @@
 import { getCatalogEntries } from '@/src/data/catalog/getCatalogEntries';
-import type { CatalogEntry } from '@/src/data/catalog/types';
+import { type CatalogEntry, isChipType } from '@/src/data/catalog/types';
 import type { ComponentType } from '@/src/data/schemas/component';
 
 import { getSuggestions } from './getSuggestions';
@@ -35,6 +35,6 @@ export function getCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> 
 /** Returns the autosuggest entries of `type` for `query`, best first. */
 export function searchCatalog(type: ComponentType, query: string): CatalogEntry[] {
   // A word can change a chip's score ("4060 mobile"), so such text is left to the matcher.
-  const allowsExtraTerm = type !== 'cpu' && type !== 'gpu';
+  const allowsExtraTerm = !isChipType(type);
   return getSuggestions(() => getCatalogIndex(type), query, { allowsExtraTerm });
 }

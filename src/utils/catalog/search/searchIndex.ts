@@ -114,9 +114,8 @@ export function findItems<T>(index: SearchIndex<T>, terms: readonly string[], li
   return matches.map(({ item }) => item);
 }
 
-/** Returns up to `limit` items that contain every term of `query`, best first. A blank query matches all. */
+/** Returns up to `limit` items that contain every term of `query`, best first. */
 export function querySearchIndex<T>(index: SearchIndex<T>, query: string, limit: number): T[] {
-  if (query.trim() === '') return index.records.slice(0, limit).map(({ item }) => item);
   const terms = getQueryTerms(query);
   return terms.length === 0 ? [] : findItems(index, terms, limit);
 }

@@ -10,6 +10,7 @@ import {
   type Outcome,
   UNRECOGNIZED_REQUIREMENT,
 } from './outcome';
+import { supportsAvx } from '../requirement/avxSupport';
 import { getFactValue } from '../requirement/factValues';
 import type { ChipRequirement, Fact, NumericFactKind } from '../requirement/types';
 import type { NumericReasonCode } from '../types';
@@ -51,7 +52,7 @@ function checkFact(
   if (entry.type === 'cpu') return 'value' in fact ? checkNumber(entry, fact.kind, fact.value) : createMet();
   switch (fact.kind) {
     case 'vramGb':
-      return checkVram(entry, fact.value, ramGb, requirement.alternatives);
+      return checkVram(entry, fact.value, ramGb);
     case 'rayTracing':
       return entry.hasRayTracing ? createMet() : createNotMet({ code: 'no_ray_tracing' });
     case 'dedicated':
@@ -73,7 +74,7 @@ function isExcluded(entry: ChipEntry, { excludedEntries, alternatives }: ChipReq
 
 /** Compares one catalog entry with a line. The first check with the worst status gives the reason and ratio. */
 export function checkEntry(entry: ChipEntry, requirement: ChipRequirement, ramGb: number | null): Outcome {
-  const { alternatives, facts, unrecognizedManufacturers, acceptsAnyPart } = requirement;
+  const { alternatives, facts, avxExtension, unrecognizedManufacturers, acceptsAnyPart } = requirement;
   if (acceptsAnyPart) return isExcluded(entry, requirement) ? UNRECOGNIZED_REQUIREMENT : createMet();
   const isReadable = alternatives.length > 0 || (facts.length > 0 && unrecognizedManufacturers.length === 0);
   if (!isReadable) return UNRECOGNIZED_REQUIREMENT;
@@ -82,7 +83,8 @@ export function checkEntry(entry: ChipEntry, requirement: ChipRequirement, ramGb
   if (alternatives.length > 0) outcomes.unshift(checkScore(entry, requirement));
   if (entry.type === 'gpu' && !facts.some(({ kind }) => kind === 'vramGb'))
     outcomes.push(checkAlternativeSizes(entry, ramGb, alternatives));
-  if (requirement.hasUncheckableDemand || isExcluded(entry, requirement))
+  if (requirement.hasUncheckableRequirement || isExcluded(entry, requirement))
     outcomes.push(UNRECOGNIZED_REQUIREMENT);
+  if (avxExtension && !supportsAvx(entry, avxExtension)) outcomes.push(UNRECOGNIZED_REQUIREMENT);
   return outcomes.reduce(getWorseOutcome);
 }

@@ -1,6 +1,6 @@
 import type { GpuEntry } from '@/src/data/catalog/types';
+import { createLazy } from '@/src/utils/cache/memoize';
 import { identifyChip } from '@/src/utils/catalog/match/identifyChip';
-import { createLazy } from '@/src/utils/catalog/match/memoize';
 import { getVramGb } from '@/src/utils/catalog/match/variants';
 
 import { createMet, createNotMet, createUnknown, type Outcome } from './outcome';
@@ -15,30 +15,16 @@ const SIZE_TOLERANCE = 0.01;
 
 const getReferenceCards = createLazy(() => identifyChip('gpu', 'GeForce GT 1030'));
 
-function checkSharedMemory(
-  entry: GpuEntry,
-  requiredGb: number,
-  ramGb: number | null,
-  alternatives: readonly Alternative[],
-): Outcome {
+function checkSharedMemory(entry: GpuEntry, requiredGb: number, ramGb: number | null): Outcome {
   const isFast = getReferenceCards().some(({ perfScore }) => entry.perfScore >= perfScore);
   const usableGb = Math.max(ASSURED_SHARED_GB, isFast ? (ramGb ?? 0) * SHARED_RAM_FRACTION : 0);
-  // A line that lists an integrated GPU accepts shared memory.
-  const listsSharedMemory = alternatives.some(
-    ({ isFamily, entries: [listed] }) => !isFamily && listed && getVramGb(listed) === null,
-  );
-  return usableGb >= requiredGb || listsSharedMemory ? createMet() : createUnknown({ code: 'shared_memory' });
+  return usableGb >= requiredGb ? createMet() : createUnknown({ code: 'shared_memory' });
 }
 
 /** Checks a size that binds the whole line. `ramGb` is the rig's total. */
-export function checkVram(
-  entry: GpuEntry,
-  required: number,
-  ramGb: number | null,
-  alternatives: readonly Alternative[],
-): Outcome {
+export function checkVram(entry: GpuEntry, required: number, ramGb: number | null): Outcome {
   const actual = entry.vramGb;
-  if (actual === null) return checkSharedMemory(entry, required, ramGb, alternatives);
+  if (actual === null) return checkSharedMemory(entry, required, ramGb);
   const ratio = actual / required;
   return ratio >= 1 - SIZE_TOLERANCE
     ? createMet(Math.max(ratio, 1))
@@ -58,7 +44,7 @@ export function checkAlternativeSizes(
       Math.min(lowest, sizeGb ?? (weakest && getVramGb(weakest)) ?? 0),
     Infinity,
   );
-  const outcome = checkVram(entry, required, ramGb, alternatives);
+  const outcome = checkVram(entry, required, ramGb);
   if (outcome.status !== 'not_met') return outcome;
   return createUnknown(
     { code: 'less_vram_than_alternatives', required, actual: entry.vramGb ?? 0 },

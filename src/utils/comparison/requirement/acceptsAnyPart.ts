@@ -6,7 +6,7 @@ const UNDEMANDING_WORDS = new Set(
 );
 /** Words that ask for something the catalog cannot check: "any modern GPU", "any 4K card", "x64 with AVX2". */
 const DEMANDING_WORDS = new Set(
-  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx cuda dlss'.split(
+  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx avx2 avx512 cuda dlss'.split(
     ' ',
   ),
 );
@@ -19,7 +19,7 @@ const NEUTRAL_WORDS = new Set(
 const FIRST_CATALOG_YEAR = 2006;
 
 /** Tells whether `token` sets a class of part that no catalog fact decides: "PassMark 4100", "high-end", "mesh shaders". */
-export function isUncheckableDemand({ kind, text }: Token): boolean {
+export function isUncheckableRequirement({ kind, text }: Token): boolean {
   return kind === 'benchmark' || text === 'highend' || text === 'mesh';
 }
 
@@ -27,7 +27,10 @@ function isDemanding(token: Token): boolean {
   const { kind, text, value } = token;
   if (kind === 'number') return value > FIRST_CATALOG_YEAR;
   return (
-    kind === 'generation' || kind === 'reference' || DEMANDING_WORDS.has(text) || isUncheckableDemand(token)
+    kind === 'generation' ||
+    kind === 'reference' ||
+    DEMANDING_WORDS.has(text) ||
+    isUncheckableRequirement(token)
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 import { getOwnedValues } from '@/src/utils/catalog/match/findStatements';
+import { listStatedVariants } from '@/src/utils/catalog/match/matchText';
 import type { Referent } from '@/src/utils/catalog/match/types';
-import { selectVariants } from '@/src/utils/catalog/match/variants';
 
 import { getFactValue } from './factValues';
 import type { Line } from './readLine';
@@ -56,8 +56,7 @@ function createAlternative(
 
 /** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line, or 0. */
 export function listAlternatives(line: Line, vramGb: number): Alternative[] {
-  const { mentions, statements } = line;
-  const sizesGb = getOwnedValues(statements.vramGb);
+  const { mentions, sizesGb, statements } = line;
   const coreCounts = getOwnedValues(statements.cores);
   const clocksGhz = getOwnedValues(statements.clockGhz);
   const families = selectFamilies(line);
@@ -66,7 +65,7 @@ export function listAlternatives(line: Line, vramGb: number): Alternative[] {
     const { referent } = mention;
     const sizeGb = sizesGb.get(mention) ?? null;
     if (referent.kind === 'model') {
-      const variants = skipBelow(selectVariants(referent.entries, sizeGb), 'vramGb', vramGb);
+      const variants = skipBelow(listStatedVariants(line, mention), 'vramGb', vramGb);
       alternatives.push(createAlternative(referent, variants, sizeGb));
     } else if (families?.has(mention)) {
       const members = selectMembers(referent, coreCounts.get(mention), clocksGhz.get(mention));

@@ -1,8 +1,9 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import { memoize, memoizeByType } from '@/src/utils/cache/memoize';
 import { findMentions } from '@/src/utils/catalog/match/findMentions';
-import { memoize, memoizeByType } from '@/src/utils/catalog/match/memoize';
 
-import { acceptsAnyPart, isUncheckableDemand } from './acceptsAnyPart';
+import { acceptsAnyPart, isUncheckableRequirement } from './acceptsAnyPart';
+import { readAvxExtension } from './avxSupport';
 import { listAlternatives } from './listAlternatives';
 import { readFacts } from './readFacts';
 import { type Line, readLine } from './readLine';
@@ -23,11 +24,12 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
     alternatives,
     names: [...new Set(alternatives.map(({ name }) => name))],
     facts,
+    avxExtension: type === 'cpu' ? readAvxExtension(line) : null,
     unrecognizedManufacturers: mentions
       .filter(({ referent }) => referent.kind === 'unrecognized')
       .map(({ referent }) => referent.manufacturer),
     excludedEntries: listExcludedEntries(type, line),
-    hasUncheckableDemand: mentions.length === 0 && tokens.some(isUncheckableDemand),
+    hasUncheckableRequirement: mentions.length === 0 && tokens.some(isUncheckableRequirement),
     acceptsAnyPart: mentions.length === 0 && facts.length === 0 && acceptsAnyPart(tokens),
   };
 }

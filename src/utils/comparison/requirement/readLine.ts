@@ -1,18 +1,10 @@
 import type { ChipType } from '@/src/data/catalog/types';
-import { findMentions } from '@/src/utils/catalog/match/findMentions';
 import { findStatements, type Statement } from '@/src/utils/catalog/match/findStatements';
-import { splitExclusions } from '@/src/utils/catalog/match/text/splitExclusions';
-import type { Token, TokenKind } from '@/src/utils/catalog/match/text/token';
-import { tokenize } from '@/src/utils/catalog/match/text/tokenize';
-import type { Mention } from '@/src/utils/catalog/match/types';
+import { matchText, type TextMatch } from '@/src/utils/catalog/match/matchText';
+import type { TokenKind } from '@/src/utils/catalog/match/text/token';
 
 /** One CPU or GPU line, read once for all rules. */
-export interface Line {
-  /** Without the negated and optional clauses. */
-  tokens: readonly Token[];
-  /** The tokens of the negated clauses. */
-  excluded: readonly Token[];
-  mentions: readonly Mention[];
+export interface Line extends Omit<TextMatch, 'sizeStatements'> {
   words: readonly string[];
   /** Several values of one kind are alternatives ("DX11, DX12 capable"), so the lowest is the one required. */
   lowestValues: Partial<Record<TokenKind, number>>;
@@ -23,8 +15,7 @@ export interface Line {
 const NO_STATEMENTS: readonly Statement[] = [];
 
 export function readLine(type: ChipType, text: string): Line {
-  const { included: tokens, excluded } = splitExclusions(tokenize(text));
-  const mentions = findMentions(type, tokens);
+  const { tokens, excluded, mentions, sizeStatements, sizesGb } = matchText(type, text);
   const words: string[] = [];
   const lowestValues: Line['lowestValues'] = {};
   tokens.forEach((token) => {
@@ -32,12 +23,12 @@ export function readLine(type: ChipType, text: string): Line {
     else if (token.text === '')
       lowestValues[token.kind] = Math.min(token.value, lowestValues[token.kind] ?? Infinity);
   });
-  const { sizeGb, cores, threads, clockGhz } = lowestValues;
+  const { cores, threads, clockGhz } = lowestValues;
   const statements = {
-    vramGb: sizeGb ? findStatements(tokens, mentions, 'sizeGb') : NO_STATEMENTS,
+    vramGb: sizeStatements,
     cores: cores ? findStatements(tokens, mentions, 'cores') : NO_STATEMENTS,
     threads: threads ? findStatements(tokens, mentions, 'threads') : NO_STATEMENTS,
     clockGhz: clockGhz ? findStatements(tokens, mentions, 'clockGhz') : NO_STATEMENTS,
   };
-  return { tokens, excluded, mentions, words, lowestValues, statements };
+  return { tokens, excluded, mentions, sizesGb, words, lowestValues, statements };
 }

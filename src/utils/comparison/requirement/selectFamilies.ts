@@ -10,7 +10,7 @@ const MODEL_PREFIXES = ['gt', 'gtx', 'rtx', 'r7', 'r9', 'rx'];
 /** "Core i5 (i5-4460 or better)" and "RTX 3070 (RTX card required)" name one alternative, not two. */
 function containsListedModel(family: Referent, models: readonly Referent[]): boolean {
   // "HD Graphics" is also a part of its own, so it stays beside "HD Graphics 4000".
-  if (family.namesake) return false;
+  if (family.sameNameEntry) return false;
   return models.some(
     ({ name, entries }) =>
       name.startsWith(family.name) || entries.some((entry) => family.entries.includes(entry)),

@@ -32,17 +32,21 @@ export type Fact =
   /** Without `isCertain` an integrated GPU is Unknown instead of Not met. */
   | { kind: 'dedicated'; isCertain: boolean };
 
+export type AvxExtension = 'avx' | 'avx2' | 'avx512';
+
 /** The interpretation of one CPU or GPU line. */
 export interface ChipRequirement {
   alternatives: readonly Alternative[];
   /** The distinct display names of `alternatives`. */
   names: readonly string[];
   facts: readonly Fact[];
+  /** The instruction set extension that a CPU line requires. */
+  avxExtension: AvxExtension | null;
   /** One item for each unrecognized model; `null` when its manufacturer is not stated. */
   unrecognizedManufacturers: readonly (string | null)[];
   /** The strongest entry of each model or family that the line rules out. */
   excludedEntries: readonly ChipEntry[];
   /** The line names no part, and its facts are not all that it asks for: "high-end GPU; DirectX 11". */
-  hasUncheckableDemand: boolean;
+  hasUncheckableRequirement: boolean;
   acceptsAnyPart: boolean;
 }

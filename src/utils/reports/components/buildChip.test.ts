@@ -1,3 +1,5 @@
+import { identifyChip } from '@/src/utils/catalog/match/identifyChip';
+
 import { buildComponents } from './buildComponents';
 
 const getGpuName = (cpuName: string, name: string, vramGb?: number) =>
@@ -43,6 +45,32 @@ describe('a reported GPU', () => {
 
   it('is a smaller variant than the standard card when its VRAM says so', () => {
     expect(getGpuName('Core i5-8400', 'NVIDIA GeForce RTX 3050', 5.86)).toBe('GeForce RTX 3050 6GB');
+  });
+
+  it.each([
+    ['GeForce GT 710', 0.96, 'GeForce GT 710 1GB'],
+    ['GeForce GT 730', 3.9, 'GeForce GT 730 4GB'],
+    ['GeForce GTX 750 Ti', 1, 'GeForce GTX 750 Ti 1GB'],
+    ['GeForce GT 710 1GB', undefined, 'GeForce GT 710 1GB'],
+    ['GeForce GT 710', 0.48, 'GeForce GT 710 512MB'],
+    ['Radeon HD 5450', 0.5, 'Radeon HD 5450 512MB'],
+  ])('named %s with %s GB of VRAM keeps its size as %s', (gpuName, vramGb, expected) => {
+    expect(getGpuName('Core i5-8400', gpuName, vramGb)).toBe(expected);
+  });
+
+  it.each([0.5, 1, 4])('is identified with its reported %d GB', (vramGb) => {
+    expect(identifyChip('gpu', getGpuName('Core i5-8400', 'GeForce GT 710', vramGb))).toMatchObject([
+      { vramGb },
+    ]);
+  });
+
+  it.each([
+    ['the standard size', 'GeForce GT 710', 1.95],
+    ['a size that its memory bus cannot have', 'GeForce GTX 970', 3],
+    ['a size that a recent card never had', 'GeForce RTX 3070', 4],
+    ['reserved system memory', 'UHD Graphics 630', 0.125],
+  ])('keeps its bare name with %s', (_kind, gpuName, vramGb) => {
+    expect(getGpuName('Core i5-8400', gpuName, vramGb)).toBe(gpuName);
   });
 
   it('stays a list when the report names several candidates', () => {

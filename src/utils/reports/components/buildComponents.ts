@@ -5,6 +5,7 @@ import {
   createComponentInput,
 } from '@/src/data/schemas/component';
 import { LIMITS } from '@/src/data/schemas/limits';
+import { sliceText } from '@/src/utils/format/sliceText';
 
 import { cleanName } from '../text/cleanName';
 import type { ComponentFields, ReportedDevice } from '../types';
@@ -19,7 +20,6 @@ import { type CpuContext, getCpuContext } from './cpuContext';
 
 /** Bounds the catalog lookups for a file that repeats itself. No real report comes near it. */
 const MAX_DEVICE_COUNT = 200;
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 type NumericField = 'capacityGb' | 'watts' | 'sizeInch' | 'refreshHz';
 
@@ -47,10 +47,6 @@ function buildFields(device: ReportedDevice, cpu: CpuContext): ComponentFields |
   }
 }
 
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '').trim();
-}
-
 /** An out-of-range number is dropped on its own, so that the component is kept. */
 function getValidNumber(fields: ComponentFields, field: NumericField): number | null {
   return componentInputSchema.shape[field].safeParse(fields[field] ?? null).data ?? null;
@@ -58,12 +54,12 @@ function getValidNumber(fields: ComponentFields, field: NumericField): number | 
 
 function buildComponent(device: ReportedDevice, cpu: CpuContext): ComponentInput[] {
   const fields = buildFields(device, cpu);
-  const name = truncateText(fields?.name ?? '', LIMITS.componentNameLength);
+  const name = sliceText(fields?.name ?? '', LIMITS.componentNameLength).trim();
   if (!fields || !name) return [];
   return [
     createComponentInput(device.type, {
       name,
-      manufacturer: truncateText(fields.manufacturer ?? '', LIMITS.manufacturerLength) || null,
+      manufacturer: sliceText(fields.manufacturer ?? '', LIMITS.manufacturerLength).trim() || null,
       quantity: fields.quantity ?? device.quantity ?? 1,
       capacityGb: getValidNumber(fields, 'capacityGb'),
       watts: getValidNumber(fields, 'watts'),

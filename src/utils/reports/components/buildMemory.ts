@@ -1,5 +1,6 @@
 import { BRACKETED_TEXT, removePatterns } from '../text/cleanName';
 import { SIZE } from '../text/measurements';
+import { removeUninstalledMemory } from '../text/memoryText';
 import type { ComponentFields, ReportedDevice } from '../types';
 import type { CpuContext } from './cpuContext';
 import { splitManufacturer } from './manufacturers';
@@ -35,19 +36,18 @@ const OTHER_MEMORY = /gddr|vram|ssd|hdd|nvme/i;
 
 export function buildMemory(device: ReportedDevice, cpu: CpuContext): ComponentFields | null {
   if (OTHER_MEMORY.test(device.name)) return null;
+  const text = removeUninstalledMemory(device.name);
   const reportedGb = device.visibleGb ? getInstalledGb(device.visibleGb, cpu) : device.capacityGb;
-  const modules = reportedGb ? divideIntoModules(reportedGb) : parseMemoryModules(device.name, cpu);
+  const modules = reportedGb ? divideIntoModules(reportedGb) : parseMemoryModules(text, cpu);
   const quantity = (modules?.quantity ?? 1) * (device.quantity ?? 1);
   const { name, manufacturer } = splitManufacturer({
     ...device,
-    name: removePatterns(device.name, SPECIFICATIONS),
+    name: removePatterns(text, SPECIFICATIONS),
   });
 
   const productName = name || (modules ? `${modules.capacityGb * quantity} GB` : '');
-  const memoryType = MEMORY_TYPE.exec(device.name)?.[0].toUpperCase();
-  const standard = memoryType
-    ? [memoryType, TRANSFER_RATE.exec(device.name)?.[1]].filter(Boolean).join('-')
-    : '';
+  const memoryType = MEMORY_TYPE.exec(text)?.[0].toUpperCase();
+  const standard = memoryType ? [memoryType, TRANSFER_RATE.exec(text)?.[1]].filter(Boolean).join('-') : '';
   return {
     name: `${productName} ${standard}`.trim(),
     manufacturer,

@@ -1,5 +1,6 @@
 import { getCatalogEntries } from '@/src/data/catalog/getCatalogEntries';
 import { COMPONENT_TYPES, type ComponentType } from '@/src/data/schemas/component';
+import { createLazy } from '@/src/utils/cache/memoize';
 import { foldText } from '@/src/utils/format/foldText';
 
 import { removePatterns } from '../text/cleanName';
@@ -39,7 +40,7 @@ interface ManufacturerMatch {
   remainder: string;
 }
 
-let manufacturersByKey: Map<string, string> | undefined;
+const getManufacturersByKey = createLazy(createManufacturerIndex);
 
 function getLookupKey(text: string): string {
   return foldText(text).replace(KEY_SEPARATOR, '');
@@ -52,7 +53,7 @@ function createManufacturerIndex(): Map<string, string> {
 }
 
 function matchLeadingManufacturer(words: readonly string[]): ManufacturerMatch | undefined {
-  manufacturersByKey ??= createManufacturerIndex();
+  const manufacturersByKey = getManufacturersByKey();
   for (let wordCount = Math.min(words.length, MAX_WORD_COUNT); wordCount > 0; wordCount -= 1) {
     const manufacturer = manufacturersByKey.get(getLookupKey(words.slice(0, wordCount).join('')));
     if (!manufacturer) continue;

@@ -16,6 +16,8 @@ export const MULTIPLIER = /^([1-8]) ?[xX×] |\s(?:[x×] ?|X )([1-8])$|\b([1-8]) 
 export const STICK_COUNT = /\b([1-8]) (?:sticks|modules)(?! of)/;
 /** The whole value of "RAM: 16" or "RAM: 16 DDR4" */
 export const UNITLESS_SIZE = /^(\d{1,3})(?: |$)/;
+/** Marks a size after a kit as the total: "64GB total", "= 64 GB" */
+const LABELLED_TOTAL = /(?:=|total:?) ?\d{1,4} ?gb?|\b\d{1,4} ?gb? (?:in )?total/i;
 
 const INSTALLED_SIZES_GB = [
   0.25, 0.5, 1, 2, 3, 4, 6, 8, 10, 12, 16, 20, 24, 32, 40, 48, 64, 80, 96, 128, 192, 256, 384, 512, 768, 1024,
@@ -57,14 +59,19 @@ function parseCount(text: string): number {
   return Number(MULTIPLIER.exec(text)?.slice(1).find(Boolean) ?? 1);
 }
 
+/** Returns the total that `text` states for its kit, or 0. An unlabelled size after the kit is not a total. */
+function parseKitTotalGb(text: string): number {
+  const textBeforeKit = text.slice(0, text.search(MEMORY_KIT));
+  return parseMemoryGb(LABELLED_TOTAL.exec(text)?.[0] ?? textBeforeKit) ?? 0;
+}
+
 export function parseMemoryModules(text: string, cpu: CpuContext): MemoryModules | undefined {
   const kit = parseKit(text);
   if (kit) {
     // "64 GB (2x16GB, two kits)": the stated total decides the module count.
-    const remainder = text.replace(MEMORY_KIT, ' ');
-    const moduleCount = (parseMemoryGb(remainder) ?? 0) / kit.capacityGb;
+    const moduleCount = parseKitTotalGb(text) / kit.capacityGb;
     if (Number.isInteger(moduleCount) && moduleCount > kit.quantity) return { ...kit, quantity: moduleCount };
-    return { ...kit, quantity: kit.quantity * parseCount(remainder) };
+    return { ...kit, quantity: kit.quantity * parseCount(text.replace(MEMORY_KIT, ' ')) };
   }
   const sizeGb = parseMemoryGb(text) ?? parseNumber(text, UNITLESS_SIZE);
   if (!sizeGb) return undefined;

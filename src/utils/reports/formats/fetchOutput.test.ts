@@ -1,5 +1,5 @@
-import { REPORTS } from '../testFixtures';
-import { parseComponents, parseNames, summarizeReport } from '../testHelpers';
+import { REPORTS } from '@/dev/samples/systemReports';
+import { parseComponents, parseNames, summarizeReport } from '@/tests/support/reportQueries';
 
 const { fastfetch, neofetch } = REPORTS;
 

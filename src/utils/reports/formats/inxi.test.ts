@@ -1,5 +1,5 @@
-import { REPORTS } from '../testFixtures';
-import { parseComponents, parseNames, summarizeReport } from '../testHelpers';
+import { REPORTS } from '@/dev/samples/systemReports';
+import { parseComponents, parseNames, summarizeReport } from '@/tests/support/reportQueries';
 
 const REPORT = REPORTS.inxi;
 const insertBefore = (key: string, lines: string) => REPORT.replace(`${key}:`, `${lines}\n${key}:`);

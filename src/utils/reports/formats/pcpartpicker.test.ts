@@ -1,5 +1,5 @@
-import { REPORTS } from '../testFixtures';
-import { parseComponents, summarizeReport } from '../testHelpers';
+import { REPORTS } from '@/dev/samples/systemReports';
+import { parseComponents, summarizeReport } from '@/tests/support/reportQueries';
 
 const REPORT = REPORTS.pcpartpicker;
 const URL = 'https://pcpartpicker.com/product/abc123/example';

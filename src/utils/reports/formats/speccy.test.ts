@@ -1,5 +1,5 @@
-import { REPORTS } from '../testFixtures';
-import { parseComponents, parseNames, summarizeReport } from '../testHelpers';
+import { REPORTS } from '@/dev/samples/systemReports';
+import { parseComponents, parseNames, summarizeReport } from '@/tests/support/reportQueries';
 
 const REPORT = REPORTS.speccy;
 const REPORT_WITHOUT_CPU_MODEL = REPORT.replace('4690K @ 3.50GHz', '@ 2.30GHz');

@@ -1,4 +1,4 @@
-import { parseComponents, parseNames, summarizeReport } from '../testHelpers';
+import { parseComponents, parseNames, summarizeReport } from '@/tests/support/reportQueries';
 
 describe('a typed list', () => {
   it.each([

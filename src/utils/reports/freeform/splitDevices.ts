@@ -1,7 +1,9 @@
+import { isChipType } from '@/src/data/catalog/types';
 import type { ComponentType } from '@/src/data/schemas/component';
 
 import { splitManufacturer, startsWithManufacturer } from '../components/manufacturers';
 import { DIAGONAL, REFRESH_RATE, RESOLUTION } from '../text/measurements';
+import { normalizeMemorySum } from '../text/memoryText';
 import { splitQuantity } from '../text/splitQuantity';
 import type { ReportedDevice } from '../types';
 import { classifyText } from './classifyText';
@@ -25,8 +27,6 @@ const AMBIGUOUS_DETAILS: Partial<Record<ComponentType, RegExp>> = {
 const BARE_MEMORY_SIZE = /^(?:16|32|48|64|96) ?gb?$/i;
 /** A chip whose model number is in parentheses: "Intel Core i7 (9700K)" */
 const PARENTHESIZED_MODEL = /^((?:\D|\d(?!\d\d))*?)\(([a-z\d -]*\d{3}[a-z\d ]{0,9})\)/i;
-/** "8+16", "8 + 16 GB" */
-const MEMORY_SUM = /^(\d{1,2}) ?\+ ?(\d{1,2})(?: ?gb?)?\b/i;
 /** Longer text without a key is a sentence, which would make a poor name. */
 const MAX_NAME_WORD_COUNT = 14;
 
@@ -35,12 +35,17 @@ function isBareManufacturer(device: ReportedDevice): boolean {
   return splitManufacturer(device).name === '';
 }
 
+function followsPlusSign(fragment: string, fullText: string): boolean {
+  const [, ...addends] = fullText.split('+');
+  return addends.some((addend) => splitFragments(addend)[0] === fragment);
+}
+
 function isFurtherDevice(previous: ReportedDevice, fragment: string, fullText: string): boolean {
   if (previous.type === 'cpu' || previous.type === 'motherboard') return false;
   if (previous.type === 'gpu' || previous.type === 'os') return classifyText(fragment) === previous.type;
   // "8GB + 8GB" is two modules, while "16GB, 2x8GB" describes one kit.
   if (previous.type === 'ram')
-    return fullText.includes('+') && CAPACITY.test(previous.name) && CAPACITY.test(fragment);
+    return CAPACITY.test(previous.name) && CAPACITY.test(fragment) && followsPlusSign(fragment, fullText);
   const measurements = UNIQUE_MEASUREMENTS[previous.type] ?? [];
   return (
     (splitManufacturer(previous).manufacturer !== undefined &&
@@ -52,20 +57,24 @@ function isFurtherDevice(previous: ReportedDevice, fragment: string, fullText: s
 function normalizeDevice({ type, name }: ReportedDevice): ReportedDevice {
   // A memory kit has its own notation for the quantity.
   if (type === 'ram') return { type, name };
-  const isChip = type === 'cpu' || type === 'gpu';
-  return { type, ...splitQuantity(type, isChip ? name.replace(PARENTHESIZED_MODEL, '$1 $2') : name) };
+  return {
+    type,
+    ...splitQuantity(type, isChipType(type) ? name.replace(PARENTHESIZED_MODEL, '$1 $2') : name),
+  };
 }
 
 /** Returns the devices in the value of a key. The first is of `keyType`; others may be of any type. */
 export function splitKeyedDevices(text: string, keyType: ComponentType): ReportedDevice[] {
   const devices: ReportedDevice[] = [];
-  for (const fragment of splitFragments(keyType === 'ram' ? text.replace(MEMORY_SUM, '$1GB + $2GB') : text)) {
+  const fullText = keyType === 'ram' ? normalizeMemorySum(text) : text;
+  for (const fragment of splitFragments(fullText)) {
     const previous = devices.at(-1);
     const type = AMBIGUOUS_DETAILS[keyType]?.test(fragment) ? keyType : classifyText(fragment);
     if (!previous) devices.push({ type: keyType, name: fragment });
     else if (type && type !== previous.type) devices.push({ type, name: fragment });
     else if (type && isBareManufacturer(previous)) previous.name += ` ${fragment}`;
-    else if (isFurtherDevice(previous, fragment, text)) devices.push({ type: previous.type, name: fragment });
+    else if (isFurtherDevice(previous, fragment, fullText))
+      devices.push({ type: previous.type, name: fragment });
     else if (TYPES_WITH_DETAILS.includes(previous.type)) {
       // A detail in parentheses gives its numbers and stays out of the name.
       previous.name += startsWithManufacturer(fragment) ? ` ${fragment}` : ` (${fragment})`;

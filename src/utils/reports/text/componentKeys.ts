@@ -1,4 +1,5 @@
 import { COMPONENT_TYPES, type ComponentType } from '@/src/data/schemas/component';
+import { createLazy } from '@/src/utils/cache/memoize';
 import { foldText } from '@/src/utils/format/foldText';
 
 /** Comma-separated labels of each type: English first, then other languages. */
@@ -60,11 +61,18 @@ const NON_LETTER = /\P{L}/gu;
 const PLURAL_SUFFIX = /s$/;
 const MAX_KEY_LENGTH = 40;
 
-let typesByKey: Map<string, ComponentType> | undefined;
-
 function normalizeKey(label: string): string {
   return foldText(label).replace('m.2', 'nvme').replace(QUALIFIER, '').replace(NON_LETTER, '');
 }
+
+const getTypesByKey = createLazy(
+  () =>
+    new Map(
+      COMPONENT_TYPES.flatMap((type) =>
+        KEYS_BY_TYPE[type].split(',').map((key) => [normalizeKey(key), type] as const),
+      ),
+    ),
+);
 
 /** "SSD 2" is a numbered label, while "SSD 980" and "512 MB" are values. */
 const MULTI_DIGIT_NUMBER = /\d\d/;
@@ -72,11 +80,7 @@ const MULTI_DIGIT_NUMBER = /\d\d/;
 /** Returns the type that `label` names as a whole: "Mobo", "GPU 2", "Case fans", "Carte mère". */
 export function getKeyType(label: string): ComponentType | undefined {
   if (label.length > MAX_KEY_LENGTH || MULTI_DIGIT_NUMBER.test(label)) return undefined;
-  typesByKey ??= new Map(
-    COMPONENT_TYPES.flatMap((type) =>
-      KEYS_BY_TYPE[type].split(',').map((key) => [normalizeKey(key), type] as const),
-    ),
-  );
+  const typesByKey = getTypesByKey();
   const key = normalizeKey(label);
   return typesByKey.get(key) ?? typesByKey.get(key.replace(PLURAL_SUFFIX, ''));
 }

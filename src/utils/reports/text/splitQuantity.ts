@@ -1,3 +1,4 @@
+import { isChipType } from '@/src/data/catalog/types';
 import type { ComponentType } from '@/src/data/schemas/component';
 
 /** In each pattern, group 1 is text to keep and group 2 is the quantity. */
@@ -22,7 +23,7 @@ const DUAL_PREFIX = /^(?:dual|two) (?=\d{1,3}\D)/i;
 /** Separates a count such as "2x" from the name in `text`. */
 export function splitQuantity(type: ComponentType, text: string): { name: string; quantity: number } {
   const name = text.replace(PCIE_LANES, '$1').replace(DUAL_PREFIX, '2x ');
-  const patterns = type === 'cpu' || type === 'gpu' ? CHIP_QUANTITIES : PRODUCT_QUANTITIES;
+  const patterns = isChipType(type) ? CHIP_QUANTITIES : PRODUCT_QUANTITIES;
   const pattern = patterns.find((candidate) => candidate.test(name));
   if (!pattern) return { name, quantity: 1 };
   return { name: name.replace(pattern, '$1').trim(), quantity: Number(pattern.exec(name)?.[2]) };

@@ -1,3 +1,5 @@
+import { createLazy } from '@/src/utils/cache/memoize';
+
 import { foldPreservingIndexes } from '../normalizeText';
 import type { FieldName } from '../types';
 
@@ -151,18 +153,15 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
 
 export const MAX_FIELD_LABEL_LENGTH = 26;
 
-let fieldsByLabel: Map<string, FieldName> | undefined;
-
-function indexFieldLabels(): Map<string, FieldName> {
+const getFieldsByLabel = createLazy(() => {
   const index = new Map<string, FieldName>();
   for (const field of Object.keys(FIELD_LABELS) as FieldName[]) {
     const labels = foldPreservingIndexes(Object.values(FIELD_LABELS[field]).join(',')).split(',');
     for (const label of labels) index.set(label.trim(), field);
   }
   return index;
-}
+});
 
 export function getLabelField(foldedLabel: string): FieldName | undefined {
-  fieldsByLabel ??= indexFieldLabels();
-  return fieldsByLabel.get(foldedLabel);
+  return getFieldsByLabel().get(foldedLabel);
 }

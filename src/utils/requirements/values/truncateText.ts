@@ -1,9 +1,10 @@
+import { sliceText } from '@/src/utils/format/sliceText';
+
 /** Ends one alternative or clause: ", ", " / ", " or ", ". " */
 const CLAUSE_END = /[,.] |[;/|(、。]| or /g;
 /** Starts a model name in a list without separators: "… GTX 1060 AMD Radeon RX 580" */
 const MODEL_START = / (?:intel|amd|nvidia|geforce|radeon|core|ryzen|[gr]tx)\b/gi;
 const WORD_END = / /g;
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 /** A boundary that starts at `maxLength` is still found. */
 const LOOKAHEAD_LENGTH = 9;
 
@@ -15,5 +16,5 @@ export function truncateText(text: string, maxLength: number): string {
     const end = [...head.matchAll(boundary)].filter(({ index }) => index <= maxLength).at(-1)?.index ?? 0;
     if (end > maxLength / 3) return text.slice(0, end).trimEnd();
   }
-  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+  return sliceText(text, maxLength);
 }

@@ -1,6 +1,6 @@
+import { createLazy } from '@/src/utils/cache/memoize';
 import { foldText } from '@/src/utils/format/foldText';
 
-import { createLazy } from '../memoize';
 import type { SeparatorKind } from './token';
 
 /** Canonical word → its other spellings in the app's languages and Russian, separated by commas. */
@@ -50,6 +50,8 @@ const SPELLINGS: Record<string, string> = {
   hexa: 'six,hex,seis,sechs,zes,seks,altı,ヘキサ',
   octa: 'eight,octo,huit,ocho,oito,acht,otte,åtta,sekiz,オクタ',
   vram: 'ram,memory,mem,speicher,grafikspeicher,videospeicher,mémoire,memoria,pamięci,paměti,geheugen,videogeheugen,hukommelse,minne,bellek,памяти,видеопамяти,памет,видеопамет,відеопам,メモリ',
+  avx2: 'avx 2,avx 2.0',
+  avx512: 'avx 512',
   directx: 'dx,direct x,direct 3d,d3d,directx version',
   featurelevel: 'feature level,feature set,fl',
   opengl: 'open gl,ogl,gl',

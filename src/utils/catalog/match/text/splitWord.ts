@@ -1,10 +1,15 @@
-import { createLazy } from '../memoize';
+import { createLazy } from '@/src/utils/cache/memoize';
+
 import { correctBrand } from './correctBrand';
 import { getCanonicalWords } from './spellings';
 
-/** A brand written together with the next word of the name: "geforcegtx", "phenomii". */
-const JOINED_BRAND =
-  /^(nvidia|geforce|amd|ati|radeon|intel|athlon|phenom|pentium)(gt[sx]?|rt?x|u?hd|fx|xp|ii+|core|geforce|radeon|ryzen)$/;
+/** The words of a name that people write together: "geforcegtx", "laptopgpu". Each precedes its own prefixes. */
+const JOINABLE_WORDS = [
+  'nvidia geforce quadro gtx gts gt rtx mx ti super',
+  'amd ati radeon rx vega ryzen athlon phenom fx xp iii ii',
+  'intel core ultra pentium gold silver celeron xeon atom arc iris xe uhd hd',
+  'laptop mobile maxq gpu graphics',
+];
 /** The second half of a compound that counts cores: "quadcore", "vierkernprozessor", "dwurdzeniowy". */
 const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ъ?ядер|ядрен)/;
 const JAPANESE = /^[\u3040-\u9fff]/;
@@ -39,13 +44,18 @@ const getJapaneseWordPattern = createLazy(() => {
   return new RegExp(words.join('|'), 'g');
 });
 
+const getJoinableWordPattern = createLazy(
+  () => new RegExp(JOINABLE_WORDS.join(' ').replaceAll(' ', '|'), 'g'),
+);
+
 function splitCompound(word: string): string[] {
   if (JAPANESE.test(word)) return word.match(getJapaneseWordPattern()) ?? [word];
   const stem = CORE_COMPOUND.exec(word)?.[1];
   const countWord =
     stem && Object.keys(CORE_COUNT_STEMS).find((key) => CORE_COUNT_STEMS[key]?.includes(stem));
   if (countWord) return [countWord, 'core'];
-  return JOINED_BRAND.exec(word)?.slice(1) ?? [word];
+  const nameWords = word.match(getJoinableWordPattern());
+  return nameWords?.join('') === word ? nameWords : [word];
 }
 
 /** Returns the canonical words of one folded `word`; a compound has several. */

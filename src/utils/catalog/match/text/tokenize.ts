@@ -1,6 +1,6 @@
+import { createLazy } from '@/src/utils/cache/memoize';
 import { foldText } from '@/src/utils/format/foldText';
 
-import { createLazy } from '../memoize';
 import { readQuantities } from './readQuantities';
 import { getCanonicalWords } from './spellings';
 import { createWordToken, splitChunk } from './splitChunk';

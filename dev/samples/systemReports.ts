@@ -1,4 +1,4 @@
-import type { ReportFormat } from './types';
+import type { ReportFormat } from '@/src/utils/reports/types';
 
 /** One short report per format. Each private detail contains "secret" or is a documentation address. */
 export const REPORTS: Record<ReportFormat, string> = {

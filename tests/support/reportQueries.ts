@@ -1,6 +1,5 @@
 import type { ComponentInput, ComponentType } from '@/src/data/schemas/component';
-
-import { parseSystemReport } from './parseSystemReport';
+import { parseSystemReport } from '@/src/utils/reports/parseSystemReport';
 
 export function parseComponents(text: string, type: ComponentType): ComponentInput[] {
   return parseSystemReport(text)?.components.filter((component) => component.type === type) ?? [];
