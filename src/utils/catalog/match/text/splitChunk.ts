@@ -10,11 +10,11 @@ const TRADEMARK = /\((?:r|tm|c)\)|tm\b/;
 const CORE_BEFORE_TIER = /(?:intel)?core(?=i\d|tm)/;
 /** Name words written together with the letter of a model: "celeron" in "celeronn2840", "phenomii" in "phenomiix4". */
 const NAME_BEFORE_LETTER =
-  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|firepro|arc)(?=[a-z]\d)/;
+  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|pro|arc|extreme)(?=(?:[a-z]|qx|s[lu])\d)/;
 /** A tier written together with its model number: "i5" in "i58400", "r9" in "r9290", "e5" in "e52680". */
 const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))|[er][3579](?=\d{4})/;
-/** A tier without a letter: "5" in "ryzen53500u", "7" in "ultra7155h". */
-const DIGIT_TIER = /(?<=ryzen)[3579](?=\d{4})|(?<=ultra)[3579](?=\d{3})/;
+/** A tier that only the word before it marks: "5" in "ryzen53500u", "7" in "ultra7155h", "x4" in "phenomiix4955". */
+const TIER_AFTER_LINE = /(?<=ryzen)[3579](?=\d{4})|(?<=ultra)[3579](?=\d{3})|(?<=ii)x[2346](?=\d{3})/;
 /** "3d", "d3d", "x3d", "x3d2". */
 const THREE_D = /x3d2|[dx]?3d(?![a-z])/;
 /** One letter with one or two digits is a word: "i5", "x4", "a10", but not the version "v3.0". */
@@ -46,7 +46,7 @@ const getLexemePattern = createLazy(() => {
     CORE_BEFORE_TIER,
     NAME_BEFORE_LETTER,
     TIER_BEFORE_NUMBER,
-    DIGIT_TIER,
+    TIER_AFTER_LINE,
     THREE_D,
     SHORT_CODE,
     ABBREVIATION,

@@ -5,10 +5,10 @@ import { getCanonicalWords } from './spellings';
 
 /** The words of a name that people write together: "geforcegtx", "laptopgpu". Each precedes its own prefixes. */
 const JOINABLE_WORDS = [
-  'nvidia geforce quadro gtx gts gt rtx mx ti super',
+  'nvidia geforce quadro nvs gtx gts gt rtx mx ti super',
   'amd ati radeon rx vega ryzen athlon phenom fx xp iii ii',
-  'intel core ultra pentium gold silver celeron xeon atom arc iris xe uhd hd',
-  'laptop mobile maxq gpu graphics',
+  'intel core ultra extreme pentium gold silver celeron xeon atom arc iris xe uhd hd',
+  'laptop mobile mobility go maxq max pro plus gpu graphics',
 ];
 /** The second half of a compound that counts cores: "quadcore", "vierkernprozessor", "dwurdzeniowy". */
 const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ъ?ядер|ядрен)/;
