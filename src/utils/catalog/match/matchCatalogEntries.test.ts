@@ -99,6 +99,7 @@ describe('names without spaces', () => {
     ['cpu', 'CoreUltra7155H', 'Core Ultra 7 155H'],
     ['cpu', 'XeonE52680v4', 'Xeon E5-2680 v4'],
     ['cpu', 'PhenomIIX4955', 'Phenom II X4 955'],
+    ['cpu', 'Sempron2800+', 'Sempron 2800+'],
     ['cpu', 'Core2DuoSU9400', 'Core 2 Duo SU9400'],
     ['gpu', 'IrisPlusGraphics650', 'Iris Plus Graphics 650'],
     ['gpu', 'RadeonPROW6600', 'Radeon PRO W6600'],

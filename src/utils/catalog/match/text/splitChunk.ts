@@ -10,7 +10,7 @@ const TRADEMARK = /\((?:r|tm|c)\)|tm\b/;
 const CORE_BEFORE_TIER = /(?:intel)?core(?=i\d|tm)/;
 /** Name words written together with the letter of a model: "celeron" in "celeronn2840", "phenomii" in "phenomiix4". */
 const NAME_BEFORE_LETTER =
-  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|pro|arc|extreme)(?=(?:[a-z]|qx|s[lu])\d)/;
+  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|pro(?!n)|arc|extreme)(?=(?:[a-z]|qx|s[lu])\d)/;
 /** A tier written together with its model number: "i5" in "i58400", "r9" in "r9290", "e5" in "e52680". */
 const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))|[er][3579](?=\d{4})/;
 /** A tier that only the word before it marks: "5" in "ryzen53500u", "7" in "ultra7155h", "x4" in "phenomiix4955". */
