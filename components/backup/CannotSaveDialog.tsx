@@ -7,7 +7,7 @@ import type { Exporter } from '@/src/hooks/useExport';
 
 export function CannotSaveDialog({ exporter }: { exporter: Exporter }): ReactNode {
   const { t } = useTranslation();
-  if (!exporter.isDirectoryRefused) return null;
+  if (!exporter.isDirectoryUnwritable) return null;
   return (
     <Dialog
       icon={FolderX}
@@ -15,7 +15,7 @@ export function CannotSaveDialog({ exporter }: { exporter: Exporter }): ReactNod
       body={t('backup.cannotSaveBody')}
       confirmLabel={t('backup.shareFile')}
       onConfirm={() => exporter.exportFile('share')}
-      onClose={exporter.dismissRefusal}
+      onClose={exporter.dismissWriteError}
     />
   );
 }

@@ -16,7 +16,7 @@ import { formatDate } from '@/src/utils/format/formatValues';
 
 import { ImportProfilesCard } from './ImportProfilesCard';
 import { ImportRigCard } from './ImportRigCard';
-import { MakeRoomSection } from './MakeRoomSection';
+import { RigLimitSection } from './RigLimitSection';
 
 export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImport): ReactNode {
   const { t } = useTranslation();
@@ -25,10 +25,7 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
   const limit = LIMITS.rigCount;
   const profileCount = file.requirementProfiles?.length ?? 0;
   const importCount = rigImports.filter(({ action }) => action !== 'skip').length;
-  const exceedsLimit =
-    savedRigs.length + rigImports.filter(({ conflict }) => conflict !== 'replaceable').length > limit;
-  const needsRoom = savedRigs.length === limit ? rigImports.length > 0 : exceedsLimit && savedRigs.length > 0;
-  const noRoomMessage = t(savedRigs.length < limit ? 'import.noRoom' : 'import.noRoomFull');
+  const rigLimitMessage = t(savedRigs.length < limit ? 'import.noRoom' : 'import.noRoomFull');
 
   return (
     <Screen
@@ -48,7 +45,7 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
       }
     >
       <ScreenScroll>
-        {exceedsLimit && (
+        {preview.isOverRigLimit && (
           <Notice
             icon={Info}
             title={t('import.chooseTitle')}
@@ -61,14 +58,15 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
               key={index}
               rigImport={rigImport}
               isPhotoDecodable={decodablePhotoIndexes.includes(index)}
-              noRoomMessage={rigCountAfter < limit ? null : noRoomMessage}
+              hasFreeSlot={rigCountAfter < limit}
+              rigLimitMessage={rigLimitMessage}
               onChange={(action) => preview.setRigAction(rigImport, action)}
             />
           ))}
           {profileCount > 0 && <ImportProfilesCard profileCount={profileCount} preview={preview} />}
           {rigImports.length + profileCount === 0 && <Notice icon={Info} title={t('import.emptyFile')} />}
         </Section>
-        {needsRoom && <MakeRoomSection savedRigs={savedRigs} />}
+        {preview.needsFreeSlot && <RigLimitSection savedRigs={savedRigs} />}
       </ScreenScroll>
     </Screen>
   );

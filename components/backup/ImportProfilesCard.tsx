@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { LIMITS } from '@/src/data/schemas/limits';
 import type { ImportPreview } from '@/src/hooks/useImportPreview';
 
-function formatStatus({ newProfileCount, hasRoomForProfiles }: ImportPreview, t: TFunction): string {
+function formatStatus({ newProfileCount, isWithinProfileLimit }: ImportPreview, t: TFunction): string {
   if (newProfileCount === 0) return t('import.noNewProfiles');
-  if (!hasRoomForProfiles) return t('import.noRoomForProfiles', { limit: LIMITS.profileCount });
+  if (!isWithinProfileLimit) return t('import.noRoomForProfiles', { limit: LIMITS.profileCount });
   return t('import.newProfiles', { count: newProfileCount });
 }
 
@@ -27,7 +27,7 @@ export function ImportProfilesCard({
     <Card>
       <Checkbox
         isChecked={preview.includesProfiles}
-        disabled={preview.newProfileCount === 0 || !preview.hasRoomForProfiles}
+        disabled={preview.newProfileCount === 0 || !preview.isWithinProfileLimit}
         onChange={preview.setIncludesProfiles}
       >
         <ListRow

@@ -14,7 +14,7 @@ import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';
 import type { ExportedRig } from '@/src/data/schemas/exportFile';
 import { radius, spacing } from '@/src/data/themes';
-import type { ImportAction, RigImport } from '@/src/utils/backup/importPlan';
+import { type ImportAction, listAvailableActions, type RigImport } from '@/src/utils/backup/importPlan';
 import { joinDetails } from '@/src/utils/format/formatValues';
 import { getKeySpecs } from '@/src/utils/rig/keySpecs';
 
@@ -44,32 +44,33 @@ function RigSummary({ rig, hasPhoto }: { rig: ExportedRig; hasPhoto: boolean }):
 interface ImportRigCardProps {
   rigImport: RigImport;
   isPhotoDecodable: boolean;
-  /** Why no further rig can be added; `null` while a slot is free. */
-  noRoomMessage: string | null;
+  hasFreeSlot: boolean;
+  rigLimitMessage: string;
   onChange: (action: ImportAction) => void;
 }
 
 export function ImportRigCard({
   rigImport: { rig, conflict, action },
   isPhotoDecodable,
-  noRoomMessage,
+  hasFreeSlot,
+  rigLimitMessage,
   onChange,
 }: ImportRigCardProps): ReactNode {
   const { t } = useTranslation();
-  const canAdd = action === 'add' || noRoomMessage === null;
-  const canReplace = conflict !== 'none';
-  const checkedAction = canAdd && conflict !== 'replaceable' ? 'add' : 'replace';
+  const availableActions = listAvailableActions({ rig, conflict, action }, hasFreeSlot);
+  const [defaultAction = 'skip'] = availableActions;
+  const isBlocked = availableActions.length === 0;
 
   return (
     <Card style={styles.card}>
       <Checkbox
         isChecked={action !== 'skip'}
-        disabled={!canAdd && !canReplace}
-        onChange={(isChecked) => onChange(isChecked ? checkedAction : 'skip')}
+        disabled={isBlocked}
+        onChange={(isChecked) => onChange(isChecked ? defaultAction : 'skip')}
       >
         <RigSummary rig={rig} hasPhoto={isPhotoDecodable} />
       </Checkbox>
-      {canReplace && (
+      {availableActions.includes('replace') && (
         <Column role="radiogroup" aria-label={rig.name} style={styles.inset}>
           <Radio
             label={t('import.replace')}
@@ -79,20 +80,18 @@ export function ImportRigCard({
           <Radio
             label={t('import.copy')}
             isSelected={action === 'add'}
-            disabled={!canAdd}
+            disabled={!availableActions.includes('add')}
             onSelect={() => onChange('add')}
           />
         </Column>
       )}
-      {conflict === 'phone_is_newer' && (
+      {conflict === 'stored_is_newer' && (
         <Hint icon={TriangleAlert} color="notMet" text={t('import.phoneIsNewer')} style={styles.inset} />
       )}
       {rig.photoBase64 !== null && !isPhotoDecodable && (
         <Hint icon={ImageOff} text={t('import.photoUnreadable')} style={styles.inset} />
       )}
-      {action === 'skip' && !canReplace && noRoomMessage !== null && (
-        <Hint icon={Info} text={noRoomMessage} style={styles.inset} />
-      )}
+      {isBlocked && <Hint icon={Info} text={rigLimitMessage} style={styles.inset} />}
     </Card>
   );
 }

@@ -11,13 +11,13 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { Settings } from '@/src/data/schemas/settings';
+import { isBackupVerified } from '@/src/utils/backup/isBackupVerified';
 import { formatDateTime, joinDetails } from '@/src/utils/format/formatValues';
 
 export function LastBackupCard({ settings }: { settings: Settings }): ReactNode {
   const { t } = useTranslation();
   const { lastBackupAt, lastBackupMethod, lastBackupScope, hasChangedSinceBackup } = settings;
-  // Only a directory export is read back; the share sheet reports no outcome.
-  const isVerified = lastBackupMethod === 'directory' && lastBackupScope === 'all' && !hasChangedSinceBackup;
+  const isVerified = isBackupVerified(settings);
   const unverifiedIcon = lastBackupAt ? Shield : ShieldAlert;
   const details = joinDetails([
     lastBackupMethod && t(`backup.method.${lastBackupMethod}`),

@@ -8,7 +8,7 @@ import { ActionCard } from '@/components/ui/ActionRow';
 import { Tabs } from '@/components/ui/Tabs';
 import { TIER_NAMES, type TierName } from '@/src/data/schemas/profile';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
-import { getUnmetKeys } from '@/src/utils/format/formatComparison';
+import { getUnmetKeys } from '@/src/utils/profiles/verdicts';
 
 import { ComparisonRows } from './ComparisonRows';
 

@@ -13,8 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
-import { getUnmetKeys } from '@/src/utils/format/formatComparison';
 import { summarizeProfile } from '@/src/utils/format/formatRequirement';
+import { getUnmetKeys } from '@/src/utils/profiles/verdicts';
 
 interface ProfileRowProps {
   profile: RequirementProfile;

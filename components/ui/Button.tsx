@@ -49,6 +49,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         background ? { backgroundColor: colors[background] } : styles.link,
+        background === 'surfaceRaised' && { borderWidth: 1, borderColor: colors.border },
       ]}
     >
       {isPending ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radius.control,
   },

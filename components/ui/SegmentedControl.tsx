@@ -11,6 +11,9 @@ import type { SelectionProps } from './selection';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** How far a segment may fall below an equal share of the width. */
+const WIDTH_TOLERANCE_PERCENT = 8;
+
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   /** `tab` switches the content below; `radio` sets a value. */
   role?: 'tab' | 'radio';
@@ -26,7 +29,7 @@ export function SegmentedControl<Value extends string>({
   const theme = useTheme();
   const selectedStyle = { backgroundColor: getTintColor(theme.colors.accent, theme) };
   // Segments are equal while their labels fit; a longer label widens its segment, then wraps the row.
-  const minWidth = `${Math.floor(88 / options.length)}%` as const;
+  const minWidth = `${100 / options.length - WIDTH_TOLERANCE_PERCENT}%` as const;
   return (
     <Card role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.control}>
       {options.map((option) => {

@@ -22,12 +22,10 @@ it("sends the snapshot to this platform's adapter only", async () => {
   expect(otherAdapter).not.toHaveBeenCalled();
 });
 
-it('logs a native failure and resolves', async () => {
-  const error = new Error('Native module is not linked');
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  platformAdapter.mockRejectedValueOnce(error);
+it('turns a synchronous native failure into a rejection', async () => {
+  platformAdapter.mockImplementationOnce(() => {
+    throw new Error('Native module is not linked');
+  });
 
-  await createDeviceWidget().update(snapshot);
-
-  expect(warn).toHaveBeenCalledWith('Widget update failed.', error);
+  await expect(createDeviceWidget().update(snapshot)).rejects.toThrow('Native module is not linked');
 });

@@ -2,11 +2,12 @@ import { version } from '@/package.json';
 
 export const APP_VERSION = version;
 
-/** What the app ships or was checked against, by licence. */
+/** What the app ships or was checked against, by licence. U+200B lets an address wrap. */
 export const LICENSES = [
   {
     name: 'ODC Attribution License 1.0',
-    works: 'BuildCores OpenDB\ngithub.com/buildcores/buildcores-open-db\nopendatacommons.org/licenses/by/1-0',
+    works:
+      'BuildCores OpenDB\ngithub.com/\u200Bbuildcores/\u200Bbuildcores-open-db\nopendatacommons.org/\u200Blicenses/by/1-0',
   },
   { name: 'SIL Open Font License 1.1', works: 'Geologica, Inter' },
   { name: 'ISC License', works: 'Lucide, intl-pluralrules' },

@@ -19,7 +19,7 @@ export function playHaptic(): void {
 }
 
 /** Awaits `operation` and resolves whether it succeeded; a rejection shows `errorMessage`. */
-export async function reportFailure(operation: Promise<unknown>, errorMessage: string): Promise<boolean> {
+export async function runWithErrorToast(operation: Promise<unknown>, errorMessage: string): Promise<boolean> {
   try {
     await operation;
     return true;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@/src/data/createId';
@@ -11,7 +11,7 @@ import {
 import { LIMITS } from '@/src/data/schemas/limits';
 import type { DraftComponent, RigDraft } from '@/src/data/schemas/rigDraft';
 import { upsertById } from '@/src/utils/document/upsertById';
-import { getMissingTypes, getNextType } from '@/src/utils/rig/rigDraft';
+import { getNextType } from '@/src/utils/rig/rigDraft';
 
 import { playHaptic, showToast } from './feedback';
 import type { ComponentFormOptions } from './useComponentForm';
@@ -22,8 +22,8 @@ interface DraftComponents {
   setSection: (section: Section) => void;
   countComponents: (section: Section) => number;
   isFull: boolean;
-  missingTypes: ComponentType[];
-  openNew: (type?: ComponentType) => void;
+  nextType: ComponentType;
+  openNew: (type: ComponentType) => void;
   openExisting: (component: DraftComponent) => void;
   /** `null` while the component form is closed. */
   form: ComponentFormOptions | null;
@@ -36,9 +36,10 @@ export function useDraftComponents({ components }: RigDraft, changeDraft: Change
   const [openComponent, setOpenComponent] = useState<DraftComponent | null>(null);
   const freeSlotCount = LIMITS.componentCount - components.length;
 
-  function openNew(type = getNextType(components, section)): void {
-    setOpenComponent({ ...createComponentInput(type), id: createId() });
-  }
+  const openNew = useCallback(
+    (type: ComponentType) => setOpenComponent({ ...createComponentInput(type), id: createId() }),
+    [],
+  );
 
   function createFormOptions(component: DraftComponent): ComponentFormOptions {
     const { id } = component;
@@ -79,7 +80,7 @@ export function useDraftComponents({ components }: RigDraft, changeDraft: Change
     countComponents: (countedSection) =>
       components.filter((component) => component.section === countedSection).length,
     isFull: freeSlotCount === 0,
-    missingTypes: freeSlotCount === 0 ? [] : getMissingTypes(components, section),
+    nextType: getNextType(components, section),
     openNew,
     openExisting: setOpenComponent,
     form: openComponent && createFormOptions(openComponent),

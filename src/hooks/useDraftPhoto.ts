@@ -6,7 +6,7 @@ import { useAppDispatch } from '@/context/store/hooks';
 import { pickDraftPhoto, updateDraft } from '@/context/store/thunks/draftThunks';
 import type { RigDraft } from '@/src/data/schemas/rigDraft';
 
-import { reportFailure, showToast } from './feedback';
+import { runWithErrorToast, showToast } from './feedback';
 
 export interface DraftPhoto {
   prompt: 'menu' | 'permission' | null;
@@ -37,7 +37,7 @@ export function useDraftPhoto(draft: RigDraft): DraftPhoto {
 
   function openSystemSettings(): void {
     setPrompt(null);
-    void reportFailure(photos.openSystemSettings(), t('error.settingsFailed'));
+    void runWithErrorToast(photos.openSystemSettings(), t('error.settingsFailed'));
   }
 
   return {

@@ -11,8 +11,8 @@ export interface Exporter {
   /** The method of the export in progress. */
   activeMethod: ExportMethod | null;
   /** The chosen directory did not accept the file. */
-  isDirectoryRefused: boolean;
-  dismissRefusal: () => void;
+  isDirectoryUnwritable: boolean;
+  dismissWriteError: () => void;
 }
 
 /** Exports the rig `rigId`, or everything when it is `null`. */
@@ -20,13 +20,13 @@ export function useExport(rigId: string | null): Exporter {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [activeMethod, setActiveMethod] = useState<ExportMethod | null>(null);
-  const [isDirectoryRefused, setIsDirectoryRefused] = useState(false);
+  const [isDirectoryUnwritable, setIsDirectoryUnwritable] = useState(false);
 
   async function exportFile(method: ExportMethod): Promise<void> {
     setActiveMethod(method);
     const status = await dispatch(exportBackup(rigId, method));
     setActiveMethod(null);
-    setIsDirectoryRefused(status === 'not_writable');
+    setIsDirectoryUnwritable(status === 'not_writable');
 
     if (status === 'failed') showToast('error', t('backup.failed'));
     if (status === 'not_recorded') showToast('error', t('backup.timeNotSaved'));
@@ -36,5 +36,10 @@ export function useExport(rigId: string | null): Exporter {
     }
   }
 
-  return { exportFile, activeMethod, isDirectoryRefused, dismissRefusal: () => setIsDirectoryRefused(false) };
+  return {
+    exportFile,
+    activeMethod,
+    isDirectoryUnwritable,
+    dismissWriteError: () => setIsDirectoryUnwritable(false),
+  };
 }

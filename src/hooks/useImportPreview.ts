@@ -11,6 +11,7 @@ import { LIMITS } from '@/src/data/schemas/limits';
 import {
   countRigsAfterImport,
   createRigImports,
+  exceedsRigLimit,
   getNewProfiles,
   type ImportAction,
   type RigImport,
@@ -24,8 +25,11 @@ export interface ImportPreview {
   rigImports: RigImport[];
   setRigAction: (rigImport: RigImport, action: ImportAction) => void;
   rigCountAfter: number;
+  isOverRigLimit: boolean;
+  /** Deleting a saved rig would let the user add one of the file's. */
+  needsFreeSlot: boolean;
   newProfileCount: number;
-  hasRoomForProfiles: boolean;
+  isWithinProfileLimit: boolean;
   includesProfiles: boolean;
   setIncludesProfiles: (includesProfiles: boolean) => void;
   confirmImport: () => Promise<void>;
@@ -48,14 +52,14 @@ export function useImportPreview(file: ExportFile): ImportPreview {
 
   const [areProfilesChecked, setAreProfilesChecked] = useState(true);
   const newProfiles = getNewProfiles(file.requirementProfiles ?? [], document);
-  const hasRoomForProfiles = document.profiles.length + newProfiles.length <= LIMITS.profileCount;
-  const includesProfiles = areProfilesChecked && hasRoomForProfiles && newProfiles.length > 0;
+  const isWithinProfileLimit = document.profiles.length + newProfiles.length <= LIMITS.profileCount;
+  const includesProfiles = areProfilesChecked && isWithinProfileLimit && newProfiles.length > 0;
 
   function setRigAction(target: RigImport, action: ImportAction): void {
     setChoices({
       savedRigs: document.rigs,
       rigImports: rigImports.map((rigImport) =>
-        rigImport.rig === target.rig ? { ...rigImport, action } : rigImport,
+        rigImport.rig === target.rig ? { ...rigImport, action, isUserChoice: true } : rigImport,
       ),
     });
   }
@@ -69,13 +73,18 @@ export function useImportPreview(file: ExportFile): ImportPreview {
     router.dismissTo('/');
   }
 
+  const isOverRigLimit = exceedsRigLimit(document, rigImports);
+  const isFull = document.rigs.length === LIMITS.rigCount;
+
   return {
     savedRigs: document.rigs,
     rigImports,
+    isOverRigLimit,
+    needsFreeSlot: isFull ? rigImports.length > 0 : isOverRigLimit && document.rigs.length > 0,
     setRigAction,
     rigCountAfter: countRigsAfterImport(document, rigImports),
     newProfileCount: newProfiles.length,
-    hasRoomForProfiles,
+    isWithinProfileLimit,
     includesProfiles,
     setIncludesProfiles: setAreProfilesChecked,
     confirmImport,

@@ -20,6 +20,7 @@ import { useSharing } from './useSharing';
 interface Autofill {
   source: 'clipboard' | 'known_game';
   fieldCount: number;
+  tierFieldNames: string[];
   addedNotes: string;
   /** The whole notes field as the fill left it. */
   filledNotes: string;
@@ -50,9 +51,20 @@ export function useProfileAutofill(
         ? createTierFormValues(requirements, i18n.language)
         : createStatedTierFormValues(requirements, i18n.language);
     const fieldCount = [...Object.values(tierValues), requirements.notes].filter(Boolean).length;
-    const filledNotes = mergeNotes(previousValues.notes, lastFill?.addedNotes ?? '', requirements.notes);
+    // The last fill's notes stay as long as any of its fields does.
+    const replacedNotes = lastFill?.tierFieldNames.every((name) => name in tierValues)
+      ? lastFill.addedNotes
+      : '';
+    const filledNotes = mergeNotes(previousValues.notes, replacedNotes, requirements.notes);
     fillForm(form, { ...tierValues, notes: filledNotes });
-    setLastFill({ source, fieldCount, addedNotes: requirements.notes, filledNotes, previousValues });
+    setLastFill({
+      source,
+      fieldCount,
+      tierFieldNames: Object.keys(tierValues),
+      addedNotes: requirements.notes,
+      filledNotes,
+      previousValues,
+    });
     showTier(requirements.minimum ? 'minimum' : 'recommended');
   }
 

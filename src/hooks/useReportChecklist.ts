@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { createId } from '@/src/data/createId';
 import { LIMITS } from '@/src/data/schemas/limits';
 import type { Rig } from '@/src/data/schemas/rig';
+import { getEditorPath } from '@/src/utils/links/getEditorPath';
 import type { SystemReport } from '@/src/utils/reports/types';
 import { type ChecklistItem, createChecklist } from '@/src/utils/rig/reportChecklist';
-import { getEditorPath } from '@/src/utils/rig/rigDraft';
 
 import { playHaptic } from './feedback';
 import { type DiscardPrompt, useDiscardGuard } from './useDiscardGuard';

@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { createFileName } from '@/src/utils/format/createFileName';
 
-import { playHaptic, reportFailure, showToast } from './feedback';
+import { playHaptic, runWithErrorToast, showToast } from './feedback';
 
 interface Sharing {
   shareText: (text: string) => Promise<unknown>;
@@ -22,13 +22,13 @@ export function useSharing(): Sharing {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const reportShare = (operation: Promise<void>): Promise<boolean> =>
-    reportFailure(operation, t('error.shareFailed'));
+    runWithErrorToast(operation, t('error.shareFailed'));
 
   async function reportCopy(
     operation: Promise<void>,
     successMessage: string = t('common.copied'),
   ): Promise<void> {
-    if (!(await reportFailure(operation, t('error.copyFailed')))) return;
+    if (!(await runWithErrorToast(operation, t('error.copyFailed')))) return;
     playHaptic();
     showToast('success', successMessage);
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import { UNREADABLE_DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
 
-import { reportFailure } from './feedback';
+import { runWithErrorToast } from './feedback';
 
 /** Returns the preserved text of a document that failed to load, or `null` when there is none. */
 export function useUnreadableCopy(): { rawText: string | null; deleteCopy: () => Promise<void> } {
@@ -17,7 +17,7 @@ export function useUnreadableCopy(): { rawText: string | null; deleteCopy: () =>
   }, [storage]);
 
   async function deleteCopy(): Promise<void> {
-    if (await reportFailure(storage.removeItem(UNREADABLE_DOCUMENT_KEY), t('saveError.write_failed')))
+    if (await runWithErrorToast(storage.removeItem(UNREADABLE_DOCUMENT_KEY), t('saveError.write_failed')))
       setRawText(null);
   }
 

@@ -21,6 +21,7 @@ export function useWidgetSync(): void {
 
   useEffect(() => {
     // A widget failure must not disturb the app; the next change or launch tries again.
-    if (hasDocument) void Promise.allSettled([widget.update(snapshot)]);
+    if (hasDocument)
+      widget.update(snapshot).catch((error: unknown) => console.warn('Widget update failed.', error));
   }, [widget, snapshot, hasDocument]);
 }

@@ -8,6 +8,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Row } from '@/components/ui/layout';
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import { getChipName } from '@/src/utils/catalog/match/identifyChip';
+import { listPossibleModels } from '@/src/utils/catalog/match/listPossibleModels';
 import { identifyComponent } from '@/src/utils/rig/identifyComponent';
 
 interface ChipRecognitionProps {
@@ -22,7 +23,7 @@ export function ChipRecognition({ type, name, manufacturer = '', onPick }: ChipR
   const { t } = useTranslation();
   if (name.trim() === '') return null;
 
-  const variants = identifyComponent({ type, name, manufacturer });
+  const variants = listPossibleModels(identifyComponent({ type, name, manufacturer }));
   if (variants.length === 0) return <Hint icon={CircleQuestionMark} text={t('componentForm.unrecognized')} />;
   if (variants.length === 1)
     return (

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SuggestionField } from '@/components/ui/form/SuggestionField';
-import type { CatalogEntry } from '@/src/data/catalog/types';
+import { type CatalogEntry, isChipType } from '@/src/data/catalog/types';
 import type { ComponentType } from '@/src/data/schemas/component';
 import type { ComponentForm } from '@/src/hooks/useComponentForm';
 import { fillForm } from '@/src/hooks/useSchemaForm';
@@ -35,7 +35,7 @@ export function NameField({ form, type }: FieldProps): ReactNode {
       placeholder={t('componentForm.namePlaceholder')}
       onPick={handlePick}
     >
-      {(type === 'cpu' || type === 'gpu') && (
+      {isChipType(type) && (
         <ChipRecognition
           type={type}
           name={binding.value}

@@ -1,12 +1,9 @@
-import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { ActionCard } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
 import { TextField } from '@/components/ui/form/TextField';
@@ -24,7 +21,7 @@ import { useDraftComponents } from '@/src/hooks/useDraftComponents';
 import { useDraftPhoto } from '@/src/hooks/useDraftPhoto';
 import { useRigEditor } from '@/src/hooks/useRigEditor';
 
-import { AddNextChips } from './AddNextChips';
+import { AddShortcuts } from './AddShortcuts';
 import { DraftComponentList } from './DraftComponentList';
 import { PhotoButton } from './PhotoButton';
 import { PhotoPrompt } from './PhotoPrompt';
@@ -55,7 +52,7 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
       label={t('rigEditor.addComponent')}
       disabled={parts.isFull}
       note={parts.isFull && t('rigEditor.componentLimit', { limit: LIMITS.componentCount })}
-      onPress={() => parts.openNew()}
+      onPress={() => parts.openNew(parts.nextType)}
     />
   );
   const overlay = (
@@ -107,14 +104,12 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
           changeDraft={changeDraft}
           onEdit={parts.openExisting}
         />
-        <AddNextChips types={parts.missingTypes} onAdd={parts.openNew} />
-        <ActionCard
-          icon={ClipboardPaste}
-          title={t('report.open')}
-          subtitle={t('report.openHint')}
-          onPress={() =>
-            router.navigate({ pathname: '/rigs/system-report', params: savedRig && { rigId: savedRig.id } })
-          }
+        <AddShortcuts
+          components={draft.components}
+          section={parts.section}
+          savedRigId={savedRig?.id}
+          isFull={parts.isFull}
+          onAdd={parts.openNew}
         />
       </FormScroll>
     </Screen>

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { selectDrafts, selectRestoredDraftKeys } from '@/context/store/draftsSlice';
 import { useAppSelector } from '@/context/store/hooks';
 import { getDraftKey } from '@/src/data/schemas/rigDraft';
-import { getEditorPath } from '@/src/utils/rig/rigDraft';
+import { getEditorPath } from '@/src/utils/links/getEditorPath';
 
 /** Leads back to each editor that an earlier run of the app left with unsaved changes. */
 export function RestoredDraftNotices(): ReactNode {

@@ -35,12 +35,11 @@ export function FieldBox({
   style,
   ...props
 }: ViewProps & { borderColor?: ColorName }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  // A light raised surface is too close to the screen's glow to read as a field.
+  const backgroundColor = scheme === 'light' ? colors.surface : colors.surfaceRaised;
   return (
-    <Row
-      style={[styles.box, { backgroundColor: colors.surfaceRaised, borderColor: colors[borderColor] }, style]}
-      {...props}
-    />
+    <Row style={[styles.box, { backgroundColor, borderColor: colors[borderColor] }, style]} {...props} />
   );
 }
 

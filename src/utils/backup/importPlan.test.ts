@@ -11,8 +11,8 @@ const listActions = (rigImports) => rigImports.map(({ action }) => action);
 it.each([
   ['2026-01-02T10:00:00.000Z', 'replaceable'],
   ['2026-01-02T06:00:00-05:00', 'replaceable'],
-  ['2026-01-02T09:59:59.999Z', 'phone_is_newer'],
-  ['2026-01-02T11:00:00+02:00', 'phone_is_newer'],
+  ['2026-01-02T09:59:59.999Z', 'stored_is_newer'],
+  ['2026-01-02T11:00:00+02:00', 'stored_is_newer'],
 ])("classifies updatedAt %s against the phone's 10:00 UTC as %s", (updatedAt, conflict) => {
   const document = createDocument({ rigs: [{ ...deskPc, updatedAt: '2026-01-02T10:00:00.000Z' }] });
 
@@ -47,6 +47,14 @@ describe('after a rig is deleted to make room', () => {
     const rigImports = createRigImports(file, createDocument({ rigs: [deskPc, laptop] }), earlierImports);
 
     expect(listActions(rigImports)).toEqual(['skip', 'add']);
+  });
+
+  it('leaves out a rig that the user deselected', () => {
+    const earlierImports = [replacement, { ...blockedAddition, isUserChoice: true }];
+
+    const rigImports = createRigImports(file, createDocument({ rigs: [deskPc, laptop] }), earlierImports);
+
+    expect(listActions(rigImports)).toEqual(['replace', 'skip']);
   });
 
   it('adds the rig that was going to replace the deleted one', () => {

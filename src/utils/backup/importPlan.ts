@@ -10,8 +10,10 @@ export type ImportAction = 'skip' | 'add' | 'replace';
 export interface RigImport {
   rig: ExportedRig;
   /** How the phone's rig with the same id relates to this one. */
-  conflict: 'none' | 'replaceable' | 'phone_is_newer';
+  conflict: 'none' | 'replaceable' | 'stored_is_newer';
   action: ImportAction;
+  /** The user chose `action`, so a slot that becomes free does not change it. */
+  isUserChoice?: boolean;
 }
 
 export interface ImportPlan {
@@ -23,7 +25,7 @@ export interface ImportPlan {
 function getConflict(rig: ExportedRig, file: ExportFile, document: StoredDocument): RigImport['conflict'] {
   const savedRig = findRig(document, rig.id);
   if (!savedRig || file.rigs.find(({ id }) => id === rig.id) !== rig) return 'none';
-  return Date.parse(savedRig.updatedAt) > Date.parse(rig.updatedAt) ? 'phone_is_newer' : 'replaceable';
+  return Date.parse(savedRig.updatedAt) > Date.parse(rig.updatedAt) ? 'stored_is_newer' : 'replaceable';
 }
 
 export function countRigsAfterImport(document: StoredDocument, rigImports: readonly RigImport[]): number {
@@ -47,14 +49,27 @@ export function createRigImports(
   });
 
   const freeSlotCount = Math.max(0, LIMITS.rigCount - countRigsAfterImport(document, rigImports));
-  const skipped = rigImports.filter(({ action }) => action === 'skip');
+  const skipped = rigImports.filter(({ action, isUserChoice }) => action === 'skip' && !isUserChoice);
   const additions = [
     ...skipped.filter(({ conflict }) => conflict === 'none'),
-    ...skipped.filter(({ conflict }) => conflict === 'phone_is_newer'),
+    ...skipped.filter(({ conflict }) => conflict === 'stored_is_newer'),
   ].slice(0, freeSlotCount);
   return rigImports.map((rigImport) =>
     additions.includes(rigImport) ? { ...rigImport, action: 'add' } : rigImport,
   );
+}
+
+/** Returns whether the file's rigs need more slots than are free, short of replacing a newer rig. */
+export function exceedsRigLimit(document: StoredDocument, rigImports: readonly RigImport[]): boolean {
+  const additionCount = rigImports.filter(({ conflict }) => conflict !== 'replaceable').length;
+  return document.rigs.length + additionCount > LIMITS.rigCount;
+}
+
+/** Returns the actions other than `skip` that are possible for `rigImport`, the default first. */
+export function listAvailableActions({ conflict, action }: RigImport, hasFreeSlot: boolean): ImportAction[] {
+  const additions: ImportAction[] = hasFreeSlot || action === 'add' ? ['add'] : [];
+  if (conflict === 'none') return additions;
+  return conflict === 'replaceable' ? ['replace', ...additions] : [...additions, 'replace'];
 }
 
 export function getNewProfiles(

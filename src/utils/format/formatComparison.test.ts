@@ -50,6 +50,10 @@ describe('formatRequired', () => {
     expect(formatRows(formatRequired, tierFields)).toEqual([expected]);
   });
 
+  it('shows a family as entered, with its clock', () => {
+    expect(formatRows(formatRequired, { cpu: 'Core 2 Duo 3.0 GHz' })).toEqual(['Needs Core 2 Duo 3.0 GHz']);
+  });
+
   it('shows a line as entered when one of its models is not in the catalog', () => {
     expect(formatRows(formatRequired, { gpu: 'GTX 9999 or RX 5700 XT' })).toEqual([
       'Needs GTX 9999 or RX 5700 XT',

@@ -3,12 +3,11 @@ import type { TFunction } from 'i18next';
 import { describeRequirement } from '@/src/utils/comparison/describeRequirement';
 import type {
   ChipRow,
-  Comparison,
-  ComparisonKey,
   ComparisonReason,
   ComparisonRow,
   ProfileComparison,
 } from '@/src/utils/comparison/types';
+import { getUnmetKeys } from '@/src/utils/profiles/verdicts';
 
 import { formatGb, joinDetails } from './formatValues';
 
@@ -23,9 +22,10 @@ export function formatActual(row: ComparisonRow, t: TFunction): string {
   return row.key === 'storage' ? t('comparison.inTotal', { size }) : size;
 }
 
-/** Returns the line as entered unless every model in it was recognized, so no alternative is hidden. */
+/** Returns the line as entered unless it consists of recognized models, so no alternative or clock is hidden. */
 function formatChipRequirement({ key, required, requiredNames }: ChipRow, t: TFunction): string {
-  if (requiredNames.length === 0 || describeRequirement(key, required).hasUnrecognizedModel) return required;
+  const { hasUnrecognizedModel, hasFamily } = describeRequirement(key, required);
+  if (requiredNames.length === 0 || hasUnrecognizedModel || hasFamily) return required;
   return joinAlternatives(requiredNames, t);
 }
 
@@ -50,10 +50,6 @@ function formatReason(reason: ComparisonReason, t: TFunction): string {
 export function formatRemark(row: ComparisonRow, t: TFunction): string {
   const isCloseCall = 'isCloseCall' in row && row.isCloseCall;
   return joinDetails([isCloseCall && t('comparison.closeCall'), row.reason && formatReason(row.reason, t)]);
-}
-
-export function getUnmetKeys({ rows }: Comparison): ComparisonKey[] {
-  return rows.filter((row) => row.status === 'not_met').map((row) => row.key);
 }
 
 export function formatVerdictSummary({ minimum, verdict }: ProfileComparison, t: TFunction): string {

@@ -9,8 +9,15 @@ const parseForm = (values) =>
   profileFormSchema.safeParse({ title: 'Iron Meridian', notes: '', ...BLANK_TIER_VALUES, ...values });
 
 describe('profileFormSchema', () => {
-  it('needs only a title, and reads whitespace as a blank requirement', () => {
-    const { data } = parseForm({ title: ' Iron Meridian ', minCpu: ' \n', recommendedRamGb: '\u00A0' });
+  it('needs only a title', () => {
+    expect(parseForm({ title: ' Iron Meridian ' }).data).toEqual({
+      ...EMPTY_PROFILE_FIELDS,
+      title: 'Iron Meridian',
+    });
+  });
+
+  it('reads whitespace as a blank requirement', () => {
+    const { data } = parseForm({ title: 'Iron Meridian', minCpu: ' \n', recommendedRamGb: '\u00A0' });
 
     expect(data).toEqual({ ...EMPTY_PROFILE_FIELDS, title: 'Iron Meridian' });
   });

@@ -1,4 +1,4 @@
-import type { ChipEntry } from '@/src/data/catalog/types';
+import { type ChipEntry, isChipType } from '@/src/data/catalog/types';
 import type { ComponentInput } from '@/src/data/schemas/component';
 import { identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { foldText } from '@/src/utils/format/foldText';
@@ -15,5 +15,5 @@ export function getFullName({ name, manufacturer }: NamedComponent): string {
 /** Returns every catalog variant that a CPU or GPU could be, weakest first; empty for any other component. */
 export function identifyComponent(component: NamedComponent): readonly ChipEntry[] {
   const { type } = component;
-  return type === 'cpu' || type === 'gpu' ? identifyChip(type, getFullName(component)) : [];
+  return isChipType(type) ? identifyChip(type, getFullName(component)) : [];
 }

@@ -1,5 +1,6 @@
 import type { ComponentInput } from '@/src/data/schemas/component';
 import { LIMITS } from '@/src/data/schemas/limits';
+import { getModelName } from '@/src/utils/catalog/match/variants';
 import { foldText } from '@/src/utils/format/foldText';
 
 import { getFullName, identifyComponent } from './identifyComponent';
@@ -28,8 +29,9 @@ function isSamePart(first: ComponentInput, second: ComponentInput): boolean {
   if (first.type === 'ram') return true;
   if (first.capacityGb && second.capacityGb && first.capacityGb !== second.capacityGb) return false;
 
-  const variants = identifyComponent(first);
-  if (variants.length > 0) return identifyComponent(second).some((entry) => variants.includes(entry));
+  const modelNames = identifyComponent(first).map(getModelName);
+  if (modelNames.length > 0)
+    return identifyComponent(second).some((entry) => modelNames.includes(getModelName(entry)));
   return includesName(first, second) || includesName(second, first);
 }
 

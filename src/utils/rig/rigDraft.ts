@@ -77,7 +77,3 @@ export function getMissingTypes(components: readonly DraftComponent[], section: 
 export function getNextType(components: readonly DraftComponent[], section: Section): ComponentType {
   return getMissingTypes(components, section)[0] ?? (section === 'hardware' ? 'other_hw' : 'other_periph');
 }
-
-export function getEditorPath(draft: RigDraft): string {
-  return draft.baseUpdatedAt === null ? '/rigs/new' : `/rigs/${draft.rigId}/edit`;
-}

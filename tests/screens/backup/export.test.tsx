@@ -97,12 +97,20 @@ describe('export', () => {
     expect(screen.queryByText('Backup saved')).toBeNull();
   });
 
+  it('records no backup when the directory refuses the file', async () => {
+    const { device, user } = await openBackupScreen(createDeviceWithRigs());
+    device.outcomes.directory = 'denied';
+
+    await user.press(getButton('Save to a folder'));
+
+    expect(readStoredDocument(device).settings.lastBackupAt).toBeNull();
+  });
+
   it('offers the share sheet when the directory refuses the file', async () => {
     const { device, user } = await openBackupScreen(createDeviceWithRigs());
     device.outcomes.directory = 'denied';
     await user.press(getButton('Save to a folder'));
     expect(screen.getByText('Cannot save here')).toBeOnTheScreen();
-    expect(readStoredDocument(device).settings.lastBackupAt).toBeNull();
 
     await user.press(getButton('Share file'));
 

@@ -26,8 +26,8 @@ const newerRig = {
 const olderRig = { ...savedRig, name: 'Original PC', updatedAt: savedRig.createdAt };
 const threeRigs = [savedRig, ...createNamedRigs('Laptop', 'Server')];
 
-function openPreview({ phone, file }) {
-  return openImport(createBackup(file), createDeviceWithPhotos(phone));
+function openPreview({ stored, file }) {
+  return openImport(createBackup(file), createDeviceWithPhotos(stored));
 }
 
 async function deleteRigFromPreview(user, name) {
@@ -39,16 +39,21 @@ async function deleteRigFromPreview(user, name) {
 
 describe('Replace and Add as copy', () => {
   it('offers neither for a rig that is not on the phone', async () => {
-    await openPreview({ phone: { rigs: [savedRig] }, file: { rigs: createNamedRigs('Laptop') } });
+    await openPreview({ stored: { rigs: [savedRig] }, file: { rigs: createNamedRigs('Laptop') } });
 
     expect(getCheckbox(/Laptop/)).toBeChecked();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('replaces the rig and its photo by default, even on a full phone', async () => {
-    const { device, user } = await openPreview({ phone: { rigs: threeRigs }, file: { rigs: [newerRig] } });
+  it('offers only Replace on a full phone', async () => {
+    await openPreview({ stored: { rigs: threeRigs }, file: { rigs: [newerRig] } });
+
     expect(getRadio(REPLACE)).toBeChecked();
     expect(getRadio('Add as copy')).toBeDisabled();
+  });
+
+  it('replaces the rig and its photo by default, even on a full phone', async () => {
+    const { device, user } = await openPreview({ stored: { rigs: threeRigs }, file: { rigs: [newerRig] } });
 
     await user.press(getButton('Import 1 rig'));
 
@@ -57,7 +62,7 @@ describe('Replace and Add as copy', () => {
   });
 
   it('adds a copy beside the unchanged original', async () => {
-    const { device, user } = await openPreview({ phone: { rigs: [savedRig] }, file: { rigs: [newerRig] } });
+    const { device, user } = await openPreview({ stored: { rigs: [savedRig] }, file: { rigs: [newerRig] } });
     const [original] = readRigsWithPhotos(device);
 
     await user.press(getRadio('Add as copy'));
@@ -70,14 +75,14 @@ describe('Replace and Add as copy', () => {
   });
 
   it("warns and does not preselect Replace when the phone's rig is newer", async () => {
-    await openPreview({ phone: { rigs: [savedRig] }, file: { rigs: [olderRig] } });
+    await openPreview({ stored: { rigs: [savedRig] }, file: { rigs: [olderRig] } });
 
     expect(screen.getByText(/^The version on this phone is newer/)).toBeOnTheScreen();
     expect(getRadio('Add as copy')).toBeChecked();
   });
 
   it('replaces a newer rig when the user selects Replace', async () => {
-    const { device, user } = await openPreview({ phone: { rigs: [savedRig] }, file: { rigs: [olderRig] } });
+    const { device, user } = await openPreview({ stored: { rigs: [savedRig] }, file: { rigs: [olderRig] } });
 
     await user.press(getRadio(REPLACE));
     await user.press(getButton('Import 1 rig'));
@@ -88,7 +93,7 @@ describe('Replace and Add as copy', () => {
 
 describe('over the rig limit', () => {
   const twoAndTwo = {
-    phone: { rigs: createNamedRigs('Desk PC', 'Laptop') },
+    stored: { rigs: createNamedRigs('Desk PC', 'Laptop') },
     file: { rigs: createNamedRigs('Studio', 'Handheld') },
   };
 
@@ -111,14 +116,14 @@ describe('over the rig limit', () => {
   });
 
   it('offers to make room for a copy on a full phone', async () => {
-    await openPreview({ phone: { rigs: threeRigs }, file: { rigs: [newerRig] } });
+    await openPreview({ stored: { rigs: threeRigs }, file: { rigs: [newerRig] } });
 
     expect(screen.getByText('Make room')).toBeOnTheScreen();
   });
 
   it('waits while the user deletes a rig on a full phone', async () => {
     const { device, user } = await openPreview({
-      phone: { rigs: threeRigs },
+      stored: { rigs: threeRigs },
       file: { rigs: createNamedRigs('Studio') },
     });
     expect(screen.getByText('No room. Delete a rig on this phone to import this one.')).toBeOnTheScreen();
@@ -132,7 +137,7 @@ describe('over the rig limit', () => {
 
   it('keeps a deselected Replace after the user has made room', async () => {
     const { user } = await openPreview({
-      phone: { rigs: threeRigs },
+      stored: { rigs: threeRigs },
       file: { rigs: [newerRig, { name: 'Studio' }] },
     });
     await user.press(getCheckbox(/Upgraded PC/));
@@ -150,7 +155,7 @@ describe('requirement profiles', () => {
 
   it('adds new profiles and overwrites none', async () => {
     const { device, user } = await openPreview({
-      phone: { profiles: [savedProfile] },
+      stored: { profiles: [savedProfile] },
       file: { requirementProfiles: [{ ...savedProfile, title: 'Exported title' }, newProfile] },
     });
     expect(screen.getByText('1 is new')).toBeOnTheScreen();
@@ -174,7 +179,7 @@ describe('requirement profiles', () => {
   it('names the limit when the profiles do not fit', async () => {
     const profiles = Array.from({ length: LIMITS.profileCount }, () => createProfile());
 
-    await openPreview({ phone: { profiles }, file: { requirementProfiles: [newProfile] } });
+    await openPreview({ stored: { profiles }, file: { requirementProfiles: [newProfile] } });
 
     expect(getCheckbox(/No room: the limit is 300 games/)).toBeDisabled();
   });

@@ -85,6 +85,15 @@ describe('pasting a store page', () => {
     expect(getField('Memory')).toHaveDisplayValue('24');
   });
 
+  it("keeps the first tier's notes after a second paste", async () => {
+    const app = await renderEditor();
+    await pasteStorePage(app, MINIMUM_TEXT);
+
+    await pasteStorePage(app, RECOMMENDED_TEXT);
+
+    expect(getField('Notes')).toHaveDisplayValue('OS: Windows 10');
+  });
+
   it('shows the recommended tier when the text has no other', async () => {
     await pasteStorePage(await renderEditor(), RECOMMENDED_TEXT);
 

@@ -97,6 +97,12 @@ describe('recognition', () => {
     expect(screen.getByText(expectedHint)).toBeOnTheScreen();
   });
 
+  it('asks which model a name shared by several integrated GPUs is', async () => {
+    await fillSheet('gpu', { Name: 'Radeon Graphics', Manufacturer: 'AMD' });
+
+    expect(getButton('Radeon 780M')).toBeOnTheScreen();
+  });
+
   it('keeps the typed manufacturer when a variant is chosen', async () => {
     const { user } = await fillSheet('gpu', { Name: 'GTX 1060', Manufacturer: 'MSI' });
 

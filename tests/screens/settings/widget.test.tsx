@@ -108,6 +108,7 @@ describe('refresh', () => {
   it('does not fail a save when the widget update fails', async () => {
     const { user, device } = await renderWithRigs(`/rigs/${DESKTOP.id}`);
     jest.spyOn(device.services.widget, 'update').mockRejectedValue(new Error('Simulated widget failure'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
     await renameRig(user, 'Studio PC');
 

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import type { Rig } from '@/src/data/schemas/rig';
 
 /** The way forward when saved rigs take the slots that the file needs. An import itself never deletes a rig. */
-export function MakeRoomSection({ savedRigs }: { savedRigs: readonly Rig[] }): ReactNode {
+export function RigLimitSection({ savedRigs }: { savedRigs: readonly Rig[] }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('import.makeRoom')}>
