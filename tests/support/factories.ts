@@ -1,5 +1,6 @@
 import { createComponentInput } from '@/src/data/schemas/component';
 import { EMPTY_DOCUMENT } from '@/src/data/schemas/document';
+import { EMPTY_PROFILE_FIELDS } from '@/src/data/schemas/profile';
 
 let idCount = 0;
 
@@ -45,16 +46,8 @@ export function createTier(fields = {}) {
 export function createProfile(fields = {}) {
   return {
     id: createTestId(),
+    ...EMPTY_PROFILE_FIELDS,
     title: 'Iron Meridian',
-    minCpu: null,
-    minGpu: null,
-    minRamGb: null,
-    minStorageGb: null,
-    recommendedCpu: null,
-    recommendedGpu: null,
-    recommendedRamGb: null,
-    recommendedStorageGb: null,
-    notes: '',
     ...fields,
   };
 }

@@ -28,7 +28,7 @@ function enqueueChange(change: DocumentChange, replacesUnreadable: boolean): App
         ? mergeSettings(changed, { hasChangedSinceBackup: true })
         : changed;
 
-      const status = await writeDocument(storage, next);
+      const status = await writeDocument(storage, next, previous);
       if (status === 'ok') dispatch(documentSynced(next));
       return status;
     });

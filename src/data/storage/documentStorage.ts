@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { DOCUMENT_KEY, UNREADABLE_DOCUMENT_KEY } from './storageKeys';
-import { DOCUMENT_VERSION, type StoredDocument, storedDocumentSchema } from '../schemas/document';
+import {
+  DOCUMENT_VERSION,
+  EMPTY_DOCUMENT,
+  type StoredDocument,
+  storedDocumentSchema,
+} from '../schemas/document';
 import { LIMITS } from '../schemas/limits';
 import { parseJson } from '../schemas/parseJson';
 import type { StorageService } from '../services/types';
@@ -31,12 +36,27 @@ export async function readDocument(storage: StorageService): Promise<LoadResult>
   return { status: newerDocumentSchema.safeParse(value).success ? 'newer_version' : 'invalid', rawText };
 }
 
-/** Writes `document` unless it exceeds a limit or `readDocument` would refuse it. It never rejects. */
-export async function writeDocument(storage: StorageService, document: StoredDocument): Promise<SaveStatus> {
+/** Validates only the rigs and profiles that `previous` lacks, since a full document takes several frames. */
+function validateChanges(document: StoredDocument, previous: StoredDocument): void {
+  const validItems = new Set([...previous.rigs, ...previous.profiles]);
+  storedDocumentSchema.parse({
+    ...document,
+    rigs: document.rigs.filter((rig) => !validItems.has(rig)),
+    profiles: document.profiles.filter((profile) => !validItems.has(profile)),
+  });
+}
+
+/** Writes `document` over `previous` unless it exceeds a limit or `readDocument` would refuse it. It never rejects. */
+export async function writeDocument(
+  storage: StorageService,
+  document: StoredDocument,
+  previous = EMPTY_DOCUMENT,
+): Promise<SaveStatus> {
   if (document.rigs.length > LIMITS.rigCount) return 'rig_limit';
   if (document.profiles.length > LIMITS.profileCount) return 'profile_limit';
   try {
-    const text = JSON.stringify(storedDocumentSchema.parse(document));
+    validateChanges(document, previous);
+    const text = JSON.stringify(document);
     if (new TextEncoder().encode(text).length > LIMITS.storedDocumentBytes) return 'too_large';
     await storage.setItem(DOCUMENT_KEY, text);
     return 'ok';
