@@ -8,6 +8,8 @@ export interface CompactText {
   value: string;
   /** The `BOUNDARY` level at each offset from 0 to `value.length`. */
   boundaries: Uint8Array;
+  /** For each offset, the next later one between two numbers (6 in "corei58400"), or else `value.length`. */
+  nextNumberBoundaries: Uint32Array;
 }
 
 /** An empty first line ends at the start of its text, which keeps the higher level. */
@@ -21,6 +23,9 @@ export function createCompactText(texts: readonly string[]): CompactText {
   const value = tokens.join('').replaceAll('\n', '');
   const boundaries = new Uint8Array(value.length + 1);
   boundaries[0] = BOUNDARY.textStart;
+  const nextNumberBoundaries = new Uint32Array(value.length);
+  let numberBoundary = 0;
+  let followsNumber = false;
   let offset = 0;
   for (const token of tokens) {
     if (token === '\n') {
@@ -29,16 +34,20 @@ export function createCompactText(texts: readonly string[]): CompactText {
       markLineEnd(boundaries, offset);
       offset += token.length;
       boundaries[offset] = BOUNDARY.textStart;
+      followsNumber = false;
     } else {
+      // Digits sort before the letters of every script.
+      const isNumber = token < 'a';
+      if (isNumber && followsNumber) {
+        nextNumberBoundaries.fill(offset, numberBoundary, offset);
+        numberBoundary = offset;
+      }
+      followsNumber = isNumber;
       offset += token.length;
       boundaries[offset] = BOUNDARY.token;
     }
   }
   markLineEnd(boundaries, offset);
-  return { value, boundaries };
-}
-
-/** `end` is exclusive. */
-export function sliceCompactText(text: CompactText, start: number, end: number): CompactText {
-  return { value: text.value.slice(start, end), boundaries: text.boundaries.subarray(start, end + 1) };
+  nextNumberBoundaries.fill(value.length, numberBoundary);
+  return { value, boundaries, nextNumberBoundaries };
 }

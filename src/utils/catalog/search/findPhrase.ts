@@ -1,87 +1,55 @@
-import { BOUNDARY, type CompactText } from './compactText';
+import type { CompactText } from './compactText';
 
 /** One or more query terms that must be adjacent. */
 interface Phrase {
   value: string;
-  /** The offsets between two digits of one typed number. */
-  innerDigitOffsets: number[];
+  terms: readonly string[];
 }
 
-/**
- * What an occurrence must cover: whole lines, whole tokens, the start of the text, the start of a token,
- * or any part of one.
- */
-export type MatchMode = 'exact' | 'whole' | 'textPrefix' | 'prefix' | 'fragment';
-
-/** The lowest boundary level that a mode accepts at each end of an occurrence. */
-const MIN_BOUNDARIES = {
-  exact: { minStart: BOUNDARY.line, minEnd: BOUNDARY.line },
-  whole: { minStart: BOUNDARY.token, minEnd: BOUNDARY.token },
-  textPrefix: { minStart: BOUNDARY.textStart, minEnd: BOUNDARY.none },
-  prefix: { minStart: BOUNDARY.token, minEnd: BOUNDARY.none },
-  fragment: { minStart: BOUNDARY.none, minEnd: BOUNDARY.none },
-} as const;
-
-function isDigit(character: string): boolean {
-  return character >= '0' && character <= '9';
-}
+/** What an occurrence covers: any part of a token, the start of one, or whole tokens. Greater is better. */
+export const ALIGNMENT = { none: 0, fragment: 1, prefix: 2, whole: 3 } as const;
 
 /** `terms` must not be empty. */
 export function createPhrase(terms: readonly string[]): Phrase {
-  let value = '';
-  const innerDigitOffsets: number[] = [];
-  for (const term of terms) {
-    for (let index = 1; index < term.length; index++) {
-      if (isDigit(term.charAt(index)) && isDigit(term.charAt(index - 1)))
-        innerDigitOffsets.push(value.length + index);
-    }
-    value += term;
-  }
-  return { value, innerDigitOffsets };
+  return { value: terms.join(''), terms };
 }
 
-/** Returns every offset of `phrase` in `text.value`, whatever its alignment. */
-export function findOccurrences({ value }: CompactText, phrase: Phrase): number[] {
-  const offsets: number[] = [];
-  let offset = value.indexOf(phrase.value);
-  while (offset !== -1) {
-    offsets.push(offset);
-    offset = value.indexOf(phrase.value, offset + 1);
-  }
-  return offsets;
+/** A typed number stays in one token: "ryzen 56" means the Ryzen 5 5600, not the Ryzen 5 6600H. */
+function splitsNumber({ nextNumberBoundaries }: CompactText, { terms }: Phrase, start: number): boolean {
+  let end = start;
+  return terms.some((term) => {
+    const numberBoundary = nextNumberBoundaries[end] ?? Infinity;
+    end += term.length;
+    return numberBoundary < end;
+  });
 }
 
-function hasInvalidSplit(
-  { boundaries }: CompactText,
-  phrase: Phrase,
-  start: number,
-  mode: MatchMode,
-): boolean {
-  if (mode === 'exact') return false;
-  if (mode === 'fragment') {
-    // A fragment runs from a token start across any boundary ("i58400"), or inside one token ("adder").
-    return !boundaries[start] && boundaries.subarray(start, start + phrase.value.length).some(Boolean);
+/** Returns the `ALIGNMENT` of the occurrence of `phrase` at the offset `start`. */
+export function getAlignment(text: CompactText, phrase: Phrase, start: number): number {
+  const { boundaries } = text;
+  const end = start + phrase.value.length;
+  // A fragment runs from a token start across any boundary ("i58400"), or inside one token ("adder").
+  if (!boundaries[start]) {
+    for (let offset = start + 1; offset < end; offset++) if (boundaries[offset]) return ALIGNMENT.none;
+    return ALIGNMENT.fragment;
   }
-  // A number stays in one token: "ryzen 56" means the Ryzen 5 5600, not the Ryzen 5 6600H.
-  return phrase.innerDigitOffsets.some((offset) => boundaries[start + offset] !== BOUNDARY.none);
+  const spansTwoNumbers = (text.nextNumberBoundaries[start] ?? end) < end;
+  if (spansTwoNumbers && splitsNumber(text, phrase, start)) return ALIGNMENT.fragment;
+  return boundaries[end] ? ALIGNMENT.whole : ALIGNMENT.prefix;
 }
 
-/** Returns a test of whether the occurrence of `phrase` at an offset satisfies `mode`. */
-export function createModePredicate(
+/** Returns the offset of the first occurrence of `phrase` from `start` to `end` that has `minAlignment`. */
+export function findPhrase(
   text: CompactText,
   phrase: Phrase,
-  mode: MatchMode,
-): (start: number) => boolean {
-  const { boundaries } = text;
-  const { length } = phrase.value;
-  const { minStart, minEnd } = MIN_BOUNDARIES[mode];
-  return (start) =>
-    (boundaries[start] ?? BOUNDARY.none) >= minStart &&
-    (boundaries[start + length] ?? BOUNDARY.none) >= minEnd &&
-    !hasInvalidSplit(text, phrase, start, mode);
-}
-
-/** Returns the offset in `text.value` of the first occurrence of `phrase` that satisfies `mode`. */
-export function findPhrase(text: CompactText, phrase: Phrase, mode: MatchMode): number | null {
-  return findOccurrences(text, phrase).find(createModePredicate(text, phrase, mode)) ?? null;
+  minAlignment: number,
+  start = 0,
+  end = text.value.length,
+): number | null {
+  let offset = text.value.indexOf(phrase.value, start);
+  while (offset !== -1 && offset < end) {
+    if (getAlignment(text, phrase, offset) >= minAlignment) return offset;
+    offset = text.value.indexOf(phrase.value, offset + 1);
+  }
+  return null;
 }

@@ -20,11 +20,12 @@ function findItemsWithoutOneTerm<T>(index: SearchIndex<T>, terms: readonly strin
     .filter((term) => term !== modelTerm)
     .map((term) => ({ term, itemCount: findCandidates(index, [term]).length }))
     .sort((first, second) => first.itemCount - second.itemCount);
-  for (const { term: omittedTerm } of optionalTerms) {
+  for (const { term: omittedTerm, itemCount } of optionalTerms) {
     const remainingTerms = terms.filter((term) => term !== omittedTerm);
     if (remainingTerms.join('').length < MIN_REMAINDER_LENGTH) continue;
     const items = findItems(index, remainingTerms, MAX_SUGGESTION_COUNT);
-    if (items.length > 0) return items;
+    // A term that no item contains would fail every later retry.
+    if (items.length > 0 || itemCount === 0) return items;
   }
   return [];
 }

@@ -1,5 +1,5 @@
-import { type CompactText, createCompactText, sliceCompactText } from './compactText';
-import { createModePredicate, createPhrase, findOccurrences, findPhrase, type MatchMode } from './findPhrase';
+import { BOUNDARY, type CompactText, createCompactText } from './compactText';
+import { ALIGNMENT, createPhrase, findPhrase, getAlignment } from './findPhrase';
 import { getQueryTerms, TEXT_SEPARATOR } from './searchTokens';
 
 /** An item and its range in the index's text. `end` is exclusive. */
@@ -16,9 +16,8 @@ export interface SearchIndex<T> {
   recordIndexByOffset: Uint32Array;
 }
 
-/** The ranks, best first: the terms are adjacent, and then the terms are in any order. */
-const PHRASE_MODES: readonly MatchMode[] = ['exact', 'whole', 'textPrefix', 'prefix'];
-const TERM_MODES: readonly MatchMode[] = ['whole', 'prefix', 'fragment'];
+/** The ranks of terms that match in any order, best first. */
+const TERM_ALIGNMENTS = [ALIGNMENT.whole, ALIGNMENT.prefix, ALIGNMENT.fragment];
 
 /** A shorter last term is treated as a prefix: "v" means "Valorant" before "Grand Theft Auto V". */
 const MIN_WHOLE_WORD_LENGTH = 3;
@@ -38,80 +37,90 @@ export function createSearchIndex<T>(items: readonly T[], getText: (item: T) => 
   return { records, text, recordIndexByOffset };
 }
 
-/** Returns `undefined` for an `offset` outside the text, such as -1. */
 function getRecordAt<T>(index: SearchIndex<T>, offset: number): SearchRecord<T> | undefined {
-  const recordIndex = index.recordIndexByOffset[offset];
-  return recordIndex === undefined ? undefined : index.records[recordIndex];
+  return index.records[index.recordIndexByOffset[offset] ?? -1];
 }
 
 /** Returns the records that contain every term as a substring. `terms` must not be empty. */
 export function findCandidates<T>(index: SearchIndex<T>, terms: readonly string[]): SearchRecord<T>[] {
+  const { value } = index.text;
   const candidates: SearchRecord<T>[] = [];
   let start = 0;
-  while (start < index.text.value.length) {
-    const offsets = terms.map((term) => index.text.value.indexOf(term, start));
-    // No record before the furthest next occurrence can contain every term.
-    const record = getRecordAt(index, Math.max(...offsets));
-    if (!record || offsets.includes(-1)) break;
-    const hasEveryTerm = Math.min(...offsets) >= record.start;
+  let foundTermCount = 0;
+  // The terms take turns, and each skips the records before its next occurrence.
+  for (let termIndex = 0; ; termIndex = (termIndex + 1) % terms.length) {
+    const offset = value.indexOf(terms[termIndex] ?? '', start);
+    const record = offset !== -1 && getRecordAt(index, offset);
+    if (!record) return candidates;
+    foundTermCount = record.start === start ? foundTermCount + 1 : 1;
+    const hasEveryTerm = foundTermCount === terms.length;
     if (hasEveryTerm) candidates.push(record);
     start = hasEveryTerm ? record.end : record.start;
   }
-  return candidates;
 }
 
-/** Returns up to `limit` records in which `terms` are adjacent, best first. */
-function findPhraseMatches<T>(
-  index: SearchIndex<T>,
-  terms: readonly string[],
-  limit: number,
-): Set<SearchRecord<T>> {
-  const matches = new Set<SearchRecord<T>>();
+/** Returns the record of each occurrence of the adjacent `terms` that starts a token, best first. */
+function findPhraseMatches<T>(index: SearchIndex<T>, terms: readonly string[]): SearchRecord<T>[] {
+  const { text } = index;
+  const { value, boundaries } = text;
   const phrase = createPhrase(terms);
-  const offsets = findOccurrences(index.text, phrase);
-  if (offsets.length === 0) return matches;
-  const canEndWord = (terms.at(-1) ?? '').length >= MIN_WHOLE_WORD_LENGTH;
-  for (const mode of PHRASE_MODES) {
-    if (mode === 'whole' && !canEndWord) continue;
-    const satisfiesMode = createModePredicate(index.text, phrase, mode);
-    for (const offset of offsets) {
-      const record = satisfiesMode(offset) && getRecordAt(index, offset);
-      if (record) matches.add(record);
-      if (matches.size >= limit) return matches;
-    }
+  const canEndWord = (terms[terms.length - 1] ?? '').length >= MIN_WHOLE_WORD_LENGTH;
+  const wholeLines: SearchRecord<T>[] = [];
+  const wholeTokens: SearchRecord<T>[] = [];
+  const textPrefixes: SearchRecord<T>[] = [];
+  const tokenPrefixes: SearchRecord<T>[] = [];
+  for (
+    let start = value.indexOf(phrase.value);
+    start !== -1;
+    start = value.indexOf(phrase.value, start + 1)
+  ) {
+    const startBoundary = boundaries[start];
+    const record = startBoundary && getRecordAt(index, start);
+    if (!record) continue;
+    const endBoundary = boundaries[start + phrase.value.length] ?? BOUNDARY.none;
+    const alignment = getAlignment(text, phrase, start);
+    if (endBoundary >= BOUNDARY.line && startBoundary >= BOUNDARY.line) wholeLines.push(record);
+    else if (alignment === ALIGNMENT.fragment) continue;
+    else if (alignment === ALIGNMENT.whole && canEndWord) wholeTokens.push(record);
+    else if (startBoundary === BOUNDARY.textStart) textPrefixes.push(record);
+    else tokenPrefixes.push(record);
   }
-  return matches;
+  return wholeLines.concat(wholeTokens, textPrefixes, tokenPrefixes);
 }
 
-/** Returns up to `limit` of `candidates` that match `terms` in any order, best first. */
-function findTermMatches<T>(
+/** Appends the records that match `terms` in any order to `matches`, best first, up to a total of `limit`. */
+function addTermMatches<T>(
+  matches: SearchRecord<T>[],
   index: SearchIndex<T>,
-  candidates: readonly SearchRecord<T>[],
   terms: readonly string[],
   limit: number,
-): Set<SearchRecord<T>> {
-  const matches = new Set<SearchRecord<T>>();
-  if (candidates.length === 0) return matches;
+): void {
+  const candidates = findCandidates(index, terms);
+  // Every one of `matches` is a candidate too.
+  if (candidates.length === matches.length) return;
   const phrases = terms.map((term) => createPhrase([term]));
-  for (const mode of TERM_MODES) {
+  for (const alignment of TERM_ALIGNMENTS) {
     for (const record of candidates) {
-      const text = sliceCompactText(index.text, record.start, record.end);
-      if (phrases.every((phrase) => findPhrase(text, phrase, mode) !== null)) matches.add(record);
-      if (matches.size >= limit) return matches;
+      if (matches.includes(record)) continue;
+      if (
+        phrases.every(
+          (phrase) => findPhrase(index.text, phrase, alignment, record.start, record.end) !== null,
+        )
+      )
+        matches.push(record);
+      if (matches.length >= limit) return;
     }
   }
-  return matches;
 }
 
 /** Returns up to `limit` items that contain every one of `terms`, best first. `terms` must not be empty. */
 export function findItems<T>(index: SearchIndex<T>, terms: readonly string[], limit: number): T[] {
-  const phraseMatches = findPhraseMatches(index, terms, limit);
-  const matches = [...phraseMatches];
-  if (matches.length < limit) {
-    const candidates = findCandidates(index, terms).filter((record) => !phraseMatches.has(record));
-    matches.push(...findTermMatches(index, candidates, terms, limit - matches.length));
-  }
-  return matches.map(({ item }) => item);
+  const matches: SearchRecord<T>[] = [];
+  findPhraseMatches(index, terms).forEach((record) => {
+    if (matches.length < limit && !matches.includes(record)) matches.push(record);
+  });
+  if (matches.length < limit) addTermMatches(matches, index, terms, limit);
+  return matches.map((record) => record.item);
 }
 
 /** Returns up to `limit` items that contain every term of `query`, best first. */

@@ -8,10 +8,10 @@ const APOSTROPHES = /['`´‘’ʼ]/g;
 /** A number, a separator, or a run of letters in any script. The excluded ranges are punctuation. */
 const TOKEN =
   /\d+|[\n\f]|[a-z\u00c0-\u00d6\u00d8-\u1fff\u2c00-\u2fff\u3005-\u3007\u3021-\u30fa\u30fc-\uffff]+/g;
-/** The end of a word that was typed against a model code: "ryzen|5800x3d", "b550|tomahawk". */
-const MISSING_SPACE = /[a-z]{3}(?=\d)|\d(?=[a-z]{3})/g;
-/** "i5-8400", "rtx 3060", "b550/x570" */
-const TERM_SEPARATOR = /[\s,:/・、\u2010-\u2015-]+/;
+/** A separator ("i5-8400", "b550/x570"), or where a word meets a model code: "ryzen|5800x3d", "b550|tomahawk". */
+const TERM_BOUNDARY = /[\s,:/・、\u2010-\u2015-]+|(?=\d)(?<=[a-z]{3})|(?<=\d)(?=[a-z]{3})/;
+/** A character that normalization may change or remove: "+" in "MV7+", "é" in "Pokémon". */
+const SPECIAL_CHARACTER = /[^a-zA-Z\d -]/;
 
 /** Spells out the symbols that carry meaning in a name: "2×16GB", "MV7+". */
 function normalizeText(text: string): string {
@@ -25,9 +25,9 @@ export function tokenizeText(text: string): string[] {
 
 /** Returns the parts of `query` that may match in any order: "Core i5-8400" gives ["core", "i5", "8400"]. */
 export function getQueryTerms(query: string): string[] {
+  if (!SPECIAL_CHARACTER.test(query)) return query.toLowerCase().split(TERM_BOUNDARY).filter(Boolean);
   return normalizeText(query)
-    .replace(MISSING_SPACE, '$& ')
-    .split(TERM_SEPARATOR)
+    .split(TERM_BOUNDARY)
     .map((term) => term.match(TOKEN)?.join('') ?? '')
-    .filter((term) => term !== '');
+    .filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { type CompactText, createCompactText } from './compactText';
-import { createPhrase, findPhrase } from './findPhrase';
+import { ALIGNMENT, createPhrase, findPhrase } from './findPhrase';
 import { getQueryTerms, tokenizeText } from './searchTokens';
 
 interface HighlightSegment {
@@ -19,7 +19,7 @@ const COMBINING_MARK = /[\u0300-\u036f]/;
 /** Prefers an occurrence at a token start: "ti" marks "Ti", not the middle of "Edition". */
 function findPhraseRange(text: CompactText, terms: readonly string[]): MatchRange | null {
   const phrase = createPhrase(terms);
-  const start = findPhrase(text, phrase, 'prefix') ?? findPhrase(text, phrase, 'fragment');
+  const start = findPhrase(text, phrase, ALIGNMENT.prefix) ?? findPhrase(text, phrase, ALIGNMENT.fragment);
   return start === null ? null : { start, end: start + phrase.value.length };
 }
 
