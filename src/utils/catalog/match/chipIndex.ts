@@ -91,12 +91,28 @@ export function hasManufacturer(entry: ChipEntry, manufacturer: string | null): 
   return manufacturer === null || manufacturer === entry.manufacturer;
 }
 
-/** Returns the catalog names of `manufacturer` with the model number `number`. */
-export function getCandidates(type: ChipType, number: number, manufacturer: string | null): Candidate[] {
+/** Rules out a name without tokenizing it: "GTX 970" has no suffix, and that of "GTX 970M" starts with "m". */
+function mayHaveSuffix({ label, digits }: EntryLabel, suffix: string): boolean {
+  const nextCharacter = label[label.indexOf(digits) + digits.length];
+  if (nextCharacter === undefined) return suffix === '';
+  const isLetter = nextCharacter >= 'A';
+  return !isLetter || (suffix !== '' && suffix[0] === nextCharacter.toLowerCase());
+}
+
+/** Returns the catalog names with the manufacturer and number of a stated name. */
+export function listSameNumberCandidates({ type, number, manufacturer }: ModelName): Candidate[] {
+  const labels = getLabelsByNumber(type).get(number) ?? [];
+  return labels.filter(({ entry }) => hasManufacturer(entry, manufacturer)).map(getCandidate);
+}
+
+/** Returns the catalog names with the manufacturer, number and suffix of a stated name. */
+export function listCandidates({ type, number, manufacturer, suffix }: ModelName): Candidate[] {
   const candidates: Candidate[] = [];
   const labels = getLabelsByNumber(type).get(number);
   labels?.forEach((label) => {
-    if (hasManufacturer(label.entry, manufacturer)) candidates.push(getCandidate(label));
+    if (!hasManufacturer(label.entry, manufacturer)) return;
+    const candidate = label.candidate ?? (mayHaveSuffix(label, suffix) ? getCandidate(label) : null);
+    if (candidate?.name.suffix === suffix) candidates.push(candidate);
   });
   return candidates;
 }

@@ -1,3 +1,4 @@
+import { getChipEntries } from './chipIndex';
 import { matchCatalogEntries } from './matchCatalogEntries';
 
 const matchNames = (type, text) => matchCatalogEntries(type, text).map(({ name }) => name);
@@ -110,6 +111,14 @@ describe('names without spaces', () => {
     ['gpu', 'NVIDIAGeForceRTX3070TiLaptopGPU', 'GeForce RTX 3070 Ti Laptop GPU'],
   ])('matches the %s "%s"', (type, text, expected) => {
     expect(matchNames(type, text)).toEqual([expected]);
+  });
+
+  it.each(['cpu', 'gpu'] as const)('never reads a catalog %s as another part', (type) => {
+    const mismatchedEntries = getChipEntries(type).filter(({ name }) => {
+      const expectedNames = matchNames(type, name);
+      return matchNames(type, name.replaceAll(' ', '')).some((actual) => !expectedNames.includes(actual));
+    });
+    expect(mismatchedEntries).toEqual([]);
   });
 });
 

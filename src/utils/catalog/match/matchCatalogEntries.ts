@@ -1,6 +1,13 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
-import { listStatedVariants, matchText } from './matchText';
+import { listStatedVariants, matchText, type TextMatch } from './matchText';
+import type { Mention } from './types';
+
+function getMentionedEntry(match: TextMatch, mention: Mention): ChipEntry | undefined {
+  if (mention.referent.kind === 'model') return listStatedVariants(match, mention)[0];
+  const isWholeText = mention.end - mention.start === match.tokens.length;
+  return isWholeText ? mention.referent.sameNameEntry : undefined;
+}
 
 /**
  * Returns one entry for each specific model in `text`, in text order. Families, series and excluded
@@ -8,11 +15,10 @@ import { listStatedVariants, matchText } from './matchText';
  */
 export function matchCatalogEntries(type: ChipType, text: string): ChipEntry[] {
   const match = matchText(type, text);
-  const entries = match.mentions.flatMap((mention) => {
-    const { referent, start, end } = mention;
-    if (referent.kind !== 'model')
-      return (end - start === match.tokens.length && referent.sameNameEntry) || [];
-    return listStatedVariants(match, mention).slice(0, 1);
+  const entries: ChipEntry[] = [];
+  match.mentions.forEach((mention) => {
+    const entry = getMentionedEntry(match, mention);
+    if (entry && !entries.includes(entry)) entries.push(entry);
   });
-  return [...new Set(entries)];
+  return entries;
 }

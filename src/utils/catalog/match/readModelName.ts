@@ -145,9 +145,10 @@ export function readModelName(
   );
   let suffix = '';
   let end = index + 1;
-  for (; end <= index + MAX_TAIL_LENGTH && isSuffix(type, tokens, end); end += 1)
+  for (; end < tokens.length && end <= index + MAX_TAIL_LENGTH && isSuffix(type, tokens, end); end += 1)
     suffix += getToken(tokens, end).text;
-  const formFactor = readFormFactor(type, tokens, end);
+  const endsText = end === tokens.length;
+  const formFactor = endsText ? 'unstated' : readFormFactor(type, tokens, end);
   return {
     type,
     manufacturer,
@@ -156,7 +157,7 @@ export function readModelName(
     number: getToken(tokens, index).value,
     suffix,
     formFactor: isLaptop && formFactor === 'unstated' ? 'laptop' : formFactor,
-    qualifier: readQualifier(tokens, end),
+    qualifier: endsText ? '' : readQualifier(tokens, end),
     start,
     end,
   };

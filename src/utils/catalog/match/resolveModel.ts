@@ -1,6 +1,6 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
-import { type Candidate, getCandidates } from './chipIndex';
+import { type Candidate, listCandidates, listSameNumberCandidates } from './chipIndex';
 import { getFirstReading, listOtherReadings } from './listReadings';
 import { FIRST_REUSED_NUMBER, getNameWords, LINE_SUBSTITUTES } from './nameWords';
 import type { ModelName } from './readModelName';
@@ -11,11 +11,7 @@ const BARE_NUMBER_LINES = ['gtx', 'rtx', 'rx', 'i3', 'i5', 'i7', 'i9', 'ryzen'];
 /** A bare CPU number up to this may be a clock in MHz. */
 const MAX_CLOCK_LIKE_NUMBER = 3000;
 
-function hasFormFactor(
-  stated: ModelName,
-  { entry, name }: Candidate,
-  candidates: readonly Candidate[],
-): boolean {
+function hasFormFactor(stated: ModelName, { entry, name }: Candidate): boolean {
   if (stated.formFactor === name.formFactor) return true;
   // NVIDIA's "Laptop GPU" names cover every power limit, Max-Q included.
   if (stated.formFactor === 'maxq') return entry.name.includes('Laptop GPU');
@@ -25,7 +21,7 @@ function hasFormFactor(
   // An "RTX 4050" exists only in laptops, but "HD 2600" also begins the names of desktop cards.
   return (
     name.suffix !== '' ||
-    !candidates.some(
+    !listSameNumberCandidates(stated).some(
       (other) => other.entry.segment === 'desktop' && other.entry.manufacturer === entry.manufacturer,
     )
   );
@@ -48,14 +44,16 @@ const countSharedWords = (stated: ModelName, { name }: Candidate): number =>
   name.words.filter((word) => stated.words.includes(word)).length;
 
 /** A wrong line word is corrected only when it has one reading: "GT 750" may be a GT 750M, so it is no GTX 750. */
-function hasLine(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
+function hasLine(stated: ModelName, candidate: Candidate): boolean {
   return stated.words.every(
     (word) =>
       !isForeignLine(stated.type, word, candidate) ||
       (candidate.entry.segment !== 'workstation' &&
         LINE_SUBSTITUTES[word]?.some((substitute) => candidate.name.words.includes(substitute)) &&
         (stated.suffix !== '' ||
-          !candidates.some(({ name }) => name.words.includes(word) || name.suffix === word))),
+          !listSameNumberCandidates(stated).some(
+            ({ name }) => name.words.includes(word) || name.suffix === word,
+          ))),
   );
 }
 
@@ -65,12 +63,12 @@ function isKnownByNumber({ entry, name }: Candidate, number: number): boolean {
 }
 
 /** `candidate` has the number and suffix of `stated`. */
-function isMatch(stated: ModelName, candidate: Candidate, candidates: readonly Candidate[]): boolean {
+function isMatch(stated: ModelName, candidate: Candidate): boolean {
   const { entry, name } = candidate;
-  if (!hasEra(stated, candidate) || !hasFormFactor(stated, candidate, candidates)) return false;
+  if (!hasEra(stated, candidate) || !hasFormFactor(stated, candidate)) return false;
   // A letter and a number identify a part whatever its line is called: "Core 2 Duo Q6600".
   if (stated.letter) return stated.letter === name.letter;
-  if (!hasLine(stated, candidate, candidates)) return false;
+  if (!hasLine(stated, candidate)) return false;
   const sharesWord = name.words.some((word) => stated.words.includes(word));
   if (name.letter) return sharesWord && (entry.segment === 'desktop' || entry.segment === 'integrated');
   if (sharesWord || stated.suffix || (name.qualifier && name.qualifier === stated.qualifier)) return true;
@@ -102,10 +100,7 @@ function getBetterCandidate(stated: ModelName, left: Candidate, right: Candidate
 }
 
 function resolveReading(stated: ModelName): ChipEntry[] {
-  const candidates = getCandidates(stated.type, stated.number, stated.manufacturer);
-  const matches = candidates.filter(
-    (candidate) => candidate.name.suffix === stated.suffix && isMatch(stated, candidate, candidates),
-  );
+  const matches = listCandidates(stated).filter((candidate) => isMatch(stated, candidate));
   if (matches.length < 2) return matches[0] ? [matches[0].entry] : [];
   const entries = matches.map(({ entry }) => entry);
   const best = matches.reduce((left, right) => getBetterCandidate(stated, left, right)).entry;

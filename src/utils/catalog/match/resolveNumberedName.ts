@@ -33,8 +33,8 @@ function resolveStatedSeries(name: ModelName): Referent | null {
     : null;
 }
 
-/** Returns the model or series that `name` states by itself, or `null`. */
-export const resolveName = memoize(
+/** Resolves a name that may be a series or family. Cached, because those scan many entries. */
+const resolveSeriesName = memoize(
   (name: ModelName): Referent | null =>
     resolveStatedSeries(name) ??
     createModel(resolveModel(name)) ??
@@ -43,6 +43,13 @@ export const resolveName = memoize(
   ({ type, words, letter, number, suffix, formFactor, qualifier }) =>
     `${type} ${words.join()} ${letter}${number}${suffix} ${formFactor} ${qualifier}`,
 );
+
+/** Returns the model or series that `name` states by itself, or `null`. */
+export function resolveName(name: ModelName): Referent | null {
+  // A model is found faster than a cache key is built.
+  const model = name.qualifier === 'series' ? null : createModel(resolveModel(name));
+  return model ?? resolveSeriesName(name);
+}
 
 /** A GPU name in a CPU text, or the reverse: "Ryzen 7 8845HS w/ Radeon 780M". */
 function isOtherType({ type, manufacturer, start }: ModelName, tokens: readonly Token[]): boolean {

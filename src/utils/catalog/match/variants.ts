@@ -44,12 +44,24 @@ export function selectVariants(variants: readonly ChipEntry[], sizeGb: number | 
   return selected.length > 0 ? selected : variants;
 }
 
-/** Creates the model that `variants` belong to, or `null` when there are none. */
+/** The last model of each weakest variant. A repeated name gives the same object, so a `Set` drops it. */
+const modelsByWeakest = new Map<ChipEntry, Referent>();
+
+/** Creates the model that the catalog entries `variants` belong to, or `null` when there are none. */
 export function createModel(variants: readonly ChipEntry[]): Referent | null {
   const weakest = variants[0];
-  return weakest
-    ? { kind: 'model', name: getModelName(weakest), manufacturer: weakest.manufacturer, entries: variants }
-    : null;
+  if (!weakest) return null;
+  const cached = modelsByWeakest.get(weakest);
+  if (cached?.entries.length === variants.length && variants.every((entry) => cached.entries.includes(entry)))
+    return cached;
+  const model: Referent = {
+    kind: 'model',
+    name: getModelName(weakest),
+    manufacturer: weakest.manufacturer,
+    entries: variants,
+  };
+  modelsByWeakest.set(weakest, model);
+  return model;
 }
 
 export function createUnrecognized(manufacturer: string | null): Referent {

@@ -17,6 +17,9 @@ export const UNITS: ReadonlyMap<string, Unit> = new Map([
   ['fps', { kind: 'reference', factor: 1 }],
 ]);
 
+/** What follows a number with a unit or a second factor: "4 GB", "2.0+ GHz", "1920x1080". */
+export const UNIT_START_WORDS: ReadonlySet<string> = new Set([...UNITS.keys(), '+', 'x', '*']);
+
 /** Words that precede their number, with the highest value that exists. */
 export const LABELS: ReadonlyMap<string, { kind: QuantityKind; maxValue: number }> = new Map([
   ['directx', { kind: 'directX', maxValue: 12.2 }],

@@ -9,6 +9,7 @@ import {
   SCREEN_HEIGHTS,
   SHORT_UNITS,
   type Unit,
+  UNIT_START_WORDS,
   UNITS,
 } from './quantityWords';
 import { getToken, type QuantityKind, type Token } from './token';
@@ -143,7 +144,7 @@ function readLabel(tokens: readonly Token[], index: number, text: string): Quant
 
 function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
-  if (getToken(tokens, index + 1).kind !== 'word') return readBareNumber(tokens, index, value);
+  if (!UNIT_START_WORDS.has(getToken(tokens, index + 1).text)) return readBareNumber(tokens, index, value);
   return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
 }
 

@@ -10,11 +10,15 @@ const TRADEMARK = /\((?:r|tm|c)\)|tm\b/;
 const CORE_BEFORE_TIER = /(?:intel)?core(?=i\d|tm)/;
 /** Name words written together with the letter of a model: "celeron" in "celeronn2840", "phenomii" in "phenomiix4". */
 const NAME_BEFORE_LETTER =
-  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|pro(?!n)|arc|extreme)(?=(?:[a-z]|qx|s[lu])\d)/;
+  /(?=[a-z]{3,22}\d)[a-z]*(?:celeron|pentium|gold|silver|xeon|atom|duo|quad|athlon|phenom|ii|quadro|tesla|rtx|radeon|pro(?!n)|arc|extreme|elite|plus(?=x))(?=(?:[a-z]|qx|s[lu])\d)/;
+/** The same before a hyphen: "xeon" in "xeonw-3245". */
+const NAME_BEFORE_HYPHENATED_LETTER = /(?:intel)?xeon(?=[a-z]-\d)/;
 /** A tier written together with its model number: "i5" in "i58400", "r9" in "r9290", "e5" in "e52680". */
 const TIER_BEFORE_NUMBER = /i[3579](?=\d{3})|r[579](?=[23]\d\d(?!\d))|[er][3579](?=\d{4})/;
 /** A tier that only the word before it marks: "5" in "ryzen53500u", "7" in "ultra7155h", "x4" in "phenomiix4955". */
 const TIER_AFTER_LINE = /(?<=ryzen)[3579](?=\d{4})|(?<=ultra)[3579](?=\d{3})|(?<=ii)x[2346](?=\d{3})/;
+/** A tier before a number that is shorter than is usual in its line: "4" in "pentium4520", "3" in "ryzen330". */
+const TIER_BEFORE_SHORT_NUMBER = /(?<=pentium)4(?=5[1-7]\d|6[3-7]\d)|(?<=ryzen)(?:3(?=30\b)|5(?=40\b))/;
 /** "3d", "d3d", "x3d", "x3d2". */
 const THREE_D = /x3d2|[dx]?3d(?![a-z])/;
 /** One letter with one or two digits is a word: "i5", "x4", "a10", but not the version "v3.0". */
@@ -45,8 +49,10 @@ const getLexemePattern = createLazy(() => {
     TRADEMARK,
     CORE_BEFORE_TIER,
     NAME_BEFORE_LETTER,
+    NAME_BEFORE_HYPHENATED_LETTER,
     TIER_BEFORE_NUMBER,
     TIER_AFTER_LINE,
+    TIER_BEFORE_SHORT_NUMBER,
     THREE_D,
     SHORT_CODE,
     ABBREVIATION,
@@ -64,13 +70,15 @@ export function createWordToken(text: string, isJoined: boolean): Token {
 }
 
 function createNumberToken(text: string, gap: string): Token {
-  const value = Number(text.replace(',', '.').replace('_', '.').replace('-', ''));
+  // Only "2,66", "11_0" and "78-100" need the replacements.
+  const value = Number(text) || Number(text.replace(',', '.').replace('_', '.').replace('-', ''));
   return { kind: 'number', text, value, isJoined: gap === '' || HYPHEN.test(gap) };
 }
 
 const getLexemeTokens = memoize((lexeme: string): Token[] => {
   const gap = lexeme.length > 1 && GAP.test(lexeme.charAt(0)) ? lexeme.charAt(0) : '';
   const text = lexeme.slice(gap.length);
+  if (DIGITS.test(text)) return [createNumberToken(text, gap)];
   if (TRADEMARKS.includes(text)) return [];
   if (WILDCARD_SERIES.test(text))
     return [createNumberToken(text.replace(NON_DIGITS, '0'), gap), createWordToken('series', false)];

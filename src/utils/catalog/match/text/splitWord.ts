@@ -6,7 +6,7 @@ import { getCanonicalWords } from './spellings';
 /** The words of a name that people write together: "geforcegtx", "laptopgpu". Each precedes its own prefixes. */
 const JOINABLE_WORDS = [
   'nvidia geforce quadro nvs gtx gts gt rtx mx ti super',
-  'amd ati radeon rx vega ryzen athlon phenom fx xp iii ii',
+  'amd ati radeon rx vega ryzen ai hx athlon phenom fx xp iii ii',
   'intel core ultra extreme pentium gold silver celeron xeon atom arc iris xe uhd hd',
   'laptop mobile mobility go maxq max pro plus gpu graphics',
 ];

@@ -27,21 +27,27 @@ function mergePair(tokens: Token[], pairToken: Token): Token {
   return outerPairToken ? mergePair(tokens, outerPairToken) : pairToken;
 }
 
+function splitAtSpaces(folded: string): string[] {
+  // The "x" of "Direct X11" would otherwise join the version.
+  return (folded.includes('direct x') ? folded.replaceAll('direct x', 'directx') : folded).split(' ');
+}
+
 /** Splits `text` into canonical words, numbers, quantities and separators. */
 export function tokenize(text: string): Token[] {
   const pairTokens = getPairTokens();
   const tokens: Token[] = [];
   let previousText = '';
-  const addToken = (nextToken: Token): void => {
-    const pairToken = pairTokens.get(previousText)?.get(nextToken.text);
-    const token = pairToken ? mergePair(tokens, pairToken) : nextToken;
-    // The dash of "i7 - 7500U" separates no clauses.
-    if (previousText === '-' && token.kind === 'number') tokens.pop();
-    tokens.push(token);
-    previousText = token.text;
-  };
-  // The "x" of "Direct X11" would otherwise join the version.
-  const chunks = foldText(text).replaceAll('direct x', 'directx').split(' ');
-  chunks.forEach((chunk) => splitChunk(chunk).forEach(addToken));
+  splitAtSpaces(foldText(text)).forEach((chunk) => {
+    const chunkTokens = splitChunk(chunk);
+    for (let index = 0; index < chunkTokens.length; index += 1) {
+      const nextToken = chunkTokens[index] as Token;
+      const pairToken = pairTokens.get(previousText)?.get(nextToken.text);
+      const token = pairToken ? mergePair(tokens, pairToken) : nextToken;
+      // The dash of "i7 - 7500U" separates no clauses.
+      if (token.kind === 'number' && previousText === '-') tokens.pop();
+      tokens.push(token);
+      previousText = token.text;
+    }
+  });
   return readQuantities(tokens);
 }
