@@ -10,8 +10,10 @@ const MARKDOWN_EMPHASIS = /\*\*|__|`/g;
 /** The line break of a Markdown table cell: "GTX 1060<br>RX 580" */
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 const LONG_SPACE_RUN = / {3,}/g;
-const NON_ASCII_CHARACTER = /[\u0080-\uffff]/g;
-const WHITESPACE_RUN = /\s+/g;
+/** "é", "й". For ASCII, the other basic Cyrillic letters and kanji, lowercasing is all of folding. */
+const FOLDABLE_CHARACTER = /[\u0080-\u040fЙй\u0450-\u4dff\ua000-\uffff]/g;
+/** Any whitespace except a single space. */
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const LEADING_PUNCTUATION = ' \t\n-–—•·・●▪■◦*#>|,;:=';
 const TRAILING_PUNCTUATION = ' \t\n-–—•·・●▪■◦*#|,;:/、';
 
@@ -44,21 +46,23 @@ function foldCharacter(character: string): string {
 
 /** Like `foldText`, but an index into the result is also an index into `text`. */
 export function foldPreservingIndexes(text: string): string {
-  return text.replace(NON_ASCII_CHARACTER, foldCharacter).toLowerCase();
+  if (text.search(FOLDABLE_CHARACTER) === -1) return text.toLowerCase();
+  return text.replace(FOLDABLE_CHARACTER, foldCharacter).toLowerCase();
 }
 
 /** Returns the [start, end) range of `text` without the bullets and separators around it. */
-export function findContentRange(text: string): [number, number] {
+export function findContentRange(text: string): { start: number; end: number } {
   let start = 0;
   let end = text.length;
   while (start < end && LEADING_PUNCTUATION.includes(text.charAt(start))) start += 1;
   while (end > start && TRAILING_PUNCTUATION.includes(text.charAt(end - 1))) end -= 1;
-  return [start, end];
+  return { start, end };
 }
 
 /** Returns `text` on one line, without the bullets and separators around it. */
 export function trimValue(text: string): string {
-  return text.slice(...findContentRange(text)).replace(WHITESPACE_RUN, ' ');
+  const { start, end } = findContentRange(text);
+  return text.slice(start, end).replace(IRREGULAR_WHITESPACE, ' ');
 }
 
 /** Returns the trimmed lines of `text` that have content. */

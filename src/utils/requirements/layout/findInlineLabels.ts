@@ -1,3 +1,4 @@
+import { listMatches } from '../listMatches';
 import { findContentRange } from '../normalizeText';
 import type { LabelMatch } from '../types';
 import { getLabelField, MAX_FIELD_LABEL_LENGTH } from './fieldLabels';
@@ -62,7 +63,7 @@ function findTrailingHeading(text: string, folded: string): LabelMatch | null {
 
 /** Finds the label that ends `folded`, which is the folded start of `text`. */
 export function findTrailingLabel(text: string, folded: string): LabelMatch | null {
-  const content = folded.slice(0, findContentRange(folded)[1]);
+  const content = folded.slice(0, findContentRange(folded).end);
   const withoutRemark = content.endsWith(')') ? content.replace(TRAILING_REMARK, '') : content;
   const match = findTrailingField(text, withoutRemark) ?? findTrailingHeading(text, withoutRemark);
   return match && { ...match, end: content.length };
@@ -95,7 +96,7 @@ function isPartOfValue(match: LabelMatch, previous: LabelMatch, folded: string):
 
 /** Finds the labels of a whole block on one line without colons: "OS Windows 10 CPU Core i5 Memory 8 GB". */
 export function findColonlessLabels(line: string, folded: string): LabelMatch[] {
-  const words = [...folded.matchAll(WORD)];
+  const words = listMatches(folded, WORD);
   const matches: LabelMatch[] = [];
   for (const [wordIndex, word] of words.entries()) {
     const previous = matches.at(-1);

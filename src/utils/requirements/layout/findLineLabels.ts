@@ -1,5 +1,6 @@
+import { listMatches } from '../listMatches';
 import { findContentRange } from '../normalizeText';
-import type { LabelMatch } from '../types';
+import type { LabelMatch, LabelMeaning } from '../types';
 import { findColonlessLabels, findTrailingLabel } from './findInlineLabels';
 import { parseLabel } from './parseLabel';
 import { DIGIT } from '../values/keywords';
@@ -17,11 +18,15 @@ const LOWER_CASE_LETTER = /[a-z]/;
 /** Without a colon these are values: "SSD", "SSD required" */
 const DRIVE_TYPE = /^(?:ssd|hdd)\b/;
 
+function createMatch({ field, tier, platform }: LabelMeaning, start: number, end: number): LabelMatch {
+  return { field, tier, platform, start, end };
+}
+
 /** Finds the label that is all of `folded`, apart from bullets and spaces. */
 function findWholeLabel(folded: string): LabelMatch | null {
-  const [start, end] = findContentRange(folded);
+  const { start, end } = findContentRange(folded);
   const meaning = parseLabel(folded.slice(start, end));
-  return meaning && { ...meaning, start, end };
+  return meaning && createMatch(meaning, start, end);
 }
 
 /** Finds the label that fills a table cell or a line. */
@@ -54,7 +59,7 @@ function findDelimitedLabels(line: string, folded: string): LabelMatch[] {
   let offset = 0;
   let followsColon = false;
   let hasColonLabel = false;
-  for (const { 0: delimiter, index } of line.matchAll(SEGMENT_END)) {
+  for (const { 0: delimiter, index } of listMatches(line, SEGMENT_END)) {
     const hasColon = delimiter.endsWith(':');
     const foldedSegment = folded.slice(offset, index);
     let found: LabelMatch[] = [];
@@ -69,7 +74,7 @@ function findDelimitedLabels(line: string, folded: string): LabelMatch[] {
     }
     for (const match of found) {
       const end = hasColon && match === found.at(-1) ? index + delimiter.length : offset + match.end;
-      matches.push({ ...match, start: offset + match.start, end });
+      matches.push(createMatch(match, offset + match.start, end));
     }
     offset = index + delimiter.length;
     followsColon = hasColon;
@@ -79,17 +84,17 @@ function findDelimitedLabels(line: string, folded: string): LabelMatch[] {
 
 /** Finds a field label that only a space or a dash separates from its value. */
 function findLeadingLabel(line: string, folded: string): LabelMatch[] {
-  const [start] = findContentRange(folded);
+  const { start } = findContentRange(folded);
   // A digit tells "Processor Core i5" from a title such as "Memory Lane".
   if (!DIGIT.test(line) || DRIVE_TYPE.test(folded.slice(start))) return [];
   const head = line.slice(0, start + MAX_LEADING_LABEL_LENGTH);
-  const separators = LABEL_DELIMITER.test(head.slice(start)) ? [] : [...head.matchAll(VALUE_START)];
+  const separators = LABEL_DELIMITER.test(head.slice(start)) ? [] : listMatches(head, VALUE_START);
   for (const { index: end } of separators.reverse()) {
     if (LABEL_SUFFIX.test(folded.slice(end))) return [];
     const meaning = parseLabel(folded.slice(start, end));
     // A qualifier after the label belongs to the value: "Processor Intel Core i5".
     if (meaning?.field && findTrailingLabel(line.slice(0, end), folded.slice(0, end))?.field) {
-      return [{ ...meaning, start, end }];
+      return [createMatch(meaning, start, end)];
     }
   }
   return [];

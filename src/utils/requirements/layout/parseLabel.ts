@@ -1,3 +1,5 @@
+import { memoize } from '@/src/utils/cache/memoize';
+
 import type { LabelMeaning } from '../types';
 import { getLabelField } from './fieldLabels';
 import {
@@ -43,9 +45,8 @@ function isHeadingWord(word: string): boolean {
   );
 }
 
-/** Returns what `folded` names when all of it is one label or heading, else null. */
-export function parseLabel(folded: string): LabelMeaning | null {
-  if (folded.length < 2 || folded.length > MAX_LABEL_LENGTH) return null;
+/** Cached, because tiers and pages repeat their headings, labels and many values. */
+const getLabelMeaning = memoize((folded: string): LabelMeaning | null => {
   const field = getLabelField(folded);
   if (field) return { field };
   if (PLATFORM_HEADING.test(folded)) return { platform: findPlatformName(folded) ?? 'windows' };
@@ -61,4 +62,9 @@ export function parseLabel(folded: string): LabelMeaning | null {
   const isTitledHeading =
     REQUIREMENTS_WORD.test(folded) && !folded.endsWith('.') && words.slice(-2).every(isHeadingWord);
   return parseFieldLabel(folded) ?? (isTitledHeading ? heading : null);
+});
+
+/** Returns what `folded` names when all of it is one label or heading, else null. */
+export function parseLabel(folded: string): LabelMeaning | null {
+  return folded.length < 2 || folded.length > MAX_LABEL_LENGTH ? null : getLabelMeaning(folded);
 }

@@ -54,6 +54,7 @@ export function readUnlabelledValues(text: string): FieldValue[] {
 
 /** Starts a line at an unlabelled GPU after a size: "60 GB; video card GeForce GTX 760". */
 function breakBeforeGpu(value: string): string {
+  if (!value.includes(';')) return value;
   return value.replace(SEMICOLON_ITEM, (item) => (inferField(item) === 'gpu' ? `\n${item}` : item));
 }
 
@@ -67,11 +68,12 @@ function continuesField(field: FieldName, line: string): boolean {
 
 /** Reads the first line of `value`, the lines that continue it, and any unlabelled list after them. */
 export function readLabelledValues(field: FieldName, label: string, value: string): FieldValue[] {
-  const [firstLine, ...otherLines] = splitLines(
-    field === 'storage' || field === 'ram' ? breakBeforeGpu(value) : value,
-  );
+  const lines = splitLines(field === 'storage' || field === 'ram' ? breakBeforeGpu(value) : value);
+  const firstLine = lines[0];
   if (firstLine === undefined) return [];
   let text = firstLine.replace(TRAILING_COPYRIGHT, '');
+  if (lines.length === 1) return [{ field, label: trimValue(label), text }];
+  const otherLines = lines.slice(1);
   let previousLine = firstLine;
   let continuationCount = 0;
   for (const line of otherLines) {

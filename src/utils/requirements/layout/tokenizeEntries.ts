@@ -18,16 +18,15 @@ export function tokenizeEntries(text: string): Entry[] {
   let previous: Entry = { label: '', value: '', startsLine: true };
   const entries = [previous];
   for (const line of text.split('\n')) {
-    const folded = foldPreservingIndexes(line);
-    const [contentStart, contentEnd] = findContentRange(line);
+    const { start: contentStart, end: contentEnd } = findContentRange(line);
     if (contentStart === contentEnd) {
       // Between two multi-line cells of a table row, the tab has a line of its own.
       if (line === '\t' && previous.value.startsWith('\t')) previous.value += line;
       continue;
     }
-    const matches = findLineLabels(line, folded);
+    const matches = findLineLabels(line, foldPreservingIndexes(line));
     if (matches[0]?.start !== contentStart) previous.value += `\n${line.slice(0, matches[0]?.start)}`;
-    for (const [index, { field, tier, platform, start, end }] of matches.entries()) {
+    matches.forEach(({ field, tier, platform, start, end }, index) => {
       const label = line.slice(start, end);
       const value = line.slice(end, matches[index + 1]?.start);
       const entry = { field, tier, platform, label, value, startsLine: start === contentStart };
@@ -37,7 +36,7 @@ export function tokenizeEntries(text: string): Entry[] {
         entries.push(entry);
         previous = entry;
       }
-    }
+    });
   }
   return entries;
 }

@@ -1,3 +1,5 @@
+import { listMatches } from '../listMatches';
+
 export interface Size {
   /** The number as written, before its unit is applied. */
   amount: number;
@@ -39,7 +41,7 @@ const GROUPED_THOUSANDS = /^([1-9]\d?)[., ](\d{3})$/;
 
 /** Finds every size in `folded`. A separator before three digits groups thousands only for megabytes. */
 export function findSizes(folded: string): Size[] {
-  return [...folded.matchAll(SIZE)]
+  return listMatches(folded, SIZE)
     .map(({ 0: text, 1: count = '1', 2: digits = '', 3: unit = '', index }) => {
       const gbPerUnit = GB_PER_UNIT[unit.charAt(0)] ?? 1;
       const decimal = gbPerUnit < 1 ? digits.replace(GROUPED_THOUSANDS, '$1$2') : digits;
