@@ -7,13 +7,20 @@ import { resolveWordRun } from './resolveWordRun';
 import { getToken, type Token } from './text/token';
 import type { Mention } from './types';
 
-/** The words that can start a name without a model number. */
-const getStartWords = memoizeByType((type) => new Set([...getRunWords(type), ...getPhraseWords(type)]));
+/** These name nothing without another name word, and often follow a model: "RTX 4060 Laptop GPU". */
+const GENERIC_NOUNS = ['cpu', 'gpu', 'card', 'laptop'];
 
-function hasStartWord(type: ChipType, tokens: readonly Token[], start: number, end: number): boolean {
+/** A name without a model number contains at least one of these words. */
+const getTriggerWords = memoizeByType((type) => {
+  const words = new Set([...getRunWords(type), ...getPhraseWords(type)]);
+  GENERIC_NOUNS.forEach((noun) => words.delete(noun));
+  return words;
+});
+
+function hasTriggerWord(type: ChipType, tokens: readonly Token[], start: number, end: number): boolean {
   for (let index = start; index < end; index += 1) {
     const { kind, text } = getToken(tokens, index);
-    if (kind === 'word' && getStartWords(type).has(text)) return true;
+    if (kind === 'word' && getTriggerWords(type).has(text)) return true;
   }
   return false;
 }
@@ -46,7 +53,7 @@ export function findUnnumberedMentions(
   end: number,
 ): Mention[] {
   // Most ranges hold only separators and quantities.
-  if (!hasStartWord(type, tokens, start, end)) return [];
+  if (!hasTriggerWord(type, tokens, start, end)) return [];
   const phraseWords = getPhraseWords(type);
   const mentions: Mention[] = [];
   let gapStart = start;
