@@ -9,10 +9,16 @@ import { test } from './support/fixtures';
 
 async function findSeriousViolations(page) {
   await page.evaluate(axeSource);
-  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  return page.evaluate(async () => {
+    const { violations } = await globalThis.axe.run({ resultTypes: ['violations'], elementRef: true });
+    // A toast can expire during the audit; it is then hidden and part-way through fading out.
+    const isFadingOut = (id, element) => id === 'color-contrast' && element.closest('[aria-hidden=true]');
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.filter(({ element }) => !isFadingOut(id, element)).map(({ html }) => `${id}: ${html}`),
+      );
+  });
 }
 
 for (const [sceneName, scene] of Object.entries(SCENES)) {

@@ -3,8 +3,7 @@ import { PROFILE_SCENES } from './profileScenes';
 import { RIG_SCENES } from './rigScenes';
 import { SETTINGS_SCENES } from './settingsScenes';
 import { reportFontScale, scaleRenderedText } from '../support/fontScale';
-
-const ANIMATION_DURATION_MS = 600;
+import { waitUntilStable } from '../support/waitUntilStable';
 
 /**
  * Every screen and state, by name. `prepare` derives the stored document, `path` is the first route,
@@ -26,8 +25,8 @@ export async function openScene(
   );
   await act?.(app, document);
   await app.page.getByRole('heading').first().waitFor();
-  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitUntilStable(app.page);
   if (fontScale === 1) return;
   await scaleRenderedText(app.page, fontScale);
-  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitUntilStable(app.page);
 }
