@@ -1,4 +1,9 @@
-import type { RequirementProfile, RequirementTier, TierName } from '@/src/data/schemas/profile';
+import {
+  type RequirementProfile,
+  type RequirementTier,
+  TIER_FIELD_NAMES,
+  type TierName,
+} from '@/src/data/schemas/profile';
 import type { Rig } from '@/src/data/schemas/rig';
 import { createLazy } from '@/src/utils/cache/memoize';
 
@@ -8,14 +13,8 @@ import type { Comparison, ProfileComparison, ProfileVerdict } from './types';
 type ProfileRequirements = Omit<RequirementProfile, 'id' | 'title' | 'notes'>;
 
 export function getTier(profile: ProfileRequirements, tierName: TierName): RequirementTier {
-  return tierName === 'minimum'
-    ? { cpu: profile.minCpu, gpu: profile.minGpu, ramGb: profile.minRamGb, storageGb: profile.minStorageGb }
-    : {
-        cpu: profile.recommendedCpu,
-        gpu: profile.recommendedGpu,
-        ramGb: profile.recommendedRamGb,
-        storageGb: profile.recommendedStorageGb,
-      };
+  const { cpu, gpu, ramGb, storageGb } = TIER_FIELD_NAMES[tierName];
+  return { cpu: profile[cpu], gpu: profile[gpu], ramGb: profile[ramGb], storageGb: profile[storageGb] };
 }
 
 /** With no minimum stated, a met recommended tier implies it and a missed one says nothing about it. */
