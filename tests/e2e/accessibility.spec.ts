@@ -12,7 +12,8 @@ async function findSeriousViolations(page) {
   return page.evaluate(async () => {
     const { violations } = await globalThis.axe.run({ resultTypes: ['violations'], elementRef: true });
     // A toast can expire during the audit; it is then hidden and part-way through fading out.
-    const isFadingOut = (id, element) => id === 'color-contrast' && element.closest('[aria-hidden=true]');
+    const isFadingOut = (id, element) =>
+      id === 'color-contrast' && element.closest('[style*="opacity: 0"] [aria-hidden=true]');
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>

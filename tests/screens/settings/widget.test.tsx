@@ -105,6 +105,17 @@ describe('refresh', () => {
     expect(device.widget.getSnapshot()).toMatchObject({ specs: [{ label: 'Пам’ять', value: '32 ГБ' }] });
   });
 
+  it('logs a failed widget update', async () => {
+    const { user, device } = await renderWithRigs(`/rigs/${DESKTOP.id}`);
+    const error = new Error('Native module is not linked');
+    jest.spyOn(device.services.widget, 'update').mockRejectedValue(error);
+    const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await renameRig(user, 'Studio PC');
+
+    expect(warn).toHaveBeenCalledWith('Widget update failed.', error);
+  });
+
   it('does not fail a save when the widget update fails', async () => {
     const { user, device } = await renderWithRigs(`/rigs/${DESKTOP.id}`);
     jest.spyOn(device.services.widget, 'update').mockRejectedValue(new Error('Simulated widget failure'));
