@@ -1,6 +1,6 @@
 import { BRACKETED_TEXT, removePatterns } from '../text/cleanName';
 import { SIZE } from '../text/measurements';
-import { removeUninstalledMemory } from '../text/memoryText';
+import { MEMORY_TYPE, removeUninstalledMemory } from '../text/memoryText';
 import type { ComponentFields, ReportedDevice } from '../types';
 import type { CpuContext } from './cpuContext';
 import { splitManufacturer } from './manufacturers';
@@ -14,8 +14,6 @@ import {
   UNITLESS_SIZE,
 } from './memoryModules';
 
-/** "DDR4", "LPDDR5X" */
-const MEMORY_TYPE = /\b(?:LP)?DDR\d[LX]?\b/i;
 /** "3200MHz", "6000 MT/s", the number in "DDR4-3600" */
 const TRANSFER_RATE = /(?:@ ?|-|\b)([1-9]\d(?:00|33|66|67))(?: ?(?:mhz|mt\/s|мгц)|\b)/i;
 const SPECIFICATIONS = [

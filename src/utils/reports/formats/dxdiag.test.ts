@@ -7,6 +7,13 @@ const DISPLAY_RECORD = REPORT.slice(REPORT.indexOf('Card name'));
 const createVolumes = (model: string, sizes: number[]) =>
   sizes.map((size) => `Drive: D:\nTotal Space: ${size} GB\nModel: ${model}\n`).join('');
 
+const FIRST_CARD_ID = 'PCI\\VEN_10DE&DEV_2484\\4&1F2E3D&0&0008';
+const SECOND_CARD_ID = 'PCI\\VEN_10DE&DEV_2484\\4&4C5B6A&0&0010';
+const CARD_AUDIO_ID = 'PCI\\VEN_10DE&DEV_228B\\4&1F2E3D&0&0108';
+
+const createSystemDevices = (instanceIds: string[]) =>
+  `---\nSystem Devices\n---\n${instanceIds.map((instanceId) => `Device ID: ${instanceId}\n`).join('')}`;
+
 describe('a DxDiag report', () => {
   it('gives short names with separate manufacturers', () => {
     expect(summarizeReport(REPORT)).toEqual([
@@ -21,6 +28,24 @@ describe('a DxDiag report', () => {
 
   it('counts a card that is listed once per monitor once', () => {
     expect(parseComponents(REPORT + DISPLAY_RECORD, 'gpu')).toMatchObject([{ quantity: 1 }]);
+  });
+
+  it.each([
+    ['two identical cards with a monitor each', 2, REPORT + DISPLAY_RECORD, [FIRST_CARD_ID, SECOND_CARD_ID]],
+    ['two linked cards with one display record', 2, REPORT, [FIRST_CARD_ID, SECOND_CARD_ID]],
+    ['one card with two monitors', 1, REPORT + DISPLAY_RECORD, [FIRST_CARD_ID]],
+    ['one card and its audio controller', 1, REPORT, [FIRST_CARD_ID, CARD_AUDIO_ID]],
+    ['one card in a report that is pasted twice', 1, REPORT + REPORT, [FIRST_CARD_ID, FIRST_CARD_ID]],
+  ])('counts %s as %i', (_description, quantity, text, instanceIds) => {
+    expect(parseComponents(text + createSystemDevices(instanceIds), 'gpu')).toMatchObject([{ quantity }]);
+  });
+
+  it.each([
+    ['36864MB', 36],
+    ['6144MB', 6],
+    ['4094MB', 4],
+  ])('reads %s of installed RAM beside a Ryzen as %i GB', (size, capacityGb) => {
+    expect(parseComponents(REPORT.replace('32768MB', size), 'ram')).toMatchObject([{ capacityGb }]);
   });
 
   it('counts monitors with the same model and id separately', () => {

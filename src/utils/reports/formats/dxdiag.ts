@@ -5,6 +5,7 @@ import { getValue, type Row, splitRow } from '../text/rows';
 import type { ReportedDevice } from '../types';
 import { findPeripherals } from './findPeripherals';
 import { inferDrives } from './inferDrives';
+import { readInstalledMemory } from './readInstalledMemory';
 
 /** DxDiag's "GB" is 1,000 MiB. */
 const DECIMAL_GB_PER_UNIT = 1.048576;
@@ -12,6 +13,8 @@ const DECIMAL_GB_PER_UNIT = 1.048576;
 const AUDIO_DEVICE = /^[^(]*\((?:\d+- )?(.+)\)$/;
 /** "Enum\ROOT\DISPLAY": an adapter that is created by software or attached by USB. */
 const NON_GPU_DEVICE_KEY = /^Enum\\(?:ROOT|SWD|USB)\\/i;
+/** "PCI\VEN_10DE&DEV_2484\4&1F2E3D&0&0008": the hardware id in group 1, then the location on the bus. */
+const PCI_INSTANCE_ID = /^(PCI\\[^\\]+)\\./;
 const MODEL_NUMBER = /\d\d/;
 
 /** By the first three letters of `Monitor Id`. */
@@ -47,8 +50,21 @@ function splitRecords(rows: readonly Row[], firstKey: string): Row[][] {
   return records;
 }
 
-/** A card has one record per monitor, all with the same `Device Key`. */
-function readGpus(displays: readonly Row[][]): ReportedDevice[] {
+/** Returns the number of PCI devices by `Device Key`, from the instance ids under "System Devices". */
+function countPciDevices(rows: readonly Row[]): Map<string, number> {
+  const instanceIds = new Set(rows.filter(({ key }) => key === 'Device ID').map(({ value }) => value));
+  const countsByKey = new Map<string, number>();
+  for (const instanceId of instanceIds) {
+    const hardwareId = PCI_INSTANCE_ID.exec(instanceId)?.[1];
+    if (!hardwareId) continue;
+    const deviceKey = `Enum\\${hardwareId}`;
+    countsByKey.set(deviceKey, (countsByKey.get(deviceKey) ?? 0) + 1);
+  }
+  return countsByKey;
+}
+
+/** A card has one record per monitor, and identical cards share a `Device Key`, so `displays` give no count. */
+function readGpus(displays: readonly Row[][], countsByKey: ReadonlyMap<string, number>): ReportedDevice[] {
   const gpusByKey = new Map<string, ReportedDevice>();
   for (const display of displays) {
     const name = getValue(display, 'Card name');
@@ -56,7 +72,7 @@ function readGpus(displays: readonly Row[][]): ReportedDevice[] {
     if (NON_GPU_DEVICE_KEY.test(deviceKey) || getValue(display, 'Device Type').startsWith('Display-Only'))
       continue;
     const vramGb = parseMemoryGb(getValue(display, 'Dedicated Memory'));
-    gpusByKey.set(name + deviceKey, { type: 'gpu', name, vramGb });
+    gpusByKey.set(name + deviceKey, { type: 'gpu', name, vramGb, quantity: countsByKey.get(deviceKey) });
   }
   return [...gpusByKey.values()];
 }
@@ -103,14 +119,14 @@ export function readDxdiag(lines: readonly string[]): ReportedDevice[] {
   return [
     { type: 'os', name: getValue(rows, 'Operating System') },
     { type: 'cpu', name: getValue(rows, 'Processor') },
-    { type: 'ram', name: '', visibleGb: parseMemoryGb(getValue(rows, 'Memory')) },
+    readInstalledMemory(getValue(rows, 'Memory')),
     {
       type: 'motherboard',
       name: getValue(rows, 'System Model'),
       manufacturer: getValue(rows, 'System Manufacturer'),
       isSystemModel: true,
     },
-    ...readGpus(displays),
+    ...readGpus(displays, countPciDevices(rows)),
     ...displays.flatMap(readMonitors),
     ...readDrives(rows),
     ...readPeripherals(rows),

@@ -80,6 +80,14 @@ Info:      Processes: 200 Memory: 900.5/15990.2MB inxi: 2.2.35`;
     ]);
   });
 
+  it.each(['LPDDR5X', 'DDR3L'])('keeps the memory type %s of a module', (memoryType) => {
+    const memory = `Memory:\n  Device-1: DIMM_A1 type: ${memoryType} size: 8 GiB`;
+
+    expect(parseComponents(insertBefore('CPU', memory), 'ram')).toMatchObject([
+      { name: `8 GB ${memoryType}` },
+    ]);
+  });
+
   it('reads the details of a monitor', () => {
     const text = insertBefore(
       'Network',

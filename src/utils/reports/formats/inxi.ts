@@ -1,10 +1,17 @@
 import { parseBinaryAsDecimalGb, parseDecimalGb, parseMemoryGb, parseNumber } from '../text/measurements';
+import { MEMORY_TYPE } from '../text/memoryText';
 import type { ReportedDevice } from '../types';
 import { findPeripherals } from './findPeripherals';
 import { readGpus, readMonitors } from './inxiGraphics';
-import { getField, getItems, getLeadingValue, getTextAfterKey, splitSections } from './inxiSections';
+import {
+  DEVICE_KEYS,
+  getField,
+  getItems,
+  getLeadingValue,
+  getTextAfterKey,
+  splitSections,
+} from './inxiSections';
 
-const DEVICE_KEYS = ['Device', 'Card'];
 /** Where the name starts in output without a "model" key: "6 core Intel Core i5-9400F (-MCP-)" */
 const CPU_NAME = /\b(?:Intel|AMD|Pentium|Celeron)\b.*/;
 /** "Info: 2x 8-core" */
@@ -12,7 +19,6 @@ const SOCKET_COUNT = /: (\d)x \w+[ -]core/i;
 /** "RAM: total: 16 GiB", "Memory: 15.5 GiB" or the total of "Memory: 1005.2/7901.6MB" */
 const MEMORY_TOTAL =
   /\b(?:Memory|Mem|RAM): (?:total: )?(?:N\/A )?(?:available: )?(?:[\d.]+\/)?([\d.,]+ ?[MG]i?B)/;
-const MEMORY_TYPE = /\b(?:LP)?DDR\d\b/;
 const LAPTOP_CHASSIS = /\b(?:Type|Device): (?:laptop|notebook|convertible)/i;
 const DIGIT = /\d/;
 

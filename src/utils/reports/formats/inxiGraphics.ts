@@ -1,7 +1,7 @@
 import { cleanGpuName, isCandidateList } from '../components/chipNames';
 import { DIAGONAL, parseNumber } from '../text/measurements';
 import type { ReportedDevice } from '../types';
-import { getField, getItems, getLeadingValue, getTextAfterKey } from './inxiSections';
+import { DEVICE_KEYS, getField, getItems, getLeadingValue, getTextAfterKey } from './inxiSections';
 
 const USB_DEVICE = /type: USB|uvcvideo/;
 /** "1920x1080~60Hz" or "1920x1080@60.00hz" */
@@ -31,7 +31,7 @@ function isRenderer(name: string, allNames: readonly string[], renderer: string)
 
 export function readGpus(graphics: string, hasLaptopHint: boolean): ReportedDevice[] {
   const renderer = getField(graphics, 'renderer');
-  const names = getItems(graphics, ['Device', 'Card'])
+  const names = getItems(graphics, DEVICE_KEYS)
     .filter((item) => !USB_DEVICE.test(item))
     .map(getLeadingValue);
   return names.map((name) => ({

@@ -1,3 +1,6 @@
+/** The item keys of a device in versions 3 and 2. */
+export const DEVICE_KEYS = ['Device', 'Card'];
+
 const OUTPUT_LINE_COUNT = 600;
 /** "System" and "Info" are left out because they are also keys inside other sections. */
 const SECTION_HEADING =

@@ -19,6 +19,10 @@ describe('an msinfo32 report', () => {
     ]);
   });
 
+  it('does not round up an unusual installed RAM size beside a Ryzen', () => {
+    expect(parseComponents(REPORT.replace('16.0 GB', '36.0 GB'), 'ram')).toMatchObject([{ capacityGb: 36 }]);
+  });
+
   it('is read whatever the language of its keys', () => {
     const text = REPORT.replace(/^[^\t\n]+/gm, (key) => (key.includes('BIOS') ? 'Ключ BIOS' : 'Ключ'));
 

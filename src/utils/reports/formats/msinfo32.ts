@@ -1,6 +1,7 @@
-import { isSize, parseBinaryAsDecimalGb, parseMemoryGb } from '../text/measurements';
+import { isSize, parseBinaryAsDecimalGb } from '../text/measurements';
 import { findValue, type Row } from '../text/rows';
 import type { ReportedDevice } from '../types';
+import { readInstalledMemory } from './readInstalledMemory';
 
 // Keys and section names are translated, but the order of rows and the shape of values are not.
 
@@ -70,7 +71,7 @@ function readSummary(summary: readonly Row[]): ReportedDevice[] {
       type: 'cpu',
       name: value.replace(PROCESSOR_DETAILS, ''),
     })),
-    { type: 'ram', name: '', visibleGb: parseMemoryGb(values.find(isSize) ?? '') },
+    readInstalledMemory(values.find(isSize) ?? ''),
     readBoard(summary),
   ];
 }

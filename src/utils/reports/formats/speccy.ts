@@ -2,6 +2,7 @@ import type { ComponentType } from '@/src/data/schemas/component';
 
 import { getKeyType } from '../text/componentKeys';
 import { parseBinaryAsDecimalGb, parseMemoryGb, parseNumber, REFRESH_RATE } from '../text/measurements';
+import { MEMORY_TYPE } from '../text/memoryText';
 import type { ReportedDevice } from '../types';
 import { findPeripherals } from './findPeripherals';
 
@@ -15,7 +16,6 @@ const TRAILING_DETAIL = / \((?:[^()]|\([^()]*\))*\)$/;
 /** " (1920x1080@60Hz)", or " @ 1024x768" in old versions */
 const DISPLAY_MODE = /(?:\(|@ )\d{3,5}x\d{3,4}.*/;
 const GPU_VENDOR = /\b(?:nvidia|geforce|ati|amd|radeon|intel)\b/i;
-const MEMORY_TYPE = /DDR\d/;
 /** "Specification  Intel Core i7-8750H CPU @ 2.20GHz" in the details of a full export */
 const CPU_SPECIFICATION = /^\s*Specification:?\s+(?=.*(?:Intel|AMD))/;
 /** "@ 2.20GHz": below 3 GHz */

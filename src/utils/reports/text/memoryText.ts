@@ -1,3 +1,5 @@
+/** "DDR4", "LPDDR5X" */
+export const MEMORY_TYPE = /\b(?:LP)?DDR\d[LX]?\b/i;
 /** A size or a kit: "64GB", "2x32 GB", "16GB x 4" */
 const AMOUNT = /\b(?:\d ?[x×*] ?)?\d{1,4} ?(?:[gt]i?[bo]?\b|гб)(?: ?[x×*] ?\d\b)?/;
 /** "up to" in "up to 64GB" */
