@@ -1,3 +1,4 @@
+import type { StoredDocument } from '@/src/data/schemas/document';
 import type { Settings } from '@/src/data/schemas/settings';
 import type { FileSaveResult } from '@/src/data/services/types';
 import { createExportFile } from '@/src/utils/backup/createExportFile';
@@ -12,12 +13,12 @@ export type ExportMethod = NonNullable<Settings['lastBackupMethod']>;
 type ExportStatus = FileSaveResult['status'] | 'failed' | 'not_recorded';
 
 function writeExportFile(
+  document: StoredDocument,
   rigId: string | null,
   method: ExportMethod,
   date: Date,
 ): AppThunk<FileSaveResult['status']> {
-  return async (_dispatch, getState, { files, photos, sharing }) => {
-    const document = selectDocument(getState());
+  return async (_dispatch, _getState, { files, photos, sharing }) => {
     const file = await createExportFile(document, {
       rigId,
       exportedAt: date.toISOString(),
@@ -37,7 +38,9 @@ export function exportBackup(rigId: string | null, method: ExportMethod): AppThu
   return async (dispatch, getState) => {
     const exportedDocument = selectDocument(getState());
     const date = new Date();
-    const status = await dispatch(writeExportFile(rigId, method, date)).catch(() => 'failed' as const);
+    const status = await dispatch(writeExportFile(exportedDocument, rigId, method, date)).catch(
+      () => 'failed' as const,
+    );
     if (status !== 'ok') return status;
 
     const saveStatus = await dispatch(
