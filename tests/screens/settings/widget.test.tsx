@@ -51,6 +51,16 @@ describe('launch', () => {
     expect(update.mock.calls.map(([snapshot]) => snapshot.title)).toEqual(['Laptop']);
   });
 
+  it('sends unchanged content again', async () => {
+    const { device } = await renderWithRigs('/');
+    screen.unmount();
+    const update = jest.spyOn(device.services.widget, 'update');
+
+    await renderApp({ device });
+
+    expect(update).toHaveBeenCalledTimes(1);
+  });
+
   it('leaves the widget unchanged when the stored document is unreadable', async () => {
     const device = createDeviceWith(null);
     device.state.storedValues.set(DOCUMENT_KEY, '{"rigs":');
@@ -126,6 +136,39 @@ describe('refresh', () => {
     expect(readStoredDocument(device).rigs[0].name).toBe('Studio PC');
     expect(screen.getByRole('heading', { name: 'Studio PC' })).toBeOnTheScreen();
     expect(screen.queryByText(/^Couldn't/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('no refresh', () => {
+  it('follows saving a game profile', async () => {
+    const { user, device } = await renderWithRigs('/profiles/new');
+    const update = jest.spyOn(device.services.widget, 'update');
+
+    await user.paste(getField('Title'), 'Night Circuit');
+    await user.press(getButton('Save'));
+
+    expect(readStoredDocument(device).profiles).toHaveLength(1);
+    expect(update).not.toHaveBeenCalled();
+  });
+
+  it('follows saving another rig', async () => {
+    const { user, device } = await renderWithRigs(`/rigs/${LAPTOP.id}`);
+    const update = jest.spyOn(device.services.widget, 'update');
+
+    await renameRig(user, 'Travel laptop');
+
+    expect(readStoredDocument(device).rigs[1].name).toBe('Travel laptop');
+    expect(update).not.toHaveBeenCalled();
+  });
+
+  it('follows a save of the widget rig that changes nothing on the widget', async () => {
+    const { user, device } = await renderWithRigs(`/rigs/${DESKTOP.id}`);
+    const update = jest.spyOn(device.services.widget, 'update');
+
+    await renameRig(user, `${DESKTOP.name} `);
+
+    expect(readStoredDocument(device).rigs[0].updatedAt).not.toBe(DESKTOP.updatedAt);
+    expect(update).not.toHaveBeenCalled();
   });
 });
 
