@@ -11,16 +11,22 @@ interface DocumentState {
   loadFailure: LoadFailure | null;
 }
 
+interface DocumentSync {
+  /** What storage now holds, after a read or a write. */
+  document: StoredDocument;
+  /** The key of the draft whose rig the write has saved or deleted. */
+  obsoleteDraftKey?: string;
+}
+
 const initialState: DocumentState = { isLoaded: false, value: EMPTY_DOCUMENT, loadFailure: null };
 
 export const documentSlice = createSlice({
   name: 'document',
   initialState,
   reducers: {
-    /** The payload is what storage now holds, after a read or a write. */
-    documentSynced: (_state, { payload }: PayloadAction<StoredDocument>) => ({
+    documentSynced: (_state, { payload }: PayloadAction<DocumentSync>) => ({
       isLoaded: true,
-      value: payload,
+      value: payload.document,
       loadFailure: null,
     }),
     documentLoadFailed: (_state, { payload }: PayloadAction<LoadFailure>) => ({

@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getDraftKey, type RigDraft } from '@/src/data/schemas/rigDraft';
 
+import { documentSynced } from './documentSlice';
+
 interface DraftsState {
   items: RigDraft[];
   /** Keys of the drafts that an earlier run of the app left unsaved. */
@@ -9,6 +11,11 @@ interface DraftsState {
 }
 
 const initialState: DraftsState = { items: [], restoredKeys: [] };
+
+function removeDraftFromState(state: DraftsState, draftKey: string): void {
+  state.items = state.items.filter((draft) => getDraftKey(draft) !== draftKey);
+  state.restoredKeys = state.restoredKeys.filter((key) => key !== draftKey);
+}
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -22,9 +29,13 @@ export const draftsSlice = createSlice({
       state.items = [...state.items.filter((draft) => getDraftKey(draft) !== getDraftKey(payload)), payload];
     },
     draftRemoved: (state, { payload: draftKey }: PayloadAction<string>) => {
-      state.items = state.items.filter((draft) => getDraftKey(draft) !== draftKey);
-      state.restoredKeys = state.restoredKeys.filter((key) => key !== draftKey);
+      removeDraftFromState(state, draftKey);
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(documentSynced, (state, { payload: { obsoleteDraftKey } }) => {
+      if (obsoleteDraftKey) removeDraftFromState(state, obsoleteDraftKey);
+    });
   },
   selectors: {
     selectDrafts: (state) => state.items,

@@ -17,6 +17,9 @@ export async function launchStore(device) {
   return store;
 }
 
+/** Resolves after the draft and photo cleanup that a saved or deleted rig leaves in the write queue. */
+export const waitForCleanup = () => new Promise(setImmediate);
+
 export const createNewDraft = (name) => ({ ...createEmptyDraft(createTestId()), name });
 
 /** Opens the device's picked file and resolves the preselected import plan, or `null` when that fails. */

@@ -5,7 +5,9 @@ import { createProfile } from '@/tests/support/factories';
 import { createNewDraft, launchStore } from '@/tests/support/launchStore';
 
 import { selectDocument, selectSettings } from '../documentSlice';
+import { selectDrafts } from '../draftsSlice';
 import { deleteProfile, deleteRig, saveProfile, saveRig, saveSettings } from './documentThunks';
+import { updateDraft } from './draftThunks';
 import { exportBackup } from './exportThunks';
 
 const [deskPc, laptop] = createNamedRigs('Desk PC', 'Laptop');
@@ -73,6 +75,29 @@ describe('a double tap', () => {
   });
 });
 
+describe.each([
+  ['saving a rig', saveRig({ ...createDraftFromRig(deskPc), name: 'Den' })],
+  ['deleting a rig', deleteRig(deskPc.id)],
+])('%s', (_name, thunk) => {
+  beforeEach(() => store.dispatch(updateDraft(createDraftFromRig(deskPc), () => ({ name: 'Den' }))));
+
+  it('changes the document and removes the draft in one store update', async () => {
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    await store.dispatch(thunk);
+
+    expect(selectDrafts(store.getState())).toEqual([]);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('resolves without waiting for the stored draft to be removed', async () => {
+    jest.spyOn(device.services.storage, 'removeItem').mockReturnValue(new Promise(() => {}));
+
+    expect(await store.dispatch(thunk)).toBe('ok');
+  });
+});
+
 describe('hasChangedSinceBackup', () => {
   it.each([
     [true, 'saving a rig', saveRig(createNewDraft('Third'))],
@@ -86,6 +111,15 @@ describe('hasChangedSinceBackup', () => {
     await store.dispatch(thunk);
 
     expect(selectSettings(store.getState()).hasChangedSinceBackup).toBe(expected);
+  });
+
+  it('leaves the settings reference unchanged once it is true', async () => {
+    await store.dispatch(saveProfile(createProfile()));
+    const settings = selectSettings(store.getState());
+
+    await store.dispatch(saveProfile(createProfile()));
+
+    expect(selectSettings(store.getState())).toBe(settings);
   });
 
   it('stays true for a change that an export in progress does not hold', async () => {

@@ -8,37 +8,36 @@ import { createRigFromDraft } from '@/src/utils/rig/rigDraft';
 
 import type { AppThunk } from '../createStore';
 import { selectRig } from '../documentSlice';
-import { commitDocument } from './commitDocument';
-import { discardDraft } from './draftThunks';
+import { selectDraft } from '../draftsSlice';
+import { commitDocument, type DocumentChange } from './commitDocument';
+import { persistDraft } from './draftThunks';
 import { deleteUnreferencedPhotos } from './photoThunks';
 
-export function saveRig(draft: RigDraft): AppThunk<SaveStatus> {
+/** Commits a `change` that saves or deletes the rig `rigId`, then removes its draft and its unreferenced photos. */
+function commitRigChange(rigId: string, draftKey: string, change: DocumentChange): AppThunk<SaveStatus> {
   return async (dispatch, getState) => {
-    const previousPhoto = selectRig(getState(), draft.rigId)?.photoFileName;
-    const status = await dispatch(
-      commitDocument((document) => {
-        const rig = createRigFromDraft(draft, findRig(document, draft.rigId), new Date().toISOString());
-        return { ...document, rigs: upsertById(document.rigs, rig) };
-      }),
-    );
+    const rigPhoto = selectRig(getState(), rigId)?.photoFileName;
+    const draftPhoto = selectDraft(getState(), draftKey)?.photoFileName;
+    const status = await dispatch(commitDocument(change, { obsoleteDraftKey: draftKey }));
     if (status !== 'ok') return status;
 
-    await dispatch(discardDraft(getDraftKey(draft)));
-    await dispatch(deleteUnreferencedPhotos([previousPhoto]));
+    // The cleanup cannot change `status`, so the screen does not wait for it.
+    void dispatch(persistDraft(draftKey, draftPhoto));
+    void dispatch(deleteUnreferencedPhotos([rigPhoto]));
     return status;
   };
 }
 
-export function deleteRig(rigId: string): AppThunk<SaveStatus> {
-  return async (dispatch, getState) => {
-    const photoFileName = selectRig(getState(), rigId)?.photoFileName;
-    const status = await dispatch(commitDocument((document) => removeRig(document, rigId)));
-    if (status !== 'ok') return status;
+export function saveRig(draft: RigDraft): AppThunk<SaveStatus> {
+  return commitRigChange(draft.rigId, getDraftKey(draft), (document) => {
+    const rig = createRigFromDraft(draft, findRig(document, draft.rigId), new Date().toISOString());
+    return { ...document, rigs: upsertById(document.rigs, rig) };
+  });
+}
 
-    await dispatch(discardDraft(rigId));
-    await dispatch(deleteUnreferencedPhotos([photoFileName]));
-    return status;
-  };
+export function deleteRig(rigId: string): AppThunk<SaveStatus> {
+  // The draft key of a saved rig is its id.
+  return commitRigChange(rigId, rigId, (document) => removeRig(document, rigId));
 }
 
 export function saveProfile(profile: RequirementProfile): AppThunk<SaveStatus> {

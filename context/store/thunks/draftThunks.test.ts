@@ -8,7 +8,7 @@ import {
   readRigsWithPhotos,
 } from '@/tests/support/backupFactories';
 import { createRig } from '@/tests/support/factories';
-import { createNewDraft, launchStore } from '@/tests/support/launchStore';
+import { createNewDraft, launchStore, waitForCleanup } from '@/tests/support/launchStore';
 
 import { selectDrafts } from '../draftsSlice';
 import { deleteRig, saveRig } from './documentThunks';
@@ -62,15 +62,29 @@ describe('a draft', () => {
     await renameDraft(rigDraft, 'Den');
 
     await runAction();
+    await waitForCleanup();
 
     expect(listStorageKeys()).toEqual([DOCUMENT_KEY]);
   });
 
-  it('is not offered again when it was saved but could not be removed', async () => {
-    await renameDraft(newDraft, 'Studio ');
+  it('is not written again by a restart', async () => {
+    await renameDraft(rigDraft, 'Den');
+    const setItemSpy = jest.spyOn(device.services.storage, 'setItem');
+
+    await launchStore(device);
+
+    expect(setItemSpy).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['a new rig', newDraft],
+    ['an existing rig', rigDraft],
+  ])('of %s is not offered again when it was saved but could not be removed', async (_name, draft) => {
+    await renameDraft(draft, 'Studio ');
     jest.spyOn(device.services.storage, 'removeItem').mockRejectedValueOnce(new Error('I/O error'));
 
-    await store.dispatch(saveRig({ ...newDraft, name: 'Studio ' }));
+    await store.dispatch(saveRig({ ...draft, name: 'Studio ' }));
+    await waitForCleanup();
 
     expect(await getDraftsAfterRestart()).toEqual([]);
   });

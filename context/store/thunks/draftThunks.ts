@@ -14,7 +14,7 @@ import { deleteUnreferencedPhotos } from './photoThunks';
  * Makes storage match the live draft, then deletes `previousPhoto` if nothing refers to it any more.
  * A failure is not reported: the editor still holds the draft, and the stored one keeps its photo.
  */
-function persistDraft(draftKey: string, previousPhoto?: string | null): AppThunk {
+export function persistDraft(draftKey: string, previousPhoto?: string | null): AppThunk {
   return async (dispatch, getState, { storage, enqueueWrite }) => {
     const [result] = await enqueueWrite(() => {
       const draft = selectDraft(getState(), draftKey);
@@ -33,8 +33,8 @@ export function updateDraft(
     const draftKey = getDraftKey(initialDraft);
     const draft = selectDraft(getState(), draftKey) ?? initialDraft;
     const next = { ...draft, ...change(draft) };
-    const isNeeded = next.isPickingPhoto || hasUnsavedChanges(next, selectRig(getState(), next.rigId));
-    dispatch(isNeeded ? draftChanged(next) : draftRemoved(draftKey));
+    const shouldKeepDraft = next.isPickingPhoto || hasUnsavedChanges(next, selectRig(getState(), next.rigId));
+    dispatch(shouldKeepDraft ? draftChanged(next) : draftRemoved(draftKey));
     await dispatch(persistDraft(draftKey, draft.photoFileName));
   };
 }
@@ -74,14 +74,19 @@ async function finishPendingPick(draft: RigDraft, photos: PhotoService): Promise
 /** False for a draft that was saved just before the app stopped, or that changes nothing. */
 function isUnsaved(draft: RigDraft, document: StoredDocument): boolean {
   const savedRig = findRig(document, draft.rigId);
-  return !(savedRig && draft.baseUpdatedAt === null) && hasUnsavedChanges(draft, savedRig);
+  if (savedRig && draft.baseUpdatedAt === null) return false;
+  return hasUnsavedChanges({ ...draft, name: draft.name.trim() }, savedRig);
 }
 
 export function restoreDrafts(document: StoredDocument): AppThunk {
   return async (dispatch, _getState, { storage, photos }) => {
     const storedDrafts = await readDrafts(storage, [NEW_RIG_DRAFT_KEY, ...document.rigs.map(({ id }) => id)]);
     const drafts = await Promise.all(storedDrafts.map((draft) => finishPendingPick(draft, photos)));
-    dispatch(draftsRestored(drafts.filter((draft) => isUnsaved(draft, document))));
-    await Promise.all(drafts.map((draft) => dispatch(persistDraft(getDraftKey(draft)))));
+    const unsavedDrafts = drafts.filter((draft) => isUnsaved(draft, document));
+    dispatch(draftsRestored(unsavedDrafts));
+
+    // `finishPendingPick` keeps the reference of a draft that it does not change.
+    const staleDrafts = storedDrafts.filter((draft) => !unsavedDrafts.includes(draft));
+    await Promise.all(staleDrafts.map((draft) => dispatch(persistDraft(getDraftKey(draft)))));
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@/tests/support/backupFactories';
 import { createProfile, createRig } from '@/tests/support/factories';
 import { injectFault } from '@/tests/support/injectFault';
-import { createNewDraft, launchStore, openImportPlan } from '@/tests/support/launchStore';
+import { createNewDraft, launchStore, openImportPlan, waitForCleanup } from '@/tests/support/launchStore';
 
 import { selectDocument } from '../documentSlice';
 import { selectDrafts } from '../draftsSlice';
@@ -102,6 +102,7 @@ async function runAndRestart(runOperation, mode, faultIndex) {
 
   enableFault();
   const status = await Promise.race([runOperation(store), stopped]);
+  await waitForCleanup();
 
   const restartedStore = await launchStore(device);
   return {

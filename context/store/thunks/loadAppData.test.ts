@@ -9,6 +9,7 @@ import {
 } from '@/tests/support/backupFactories';
 import { createRig } from '@/tests/support/factories';
 import { createNewDraft, launchStore } from '@/tests/support/launchStore';
+import { rejectReads } from '@/tests/support/rejectReads';
 
 import { selectLoadFailure } from '../documentSlice';
 import { selectDrafts } from '../draftsSlice';
@@ -24,17 +25,8 @@ beforeEach(() => {
   storage = device.services.storage;
 });
 
-function rejectReads(rejectedKey) {
-  const { getItem } = storage;
-  return jest
-    .spyOn(storage, 'getItem')
-    .mockImplementation((key) =>
-      key === rejectedKey ? Promise.reject(new Error('I/O error')) : getItem(key),
-    );
-}
-
 async function launchAfterTransientReadFailure() {
-  const getItemSpy = rejectReads(DOCUMENT_KEY);
+  const getItemSpy = rejectReads(storage, DOCUMENT_KEY);
   const store = await launchStore(device);
   getItemSpy.mockRestore();
   return store;
@@ -52,15 +44,15 @@ describe('cleanup at launch', () => {
       'a draft refers to the photo',
       () => writeDraft(storage, { ...createNewDraft(''), photoFileName: 'other.jpg' }),
     ],
-    ['a draft cannot be read', () => rejectReads(getDraftStorageKey('new'))],
+    ['a draft cannot be read', () => rejectReads(storage, getDraftStorageKey('new'))],
     ['the document is absent', () => storage.removeItem(DOCUMENT_KEY)],
     ['the document is invalid', () => storage.setItem(DOCUMENT_KEY, '{')],
-    ['the document cannot be read', () => rejectReads(DOCUMENT_KEY)],
+    ['the document cannot be read', () => rejectReads(storage, DOCUMENT_KEY)],
     [
       'a copy of unreadable data exists, even an empty one',
       () => storage.setItem(UNREADABLE_DOCUMENT_KEY, ''),
     ],
-    ['the read of that copy fails', () => rejectReads(UNREADABLE_DOCUMENT_KEY)],
+    ['the read of that copy fails', () => rejectReads(storage, UNREADABLE_DOCUMENT_KEY)],
   ])('changes nothing when %s', async (_name, arrangeDevice) => {
     await arrangeDevice();
     const initialState = copyPersistentState(device);
@@ -98,7 +90,7 @@ describe('after a load failure', () => {
   it('keeps the raw text when the read of a retry fails', async () => {
     await storage.setItem(DOCUMENT_KEY, '{');
     const store = await launchStore(device);
-    rejectReads(DOCUMENT_KEY);
+    rejectReads(storage, DOCUMENT_KEY);
 
     await store.dispatch(loadAppData());
 
@@ -114,6 +106,18 @@ describe('starting over', () => {
     await store.dispatch(resetUnreadableDocument());
 
     expect(await storage.getItem(UNREADABLE_DOCUMENT_KEY)).toBe(documentText);
+  });
+
+  it('keeps the photos of a document that was copied while the first copy key could not be read', async () => {
+    await storage.setItem(DOCUMENT_KEY, '{');
+    const store = await launchStore(device);
+    const getItemSpy = rejectReads(storage, UNREADABLE_DOCUMENT_KEY);
+    expect(await store.dispatch(resetUnreadableDocument())).toBe('ok');
+    getItemSpy.mockRestore();
+
+    await launchStore(device);
+
+    expect(listPhotoFiles(device)).toEqual(['desk.jpg', 'other.jpg']);
   });
 
   it('keeps the rigs when a retry has succeeded meanwhile', async () => {

@@ -20,7 +20,7 @@ export function loadAppData(): AppThunk<boolean> {
 
     const document = result.status === 'ok' ? result.document : EMPTY_DOCUMENT;
     const [draftsResult] = await Promise.allSettled([dispatch(restoreDrafts(document))]);
-    dispatch(documentSynced(document));
+    dispatch(documentSynced({ document }));
 
     // An absent document does not prove a fresh install, and an unread draft may refer to a photo.
     const knowsAllPhotoOwners = result.status === 'ok' && draftsResult.status === 'fulfilled';

@@ -1,4 +1,4 @@
-import { UNREADABLE_DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
+import { readUnreadableCopy } from '@/src/data/storage/unreadableCopyStorage';
 
 import type { AppThunk } from '../createStore';
 import { selectRigs } from '../documentSlice';
@@ -23,7 +23,7 @@ export function deleteUnreferencedPhotos(fileNames: readonly (string | null | un
 export function cleanUpPhotos(): AppThunk {
   return async (dispatch, _getState, { photos, storage }) => {
     const fileNames = await photos.listPhotos();
-    if ((await storage.getItem(UNREADABLE_DOCUMENT_KEY)) !== null) return;
+    if ((await readUnreadableCopy(storage)) !== null) return;
     await dispatch(deleteUnreferencedPhotos(fileNames));
   };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { DOCUMENT_KEY, UNREADABLE_DOCUMENT_KEY } from './storageKeys';
+import { countUtf8Bytes } from './countUtf8Bytes';
+import { readRawText } from './readRawText';
+import { DOCUMENT_KEY } from './storageKeys';
 import {
   DOCUMENT_VERSION,
   EMPTY_DOCUMENT,
@@ -19,14 +21,9 @@ export type SaveStatus = 'ok' | 'rig_limit' | 'profile_limit' | 'too_large' | 'w
 
 const newerDocumentSchema = z.object({ version: z.number().gt(DOCUMENT_VERSION) });
 
-/** Resolves `null` when no document is stored and `undefined` when the read fails. */
-function readRawText(storage: StorageService): Promise<string | null | undefined> {
-  return storage.getItem(DOCUMENT_KEY).catch(() => undefined);
-}
-
 /** Reads and validates the stored document. It never writes and never rejects. */
 export async function readDocument(storage: StorageService): Promise<LoadResult> {
-  const rawText = await readRawText(storage);
+  const rawText = await readRawText(storage, DOCUMENT_KEY);
   if (rawText === undefined) return { status: 'read_failed' };
   if (rawText === null) return { status: 'empty' };
 
@@ -57,26 +54,10 @@ export async function writeDocument(
   try {
     validateChanges(document, previous);
     const text = JSON.stringify(document);
-    if (new TextEncoder().encode(text).length > LIMITS.storedDocumentBytes) return 'too_large';
+    if (countUtf8Bytes(text) > LIMITS.storedDocumentBytes) return 'too_large';
     await storage.setItem(DOCUMENT_KEY, text);
     return 'ok';
   } catch {
     return 'write_failed';
-  }
-}
-
-/**
- * Preserves a value that failed to load, after any copy from an earlier failure, and resolves whether that worked.
- * A failed read is repeated first. Without any text the key is still written: its presence suspends photo cleanup.
- */
-export async function writeUnreadableCopy(storage: StorageService, failure: LoadFailure): Promise<boolean> {
-  const rawText = failure.status === 'read_failed' ? ((await readRawText(storage)) ?? '') : failure.rawText;
-  try {
-    const earlierCopy = (await storage.getItem(UNREADABLE_DOCUMENT_KEY)) ?? '';
-    const texts = earlierCopy.endsWith(rawText) ? [earlierCopy] : [earlierCopy, rawText];
-    await storage.setItem(UNREADABLE_DOCUMENT_KEY, texts.filter(Boolean).join('\n'));
-    return true;
-  } catch {
-    return false;
   }
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DOCUMENT_KEY, UNREADABLE_DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
+import { readUnreadableCopy } from '@/src/data/storage/unreadableCopyStorage';
 import {
   copyPersistentState,
   createBackup,
@@ -10,6 +11,7 @@ import {
 } from '@/tests/support/backupFactories';
 import { createRig } from '@/tests/support/factories';
 import { getButton } from '@/tests/support/queries';
+import { rejectReads } from '@/tests/support/rejectReads';
 import { renderApp } from '@/tests/support/renderApp';
 
 const RECOVERY_TITLE = "Your data can't be opened";
@@ -123,6 +125,34 @@ describe('the recovery screen', () => {
 
     expect(await screen.findByText(RECOVERY_TITLE)).toBeOnTheScreen();
     expect(device.widget.getSnapshot()).toBeNull();
+  });
+});
+
+describe('when an earlier copy can never be read', () => {
+  async function renderWithUnreadableCopy() {
+    const app = await renderRecovery();
+    rejectReads(app.device.services.storage, UNREADABLE_DOCUMENT_KEY);
+    return app;
+  }
+
+  it('starts over and keeps the damaged document', async () => {
+    const { device, user } = await renderWithUnreadableCopy();
+
+    await confirmStartOver(user);
+
+    expect(screen.getByText('No rigs yet')).toBeOnTheScreen();
+    expect(await readUnreadableCopy(device.services.storage)).toBe(DAMAGED_TEXT);
+  });
+
+  it('restores a backup and keeps the damaged document', async () => {
+    const { device, user } = await renderWithUnreadableCopy();
+    setPickedFile(device, createBackup({ rigs: [{ name: 'Laptop' }] }));
+
+    await user.press(getButton('Restore a backup'));
+    await user.press(getButton('Import 1 rig'));
+
+    expect(getButton(/Laptop/)).toBeOnTheScreen();
+    expect(await readUnreadableCopy(device.services.storage)).toBe(DAMAGED_TEXT);
   });
 });
 
