@@ -12,6 +12,7 @@ describe('buildMemory', () => {
     ['64 GB (2x16GB, two kits)', 4, 16],
     ['2x Kingston Fury 8GB', 2, 8],
     ['16 GB (2 sticks)', 2, 8],
+    ['16 GB (3 sticks)', 1, 16],
     ['2 sticks of 8 GB', 2, 8],
     ['2 x 512MB', 2, 0.5],
     ['2 x (2x8GB)', 4, 8],

@@ -3,7 +3,7 @@ import { parseBinaryAsDecimalGb, parseDecimalGb } from '../text/measurements';
 const MARKETED_SIZES_GB = [
   16, 32, 40, 60, 64, 80, 120, 128, 160, 180, 240, 250, 256, 275, 300, 320, 400, 480, 500, 512, 525, 640, 750,
   960, 1000, 1500, 1920, 2000, 3000, 3840, 4000, 5000, 6000, 8000, 10_000, 12_000, 14_000, 16_000, 18_000,
-  20_000, 22_000, 24_000,
+  20_000, 22_000, 24_000, 26_000, 28_000, 30_000,
 ];
 /** Drives of 1,024, 2,048 and 4,096 GB are sold as 1, 2 and 4 TB. */
 const MAX_TERABYTE_RATIO = 1.026;
@@ -23,12 +23,15 @@ const MODEL_CAPACITIES: readonly (readonly [RegExp, number])[] = [
 ];
 
 /** Returns the smallest marketed capacity that holds `sizeGb`. */
-export function roundUpToMarketedGb(sizeGb: number): number {
-  const marketedGb = MARKETED_SIZES_GB.find(
+function findMarketedGb(sizeGb: number): number | undefined {
+  return MARKETED_SIZES_GB.find(
     (candidateGb) =>
       sizeGb <= candidateGb * (candidateGb % 1000 === 0 ? MAX_TERABYTE_RATIO : MAX_GIGABYTE_RATIO),
   );
-  return marketedGb ?? Math.ceil(sizeGb);
+}
+
+export function roundUpToMarketedGb(sizeGb: number): number {
+  return findMarketedGb(sizeGb) ?? Math.ceil(sizeGb);
 }
 
 /** Returns the marketed capacity of a whole drive of `sizeGb`, or `sizeGb` itself when none is close. */
@@ -42,7 +45,8 @@ export function parseDriveSizeGb(text: string): number | undefined {
   const decimalGb = parseDecimalGb(text);
   if (!decimalGb || MARKETED_SIZES_GB.includes(decimalGb)) return decimalGb;
   const convertedGb = parseBinaryAsDecimalGb(text);
-  return convertedGb >= roundUpToMarketedGb(convertedGb) * MIN_CONVERTED_RATIO ? convertedGb : decimalGb;
+  const marketedGb = findMarketedGb(convertedGb);
+  return marketedGb && convertedGb >= marketedGb * MIN_CONVERTED_RATIO ? convertedGb : decimalGb;
 }
 
 export function getModelCapacityGb(model: string): number | undefined {

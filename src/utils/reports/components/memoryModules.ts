@@ -43,6 +43,11 @@ export function divideIntoModules(totalGb: number): MemoryModules {
   return { capacityGb: totalGb / quantity, quantity };
 }
 
+/** RAM is sold in multiples of 512 MB. */
+function isNominalSize(sizeGb: number): boolean {
+  return Number.isInteger(sizeGb * 2);
+}
+
 function parseKit(text: string): MemoryModules | undefined {
   const [, firstDigits, firstUnit, secondDigits, secondUnit] = MEMORY_KIT.exec(text) ?? [];
   const [first, second] = [Number(firstDigits), Number(secondDigits)];
@@ -57,6 +62,12 @@ function parseKit(text: string): MemoryModules | undefined {
 
 function parseCount(text: string): number {
   return Number(MULTIPLIER.exec(text)?.slice(1).find(Boolean) ?? 1);
+}
+
+/** Returns the stick count in `text`, or 1 when equal sticks cannot add up to `totalGb`: "16GB, 3 sticks". */
+function parseEqualStickCount(text: string, totalGb: number): number {
+  const stickCount = parseNumber(text, STICK_COUNT) ?? 1;
+  return isNominalSize(totalGb / stickCount) ? stickCount : 1;
 }
 
 /** Returns the total that `text` states for its kit, or 0. An unlabelled size after the kit is not a total. */
@@ -75,8 +86,8 @@ export function parseMemoryModules(text: string, cpu: CpuContext): MemoryModules
   }
   const sizeGb = parseMemoryGb(text) ?? parseNumber(text, UNITLESS_SIZE);
   if (!sizeGb) return undefined;
-  const modules = divideIntoModules(Number.isInteger(sizeGb * 2) ? sizeGb : getInstalledGb(sizeGb, cpu));
-  const stickCount = parseNumber(text, STICK_COUNT) ?? 1;
+  const modules = divideIntoModules(isNominalSize(sizeGb) ? sizeGb : getInstalledGb(sizeGb, cpu));
+  const stickCount = parseEqualStickCount(text, modules.capacityGb);
   return {
     capacityGb: modules.capacityGb / stickCount,
     quantity: modules.quantity * stickCount * parseCount(text),
