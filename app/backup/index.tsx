@@ -1,6 +1,3 @@
-import FileUp from 'lucide-react-native/icons/file-up';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +10,7 @@ import { ActionCard } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { Hint } from '@/components/ui/Hint';
+import { FileUp, LifeBuoy, Lock } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { TopBar } from '@/components/ui/screen/TopBar';

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +6,7 @@ import { ProfileList } from '@/components/profile/ProfileList';
 import { ProfileListHeader } from '@/components/profile/ProfileListHeader';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Gauge, Plus } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { FooterAction } from '@/components/ui/screen/FooterAction';
 import { Screen } from '@/components/ui/screen/Screen';

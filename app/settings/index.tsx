@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +8,7 @@ import { ThemeSwatches } from '@/components/settings/ThemeSwatches';
 import { ActionCard, ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
+import { Info, LayoutGrid } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { TopBar } from '@/components/ui/screen/TopBar';

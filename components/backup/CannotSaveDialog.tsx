@@ -1,7 +1,7 @@
-import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FolderX } from '@/components/ui/icons';
 import { Dialog } from '@/components/ui/overlay/Dialog';
 import type { Exporter } from '@/src/hooks/useExport';
 

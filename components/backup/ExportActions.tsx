@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FolderDown, Share2 } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { selectDocument } from '@/context/store/documentSlice';
 import { useAppSelector } from '@/context/store/hooks';

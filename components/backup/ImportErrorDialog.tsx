@@ -1,7 +1,7 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileX } from '@/components/ui/icons';
 import { Dialog } from '@/components/ui/overlay/Dialog';
 import type { ImportPicker } from '@/src/hooks/useImportPicker';
 import { formatImportError } from '@/src/utils/format/formatImportError';

@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Check, Info } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { FooterAction } from '@/components/ui/screen/FooterAction';
 import { Screen } from '@/components/ui/screen/Screen';

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Gauge } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { LIMITS } from '@/src/data/schemas/limits';
 import type { ImportPreview } from '@/src/hooks/useImportPreview';

@@ -1,6 +1,3 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +6,7 @@ import { RigArt } from '@/components/rig/art/RigArt';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Hint } from '@/components/ui/Hint';
+import { ImageOff, Info, TriangleAlert } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { Radio } from '@/components/ui/Radio';
 import { Text } from '@/components/ui/Text';

@@ -1,12 +1,9 @@
-import Shield from 'lucide-react-native/icons/shield';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Hint } from '@/components/ui/Hint';
+import { Shield, ShieldAlert, ShieldCheck, TriangleAlert } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';

@@ -1,13 +1,9 @@
-import FileUp from 'lucide-react-native/icons/file-up';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageScreen } from '@/components/shell/MessageScreen';
 import { Button } from '@/components/ui/Button';
+import { FileUp, LifeBuoy, RefreshCw, RotateCcw, Share2 } from '@/components/ui/icons';
 import { Dialog } from '@/components/ui/overlay/Dialog';
 import { useAppDispatch } from '@/context/store/hooks';
 import { resetUnreadableDocument } from '@/context/store/thunks/documentThunks';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { COMPONENT_ICONS } from '@/components/rig/componentIcons';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CardList } from '@/components/ui/CardList';
 import { Hint } from '@/components/ui/Hint';
+import { Info } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Section';
 import type { Rig } from '@/src/data/schemas/rig';
 

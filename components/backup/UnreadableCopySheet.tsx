@@ -1,10 +1,9 @@
-import Share2 from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CardList } from '@/components/ui/CardList';
+import { Share2, Trash } from '@/components/ui/icons';
 import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { useSharing } from '@/src/hooks/useSharing';

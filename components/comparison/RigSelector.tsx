@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
+import { Plus } from '@/components/ui/icons';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { selectRigs } from '@/context/store/documentSlice';
 import { useAppDispatch, useAppSelector } from '@/context/store/hooks';

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
+import { Plus, TrendingUp } from '@/components/ui/icons';
 import { Tabs } from '@/components/ui/Tabs';
 import { TIER_NAMES, type TierName } from '@/src/data/schemas/profile';
 import type { ProfileComparison } from '@/src/utils/comparison/types';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
+import { TrendingUp } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/src/data/themes';

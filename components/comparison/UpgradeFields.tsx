@@ -1,4 +1,3 @@
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { CatalogField } from '@/components/rig/CatalogField';
 import { ChipRecognition } from '@/components/rig/componentForm/ChipRecognition';
 import { ChipButton } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/form/Field';
+import { TrendingUp } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';

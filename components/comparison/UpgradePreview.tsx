@@ -1,9 +1,9 @@
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScroll } from '@/components/ui/form/FormScroll';
 import { Hint } from '@/components/ui/Hint';
+import { Info } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { selectProfiles } from '@/context/store/documentSlice';

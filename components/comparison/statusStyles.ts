@@ -1,12 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import X from 'lucide-react-native/icons/x';
-
+import { Check, CircleQuestionMark, type IconData, X } from '@/components/ui/icons';
 import type { ColorName } from '@/src/data/themes';
 import type { ComparisonStatus } from '@/src/utils/comparison/types';
 
-export const STATUS_STYLES: Record<ComparisonStatus, { icon: LucideIcon; color: ColorName }> = {
+export const STATUS_STYLES: Record<ComparisonStatus, { icon: IconData; color: ColorName }> = {
   met: { icon: Check, color: 'met' },
   not_met: { icon: X, color: 'notMet' },
   unknown: { icon: CircleQuestionMark, color: 'unknown' },

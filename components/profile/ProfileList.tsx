@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { LibrarySummary } from '@/components/comparison/LibrarySummary';
 import { RigSelector } from '@/components/comparison/RigSelector';
 import { UpgradeAdviceLink } from '@/components/comparison/UpgradeAdviceLink';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchX } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/layout';
 import { SCROLL_CONTENT_STYLE } from '@/components/ui/screen/ScreenScroll';

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldGroup } from '@/components/ui/form/FieldGroup';
 import { TextField } from '@/components/ui/form/TextField';
 import { IconButton } from '@/components/ui/IconButton';
+import { Search, X } from '@/components/ui/icons';
 import { TopBar } from '@/components/ui/screen/TopBar';
 import { spacing } from '@/src/data/themes';
 

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CardList } from '@/components/ui/CardList';
+import { Pencil, Trash } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 

@@ -1,13 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Heart from 'lucide-react-native/icons/heart';
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Hint } from '@/components/ui/Hint';
+import { CircleAlert, CloudOff, Heart, Info } from '@/components/ui/icons';
 import { Column, Grid, Row } from '@/components/ui/layout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,9 @@
-import Coffee from 'lucide-react-native/icons/coffee';
-import Heart from 'lucide-react-native/icons/heart';
-import Pizza from 'lucide-react-native/icons/pizza';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Coffee, Heart, Pizza } from '@/components/ui/icons';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,9 +1,9 @@
-import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chevron } from '@/components/ui/Chevron';
 import { Select } from '@/components/ui/form/Select';
+import { Languages } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { LANGUAGE_NAMES } from '@/src/data/locales/languageNames';
 import { LANGUAGES, type Settings } from '@/src/data/schemas/settings';

@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Check } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -43,7 +44,7 @@ export function ThemeSwatches({
                 end={{ x: 1, y: 1 }}
                 style={styles.swatch}
               >
-                {isSelected && <Check color="#FFFFFF" size={28} strokeWidth={2.5} />}
+                {isSelected && <Icon icon={Check} color="onGradient" size={32} />}
               </LinearGradient>
             </View>
             <Text

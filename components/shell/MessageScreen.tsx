@@ -1,15 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconData } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { TopBar } from '@/components/ui/screen/TopBar';
 
 interface MessageScreenProps {
-  icon: LucideIcon;
+  icon: IconData;
   title: string;
   body: string;
   overlay?: ReactNode;

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Compass } from '@/components/ui/icons';
 
 import { MessageScreen } from './MessageScreen';
 

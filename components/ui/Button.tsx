@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { MAX_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/da
 import { type Action, usePendingAction } from '@/src/hooks/usePendingAction';
 
 import { Icon } from './Icon';
+import type { IconData } from './icons';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,7 +22,7 @@ export interface ButtonProps {
   label: string;
   onPress: Action;
   variant?: keyof typeof VARIANTS;
-  icon?: LucideIcon;
+  icon?: IconData;
   /** For use in a top bar. */
   isCompact?: boolean;
   disabled?: boolean;

@@ -1,22 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { type ColorName, radius, spacing } from '@/src/data/themes';
+
+import { createThemedStyles } from './createThemedStyles';
 
 interface CardProps extends ViewProps {
   isPadded?: boolean;
   borderColor?: ColorName;
 }
 
-export function Card({ isPadded, borderColor = 'border', style, ...props }: CardProps): ReactNode {
+export function Card({ isPadded, borderColor, style, ...props }: CardProps): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View
       style={[
         styles.card,
         isPadded && styles.padded,
-        { backgroundColor: colors.surface, borderColor: colors[borderColor] },
+        borderColor && { borderColor: colors[borderColor] },
         style,
       ]}
       {...props}
@@ -24,12 +27,36 @@ export function Card({ isPadded, borderColor = 'border', style, ...props }: Card
   );
 }
 
-export function Divider(): ReactNode {
-  const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
 }
 
-const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
+/** One row of a virtualized list. Only the first and last round their corners, so the rows read as one card. */
+export function CardRow({ isFirst, isLast, style, children }: ViewProps & RowPosition): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom, style]}>
+      {children}
+    </View>
+  );
+}
+
+export function Divider(): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.divider} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   padded: { padding: spacing.lg, gap: spacing.md },
-});
+  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,5 +1,5 @@
-import { Children, isValidElement, type ReactNode, useDeferredValue } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactNode, useDeferredValue } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { Card, Divider } from './Card';
 
@@ -14,10 +14,10 @@ export function CardList({
   return (
     <Card style={style}>
       {rows.slice(0, visibleRowCount).map((row, index) => (
-        <View key={row.key}>
+        <Fragment key={row.key}>
           {index > 0 && <Divider />}
           {row}
-        </View>
+        </Fragment>
       ))}
     </Card>
   );

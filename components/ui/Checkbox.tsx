@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { spacing } from '@/src/data/themes';
 
 import { Icon } from './Icon';
+import { Check } from './icons';
 import { Column } from './layout';
 import { Touchable } from './Touchable';
 

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,12 +5,13 @@ import { type ColorName, radius, spacing } from '@/src/data/themes';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
+import type { IconData } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  icon?: LucideIcon;
+  icon?: IconData;
   iconColor?: ColorName;
 }
 

@@ -1,15 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/src/data/themes';
 
 import { Icon } from './Icon';
+import type { IconData } from './icons';
 import { Row } from './layout';
 import { Text } from './Text';
 
 interface HintProps {
-  icon: LucideIcon;
+  icon: IconData;
   text: string;
   color?: ColorName;
   style?: StyleProp<ViewStyle>;

@@ -1,22 +1,34 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/src/data/themes';
+import { getIconPath } from '@/src/utils/format/getIconPath';
+
+import type { IconData } from './icons';
 
 interface IconProps {
-  icon: LucideIcon;
+  icon: IconData;
   color?: ColorName;
   size?: number;
 }
 
 /** Always decorative: the control or text beside it carries the label. */
-export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+export function Icon({ icon, color = 'text', size = 20 }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={1.8} />
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path
+        d={getIconPath(icon)}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
   );
-});
+}
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,17 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
 import { radius } from '@/src/data/themes';
 import { type Action, usePendingAction } from '@/src/hooks/usePendingAction';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
+import type { IconData } from './icons';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconData;
   label: string;
   onPress: Action;
   /** Draws no background, for use inside a field or row. */
@@ -20,7 +19,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, isPlain, disabled }: IconButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { isPending, run } = usePendingAction(onPress);
   return (
     <Touchable
@@ -28,16 +27,14 @@ export function IconButton({ icon, label, onPress, isPlain, disabled }: IconButt
       aria-busy={isPending}
       disabled={disabled}
       onPress={run}
-      style={[
-        styles.button,
-        !isPlain && { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
-      ]}
+      style={[styles.button, !isPlain && styles.framed]}
     >
       {isPending ? <Spinner /> : <Icon icon={icon} color={isPlain ? 'textMuted' : 'text'} />}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
-});
+  framed: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+}));

@@ -1,29 +1,40 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/src/data/themes';
 
+import { createThemedStyles } from './createThemedStyles';
 import { Icon } from './Icon';
-import { Column } from './layout';
+import type { IconData } from './icons';
 import { Spinner } from './Spinner';
 
+const DEFAULT_SIZE = 40;
+
 interface IconTileProps {
-  icon: LucideIcon;
+  icon: IconData;
   color?: ColorName;
   size?: number;
   isBusy?: boolean;
 }
 
-export function IconTile({ icon, color = 'accent', size = 40, isBusy }: IconTileProps): ReactNode {
-  const { colors } = useTheme();
+function getSizeStyle(size: number): ViewStyle {
+  return { width: size, height: size, borderRadius: size * 0.3 };
+}
+
+export function IconTile({ icon, color = 'accent', size = DEFAULT_SIZE, isBusy }: IconTileProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor: colors.surfaceRaised }}
-    >
+    <View style={[styles.tile, size !== DEFAULT_SIZE && getSizeStyle(size)]}>
       {isBusy ? <Spinner /> : <Icon icon={icon} color={color} size={size / 2} />}
-    </Column>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    ...getSizeStyle(DEFAULT_SIZE),
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

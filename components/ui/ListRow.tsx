@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,12 +5,13 @@ import { type ColorName, spacing } from '@/src/data/themes';
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 import { joinDetails } from '@/src/utils/format/formatValues';
 
+import type { IconData } from './icons';
 import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
 export interface ListRowProps {
-  icon?: LucideIcon;
+  icon?: IconData;
   title: string;
   overline?: string;
   subtitle?: string;

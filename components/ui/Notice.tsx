@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +8,11 @@ import { useWindowSize } from '@/src/hooks/useWindowSize';
 import { ActionRow } from './ActionRow';
 import { Button, type ButtonProps } from './Button';
 import { Card, Divider } from './Card';
+import type { IconData } from './icons';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface NoticeProps {
-  icon: LucideIcon;
+  icon: IconData;
   title: string;
   body?: string;
   isWarning?: boolean;

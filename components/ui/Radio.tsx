@@ -1,11 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/src/data/themes';
 
 import { Icon } from './Icon';
+import { Circle, CircleDot } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -6,30 +6,38 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
-import { type ColorName, typography } from '@/src/data/themes';
+import type { ColorName } from '@/src/data/themes';
+import type { TextVariant } from '@/src/data/typography';
+
+import { createThemedStyles } from './createThemedStyles';
 
 /** Inter's contextual alternates would draw "5800x3d" as "5800×3d". */
 export const FONT_VARIANT: TextStyle['fontVariant'] = ['no-contextual'];
 
-interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
-      style={[styles.base, styles[variant], align && styles[align], { color: colors[color] }, style]}
+      style={[styles.base, variantStyles[variant], colorStyles[color], align && styles[align], style]}
       {...props}
     />
   );
 }
 
+const useVariantStyles = createThemedStyles(({ typography }) => typography);
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);
+
 const styles = StyleSheet.create({
-  ...typography,
   base: { flexShrink: 1, minWidth: 0, fontVariant: FONT_VARIANT },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

@@ -14,6 +14,10 @@ const JUSTIFY_STYLES = StyleSheet.create({
   'space-between': { justifyContent: 'space-between' },
 });
 
+const GAP_STYLES = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
   align?: keyof typeof ALIGN_STYLES;
@@ -26,7 +30,7 @@ export function Column({ gap, align, justify, fill, style, ...props }: StackProp
   return (
     <View
       style={[
-        gap && { gap: spacing[gap] },
+        gap && GAP_STYLES[gap],
         align && ALIGN_STYLES[align],
         justify && JUSTIFY_STYLES[justify],
         fill && styles.fill,

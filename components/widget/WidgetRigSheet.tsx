@@ -1,8 +1,8 @@
-import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@/components/ui/Hint';
+import { Info } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Radio } from '@/components/ui/Radio';

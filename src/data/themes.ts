@@ -20,7 +20,7 @@ interface PaletteColors {
   onAccent: HexColor;
 }
 
-type ThemeColors = SchemeColors & PaletteColors;
+type ThemeColors = SchemeColors & PaletteColors & { onGradient: HexColor };
 export type ColorName = keyof ThemeColors;
 export type Gradient = readonly [HexColor, HexColor];
 
@@ -45,19 +45,6 @@ export const BANNER_TINT_WEIGHT = 0.22;
 
 /** Share of the gradient's first colour at the top of a screen. */
 export const GLOW_WEIGHTS: Record<ColorScheme, number> = { dark: 0.22, light: 0.15 };
-
-export const typography = {
-  display: { fontFamily: 'Geologica_600SemiBold', fontSize: 30, lineHeight: 36 },
-  headline: { fontFamily: 'Geologica_600SemiBold', fontSize: 24, lineHeight: 30 },
-  title: { fontFamily: 'Geologica_600SemiBold', fontSize: 20, lineHeight: 26 },
-  subtitle: { fontFamily: 'Geologica_600SemiBold', fontSize: 16, lineHeight: 20 },
-  bodyStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 20 },
-  body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
-  label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 18 },
-  detail: { fontFamily: 'Inter_400Regular', fontSize: 14, lineHeight: 20 },
-  captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
-} as const;
 
 export const GRADIENTS: Record<ThemeName, Gradient> = {
   red: ['#E5202B', '#FF9442'],
@@ -145,7 +132,11 @@ const PALETTES: Record<ColorScheme, Record<ThemeName, PaletteColors>> = {
 export function createTheme(themeName: ThemeName, scheme: ColorScheme): Theme {
   return {
     scheme,
-    colors: { ...SCHEME_COLORS[scheme], ...PALETTES[scheme][themeName] },
+    colors: {
+      ...SCHEME_COLORS[scheme],
+      ...PALETTES[scheme][themeName],
+      onGradient: SCHEME_COLORS.light.text,
+    },
     gradient: GRADIENTS[themeName],
   };
 }

@@ -1,7 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Info from 'lucide-react-native/icons/info';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +8,7 @@ import { VerdictBanner } from '@/components/comparison/VerdictBanner';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
+import { Info, Pencil, Share2 } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { TopBar } from '@/components/ui/screen/TopBar';

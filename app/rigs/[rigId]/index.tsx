@@ -1,8 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +9,7 @@ import { ShareSheet } from '@/components/rig/share/ShareSheet';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Ellipsis, Gauge, Pencil, Share2 } from '@/components/ui/icons';
 import { Grid } from '@/components/ui/layout';
 import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { Screen } from '@/components/ui/screen/Screen';

@@ -1,9 +1,8 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
+import { ClipboardPaste, Gamepad2 } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import type { ProfileAutofill } from '@/src/hooks/useProfileAutofill';
 import { KNOWN_GAMES_YEAR } from '@/src/utils/requirements/knownGames';

@@ -1,10 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
 import { FormTextField } from '@/components/ui/form/FormTextField';
+import { Trash } from '@/components/ui/icons';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
 import { Screen } from '@/components/ui/screen/Screen';
 import { TopBar } from '@/components/ui/screen/TopBar';

@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { Hint } from '@/components/ui/Hint';
+import { Check, CircleQuestionMark } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { ChipType } from '@/src/data/catalog/types';

@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipButton } from '@/components/ui/Chip';
 import { Hint } from '@/components/ui/Hint';
+import { Check, CircleQuestionMark } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import { getChipName } from '@/src/utils/catalog/match/identifyChip';

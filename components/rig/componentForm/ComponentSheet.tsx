@@ -1,11 +1,11 @@
 import { useNavigation } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
+import { Trash } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
 import { Sheet } from '@/components/ui/overlay/Sheet';

@@ -1,5 +1,3 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Field, FieldBox } from '@/components/ui/form/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { Minus, Plus } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/src/data/schemas/limits';
 import type { ComponentForm } from '@/src/hooks/useComponentForm';

@@ -1,10 +1,10 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { CardList } from '@/components/ui/CardList';
 import { Hint } from '@/components/ui/Hint';
+import { Copy } from '@/components/ui/icons';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,11 +1,9 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CardList } from '@/components/ui/CardList';
+import { FolderDown, LayoutGrid, Trash } from '@/components/ui/icons';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { Rig } from '@/src/data/schemas/rig';
 import { useSettings } from '@/src/hooks/useSettings';

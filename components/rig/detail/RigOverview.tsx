@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionCard } from '@/components/ui/ActionRow';
+import { Plus } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { SCROLL_CONTENT_STYLE } from '@/components/ui/screen/ScreenScroll';
 import { Text } from '@/components/ui/Text';

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
 import { ChipButton } from '@/components/ui/Chip';
+import { ClipboardPaste, Plus } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import type { ComponentType } from '@/src/data/schemas/component';

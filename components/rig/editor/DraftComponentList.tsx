@@ -1,11 +1,10 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
+import { ArrowDownUp, Check } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import type { Section } from '@/src/data/schemas/component';
 import type { DraftComponent } from '@/src/data/schemas/rigDraft';

@@ -1,10 +1,9 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { ArrowDown, ArrowUp } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import type { DraftComponent } from '@/src/data/schemas/rigDraft';

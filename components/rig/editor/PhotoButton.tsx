@@ -1,10 +1,9 @@
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { ImagePlus, Pencil } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';

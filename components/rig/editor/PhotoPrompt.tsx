@@ -1,11 +1,9 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Images from 'lucide-react-native/icons/images';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { CardList } from '@/components/ui/CardList';
+import { ImageOff, Images, Trash } from '@/components/ui/icons';
 import { Dialog } from '@/components/ui/overlay/Dialog';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { DraftPhoto } from '@/src/hooks/useDraftPhoto';

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -7,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
 import { TextField } from '@/components/ui/form/TextField';
+import { Plus, RotateCcw } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportErrorDialog } from '@/components/backup/ImportErrorDialog';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ClipboardPaste, Plus } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { useImportPicker } from '@/src/hooks/useImportPicker';

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ArrowDownUp, Gauge, Settings } from '@/components/ui/icons';
 import { TopBar } from '@/components/ui/screen/TopBar';
 
 export function HomeTopBar(): ReactNode {

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Pencil } from '@/components/ui/icons';
 import { Notice } from '@/components/ui/Notice';
 import { selectDrafts, selectRestoredDraftKeys } from '@/context/store/draftsSlice';
 import { useAppSelector } from '@/context/store/hooks';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider } from '@/components/ui/Card';
 import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
+import { LayoutGrid } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import Gauge from 'lucide-react-native/icons/gauge';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
+import { Gauge, Plus } from '@/components/ui/icons';
 import { FooterAction } from '@/components/ui/screen/FooterAction';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';

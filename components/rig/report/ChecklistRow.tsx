@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Hint } from '@/components/ui/Hint';
+import { TriangleAlert } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/src/data/themes';

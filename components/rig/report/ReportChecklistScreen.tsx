@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import FileCheck from 'lucide-react-native/icons/file-check';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { Hint } from '@/components/ui/Hint';
+import { Check, FileCheck, ShieldCheck } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/layout';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';

@@ -1,6 +1,3 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FileUp from 'lucide-react-native/icons/file-up';
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScroll } from '@/components/ui/form/FormScroll';
 import { TextField } from '@/components/ui/form/TextField';
+import { ClipboardPaste, FileUp, FileX } from '@/components/ui/icons';
 import { Grid } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';

@@ -1,6 +1,4 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import Copy from 'lucide-react-native/icons/copy';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
@@ -8,6 +6,7 @@ import { StyleSheet, type View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Copy, Share2 } from '@/components/ui/icons';
 import { Column, Grid } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { type ColorName, CONTROL_HEIGHT, radius } from '@/src/data/themes';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
-import { Row } from '../layout';
+import { createThemedStyles } from '../createThemedStyles';
 import { Text } from '../Text';
 
 /** A label above a control, and its error beneath. */
@@ -14,6 +14,7 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<{ label: string; error?: string }>): ReactNode {
+  const styles = useStyles();
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
@@ -31,19 +32,25 @@ export function Field({
 }
 
 export function FieldBox({
-  borderColor = 'border',
+  borderColor,
   style,
   ...props
 }: ViewProps & { borderColor?: ColorName }): ReactNode {
-  const { colors, scheme } = useTheme();
-  // A light raised surface is too close to the screen's glow to read as a field.
-  const backgroundColor = scheme === 'light' ? colors.surface : colors.surfaceRaised;
-  return (
-    <Row style={[styles.box, { backgroundColor, borderColor: colors[borderColor] }, style]} {...props} />
-  );
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return <View style={[styles.box, borderColor && { borderColor: colors[borderColor] }, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   field: { gap: 6 },
-  box: { minHeight: CONTROL_HEIGHT, borderWidth: 1, borderRadius: radius.control },
-});
+  box: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.border,
+    // A light raised surface is too close to the screen's glow to read as a field.
+    backgroundColor: scheme === 'light' ? colors.surface : colors.surfaceRaised,
+  },
+}));

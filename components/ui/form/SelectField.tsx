@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/src/data/themes';
 
 import { Icon } from '../Icon';
+import { ChevronDown, type IconData } from '../icons';
 import type { SelectionProps } from '../selection';
 import { Text } from '../Text';
 import { Field, FieldBox } from './Field';
@@ -14,7 +13,7 @@ import { Select } from './Select';
 export function SelectField<Value extends string>({
   icon,
   ...selectProps
-}: SelectionProps<Value> & { icon?: LucideIcon }): ReactNode {
+}: SelectionProps<Value> & { icon?: IconData }): ReactNode {
   return (
     <Field label={selectProps.label}>
       <Select

@@ -1,13 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { type ComponentType, type ReactNode, type Ref, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
-import { CONTROL_HEIGHT, spacing, typography } from '@/src/data/themes';
+import { CONTROL_HEIGHT, spacing } from '@/src/data/themes';
 
+import { createThemedStyles } from '../createThemedStyles';
 import { IconButton } from '../IconButton';
+import { CircleX } from '../icons';
 import { FONT_VARIANT, Text } from '../Text';
 import { Field, FieldBox } from './Field';
 import { useFieldGroup } from './FieldGroup';
@@ -36,11 +37,12 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const styles = useStyles();
   const { isInSheet, activeFieldId, setActiveFieldId } = useFieldGroup();
   const generatedId = useId();
   const id = fieldId ?? generatedId;
   const isActive = activeFieldId === id;
-  const borderColor = isActive ? 'accent' : 'border';
+  const borderColor = isActive ? 'accent' : undefined;
   const Input = (isInSheet ? BottomSheetTextInput : TextInput) as ComponentType<InputProps>;
 
   return (
@@ -57,7 +59,7 @@ export function TextField({
             setActiveFieldId(id);
             onFocus?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={styles.input}
           {...inputProps}
         />
         {unit ? (
@@ -78,7 +80,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, typography }) => ({
   input: {
     minWidth: 0,
     flex: 1,
@@ -87,9 +89,10 @@ const styles = StyleSheet.create({
     maxHeight: 4 * CONTROL_HEIGHT,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
+    color: colors.text,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     fontVariant: FONT_VARIANT,
   },
   unit: { flexShrink: 0, paddingRight: 14 },
-});
+}));

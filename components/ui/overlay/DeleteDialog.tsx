@@ -1,7 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Trash } from '../icons';
 import { Dialog, type DialogProps } from './Dialog';
 
 export function DeleteDialog(

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,13 +7,14 @@ import type { Action } from '@/src/hooks/usePendingAction';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
+import type { IconData } from '../icons';
 import { IconTile } from '../IconTile';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { Overlay, type OverlayProps } from './Overlay';
 
 export interface DialogProps extends OverlayProps {
-  icon: LucideIcon;
+  icon: IconData;
   body: string;
   confirmLabel: string;
   onConfirm: Action;

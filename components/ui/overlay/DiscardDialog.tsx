@@ -1,7 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TriangleAlert } from '../icons';
 import { Dialog, type DialogProps } from './Dialog';
 
 export function DiscardDialog(props: Pick<DialogProps, 'onConfirm' | 'onClose'>): ReactNode {

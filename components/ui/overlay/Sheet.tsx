@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { MAX_BAR_FONT_SCALE, radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { IconButton } from '../IconButton';
+import { X } from '../icons';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 import { Overlay, type OverlayProps } from './Overlay';

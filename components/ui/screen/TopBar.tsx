@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +8,7 @@ import { useGoBack } from '@/src/hooks/useGoBack';
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { IconButton } from '../IconButton';
+import { ChevronLeft, X } from '../icons';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 

@@ -4,7 +4,7 @@ import type { JSX, ReactNode } from 'react';
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
 import type { WidgetColors, WidgetSpec } from '@/src/data/schemas/widgetSnapshot';
-import { typography } from '@/src/data/themes';
+import { typography } from '@/src/data/typography';
 
 import { createSpecIconSvg } from './specIcons';
 

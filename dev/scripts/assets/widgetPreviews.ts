@@ -1,7 +1,8 @@
 import { createSpecIconSvg } from '@/components/widget/android/specIcons';
 import { WIDGET_FONT_PATHS } from '@/plugins/widgetOptions';
 import type { WidgetSpec } from '@/src/data/schemas/widgetSnapshot';
-import { radius, typography } from '@/src/data/themes';
+import { radius } from '@/src/data/themes';
+import { typography } from '@/src/data/typography';
 import { getGlowColor } from '@/src/utils/format/color';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';

@@ -1,4 +1,4 @@
-import { typography } from '@/src/data/themes';
+import { typography } from '@/src/data/typography';
 
 import { findCaptures } from './findCaptures';
 import type { Check } from './reportChecks';
@@ -19,7 +19,6 @@ const DEVELOPMENT_MODULE = /^(\/(?:dev|tests)\/.*|.*\.test\.tsx?)$/gm; // "/dev/
 const FONT_MODULE = /([^/\n]+)\.[ot]tf$/gm; // "/node_modules/…/Inter_400Regular.ttf"
 const ICON_MODULE = /lucide-react-native\/.*\/icons\/([\w-]+)\./g; // "…/lucide-react-native/dist/esm/icons/cpu.mjs"
 const ICON_IMPORT = /from 'lucide-react-native\/icons\/([\w-]+)'/g; // "from 'lucide-react-native/icons/cpu'"
-const ICON_ALIAS = /export \{ default \} from '\.\/([\w-]+)\./g; // "export { default } from './house.mjs'"
 
 /** On Android, expo-router imports this font for its native tabs and has no option to leave it out. */
 const ROUTER_FONT = 'MaterialSymbols_400Regular';
@@ -28,13 +27,9 @@ function isAppModule({ path }: BundleModule): boolean {
   return !path.includes('/node_modules/');
 }
 
-/** Returns the icons that the app imports, and the targets of those that Lucide defines as aliases. */
 function listUsedIcons(modules: BundleModule[]): string[] {
-  const importedIcons = modules.filter(isAppModule).flatMap(({ code }) => findCaptures(code, ICON_IMPORT));
-  const aliasTargets = modules
-    .filter(({ path }) => findCaptures(path, ICON_MODULE).some((icon) => importedIcons.includes(icon)))
-    .flatMap(({ code }) => findCaptures(code, ICON_ALIAS));
-  return [...new Set([...importedIcons, ...aliasTargets])].sort();
+  const appCode = modules.filter(isAppModule).map(({ code }) => code);
+  return findCaptures(appCode.join('\n'), ICON_IMPORT);
 }
 
 export function createBundleChecks({ byteCount, modules }: Bundle): Check[] {
