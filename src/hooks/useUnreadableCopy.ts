@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { UNREADABLE_DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
+import { readUnreadableCopy, removeUnreadableCopy } from '@/src/data/storage/unreadableCopyStorage';
 
 import { runWithErrorToast } from './feedback';
 
@@ -13,12 +13,11 @@ export function useUnreadableCopy(): { rawText: string | null; deleteCopy: () =>
   const [rawText, setRawText] = useState<string | null>(null);
 
   useEffect(() => {
-    storage.getItem(UNREADABLE_DOCUMENT_KEY).then(setRawText, () => setRawText(null));
+    void readUnreadableCopy(storage).then(setRawText);
   }, [storage]);
 
   async function deleteCopy(): Promise<void> {
-    if (await runWithErrorToast(storage.removeItem(UNREADABLE_DOCUMENT_KEY), t('saveError.write_failed')))
-      setRawText(null);
+    if (await runWithErrorToast(removeUnreadableCopy(storage), t('saveError.write_failed'))) setRawText(null);
   }
 
   return { rawText, deleteCopy };

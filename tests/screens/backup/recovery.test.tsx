@@ -144,6 +144,17 @@ describe('when an earlier copy can never be read', () => {
     expect(await readUnreadableCopy(device.services.storage)).toBe(DAMAGED_TEXT);
   });
 
+  it('shares the damaged document from Backup & transfer', async () => {
+    const { device, user } = await renderWithUnreadableCopy();
+    await confirmStartOver(user);
+    await user.press(getButton('Backup & transfer'));
+    await user.press(await screen.findByRole('button', { name: COPY_TITLE }));
+
+    await user.press(getButton('Share the raw data'));
+
+    expect(device.state.sharedFiles).toMatchObject([{ text: DAMAGED_TEXT }]);
+  });
+
   it('restores a backup and keeps the damaged document', async () => {
     const { device, user } = await renderWithUnreadableCopy();
     setPickedFile(device, createBackup({ rigs: [{ name: 'Laptop' }] }));
