@@ -36,6 +36,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   locales: createNativeLocales(),
   android: {
     package: APP_ID,

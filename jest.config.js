@@ -17,15 +17,16 @@ const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
 
-/** Runs everything that imports React Native (screens, components, device services) as `platform`. */
+/** Runs everything that imports React Native (screens, components, device services) as `platform`, compiled as it ships. */
 function createPlatformProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const babelTransform = ['babel-jest', { caller }];
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeMocks.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/data/services/**/*.test.ts'],
   };

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppShell } from '@/components/shell/AppShell';
+import { ScreenTheme } from '@/components/shell/ScreenTheme';
 import { selectLoadFailure } from '@/context/store/documentSlice';
 import { useAppSelector } from '@/context/store/hooks';
 import { useTheme } from '@/context/ThemeContext';
@@ -16,7 +17,10 @@ export default function RootLayout(): ReactNode {
   const hasDocument = useAppSelector(selectLoadFailure) === null;
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack
+        screenLayout={({ children }) => <ScreenTheme>{children}</ScreenTheme>}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
         <Stack.Screen name="index" />
         {/* Without a document, a widget tap lands on the recovery screen at home. */}
         <Stack.Protected guard={hasDocument}>

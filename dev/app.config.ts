@@ -6,7 +6,8 @@ import path from 'node:path';
 import rootConfig from '../app.config';
 
 // Native builds use the root config. This project root only serves bundles, so it takes no plugin.
-const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor } = rootConfig;
+const { name, slug, version, scheme, orientation, userInterfaceStyle, backgroundColor, experiments } =
+  rootConfig;
 
 const config: ExpoConfig = {
   name,
@@ -16,6 +17,7 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   platforms: ['android', 'ios', 'web'],
   web: { favicon: path.join(__dirname, '../assets/icon.png') },
 };

@@ -1,6 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LibrarySummary } from '@/components/comparison/LibrarySummary';
 import { RigSelector } from '@/components/comparison/RigSelector';
@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchX } from '@/components/ui/icons';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column } from '@/components/ui/layout';
-import { SCROLL_CONTENT_STYLE } from '@/components/ui/screen/ScreenScroll';
+import { ScreenList } from '@/components/ui/screen/ScreenList';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 import { spacing } from '@/src/data/themes';
 import { useComparedRig, useComparisons } from '@/src/hooks/useComparison';
@@ -22,24 +22,14 @@ interface ProfileListProps {
   onOpenMenu: (profile: RequirementProfile) => void;
 }
 
-export const ProfileList = memo(function ProfileList({
-  profiles,
-  isSearching,
-  onOpenMenu,
-}: ProfileListProps): ReactNode {
+export function ProfileList({ profiles, isSearching, onOpenMenu }: ProfileListProps): ReactNode {
   const { t } = useTranslation();
   const rig = useComparedRig();
   const comparisons = useComparisons(rig, profiles);
   return (
-    <FlatList
+    <ScreenList
       data={profiles}
-      keyExtractor={({ id }) => id}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={7}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
         <ProfileRow
           profile={item}
@@ -66,9 +56,8 @@ export const ProfileList = memo(function ProfileList({
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
-  content: { ...SCROLL_CONTENT_STYLE, flexGrow: 0, gap: 0 },
   header: { marginBottom: spacing.md },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { VerdictBadge } from '@/components/comparison/StatusBadge';
-import { Card } from '@/components/ui/Card';
+import { CardRow, type RowPosition } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Ellipsis } from '@/components/ui/icons';
+import { EllipsisVertical } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,15 +16,12 @@ import type { ProfileComparison } from '@/src/utils/comparison/types';
 import { summarizeProfile } from '@/src/utils/format/formatRequirement';
 import { getUnmetKeys } from '@/src/utils/profiles/verdicts';
 
-interface ProfileRowProps {
+interface ProfileRowProps extends RowPosition {
   profile: RequirementProfile;
   comparison: ProfileComparison | undefined;
-  isFirst: boolean;
-  isLast: boolean;
   onOpenMenu: (profile: RequirementProfile) => void;
 }
 
-/** One row of a virtualized list. The first and last round their corners, so the rows read as one card. */
 export const ProfileRow = memo(function ProfileRow({
   profile,
   comparison,
@@ -37,7 +34,7 @@ export const ProfileRow = memo(function ProfileRow({
     ? getUnmetKeys(comparison.minimum).map((key) => t(`componentType.${key}`))
     : [];
   return (
-    <Card style={[!isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
+    <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
         onPress={() => router.navigate(`/profiles/${profile.id}`)}
         onLongPress={() => onOpenMenu(profile)}
@@ -61,18 +58,16 @@ export const ProfileRow = memo(function ProfileRow({
       <View style={styles.menuButton}>
         <IconButton
           isPlain
-          icon={Ellipsis}
+          icon={EllipsisVertical}
           label={t('common.moreActions', { name: profile.title })}
           onPress={() => onOpenMenu(profile)}
         />
       </View>
-    </Card>
+    </CardRow>
   );
 });
 
 const styles = StyleSheet.create({
-  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   row: { gap: 6, paddingHorizontal: 14, paddingVertical: 13 },
   details: { gap: 2, paddingRight: TOUCH_TARGET_SIZE },
   menuButton: { position: 'absolute', right: spacing.xs, bottom: 0 },

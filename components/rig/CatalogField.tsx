@@ -15,23 +15,13 @@ interface CatalogFieldProps extends TextFieldProps {
 }
 
 /** A text field that suggests catalog entries of `type`. */
-export function CatalogField({
-  type,
-  onPick,
-  ...fieldProps
-}: PropsWithChildren<CatalogFieldProps>): ReactNode {
+export function CatalogField({ type, ...fieldProps }: PropsWithChildren<CatalogFieldProps>): ReactNode {
   const { t } = useTranslation();
   return (
     <SuggestionField
-      search={(query) =>
-        searchCatalog(type, query).map((entry) => ({
-          entry,
-          name: entry.name,
-          detail: formatCatalogDetail(entry, t),
-        }))
-      }
+      search={(query) => searchCatalog(type, query)}
+      formatDetail={(entry) => formatCatalogDetail(entry, t)}
       onFocus={() => getCatalogIndex(type)}
-      onPick={({ entry }) => onPick(entry)}
       {...fieldProps}
     />
   );

@@ -6,18 +6,23 @@ import { spacing } from '@/src/data/themes';
 import { Column } from './layout';
 import { Text } from './Text';
 
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="captionStrong" color="textMuted" style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
 export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <Column gap="sm" style={styles.section}>
-      <Text role="heading" variant="captionStrong" color="textMuted" style={styles.title}>
-        {title}
-      </Text>
+    <Column>
+      <SectionTitle title={title} />
       <Column gap="md">{children}</Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: 6 },
-  title: { paddingHorizontal: spacing.xs },
+  title: { marginTop: 6, marginBottom: spacing.sm, paddingHorizontal: spacing.xs },
 });

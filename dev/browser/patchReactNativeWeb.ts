@@ -3,6 +3,7 @@ import { Appearance, Dimensions, TextInput } from 'react-native';
 /** Supplies the React Native calls that react-native-web lacks. */
 export function patchReactNativeWeb(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback); // Safari lacks it.
   Object.assign(Appearance, {
     setColorScheme(scheme: string) {
       document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;

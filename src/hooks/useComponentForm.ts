@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +28,11 @@ export function useComponentForm(component: ComponentInput): ComponentForm {
   const initialValues = useMemo(() => createComponentFormValues(component, language), [component, language]);
   const form = useSchemaForm(componentFormSchema, initialValues);
   const { reset } = form;
-  useEffect(() => reset(initialValues, { keepFieldsRef: true }), [reset, initialValues]);
+  const appliedValuesRef = useRef(initialValues);
+  useEffect(() => {
+    // A reset renders every field again, so the values that the form started with get none.
+    if (appliedValuesRef.current !== initialValues) reset(initialValues, { keepFieldsRef: true });
+    appliedValuesRef.current = initialValues;
+  }, [reset, initialValues]);
   return form;
 }

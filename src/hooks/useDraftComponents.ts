@@ -20,7 +20,6 @@ import type { ChangeDraft } from './useRigDraft';
 interface DraftComponents {
   section: Section;
   setSection: (section: Section) => void;
-  countComponents: (section: Section) => number;
   isFull: boolean;
   nextType: ComponentType;
   openNew: (type: ComponentType) => void;
@@ -77,8 +76,6 @@ export function useDraftComponents({ components }: RigDraft, changeDraft: Change
   return {
     section,
     setSection,
-    countComponents: (countedSection) =>
-      components.filter((component) => component.section === countedSection).length,
     isFull: freeSlotCount === 0,
     nextType: getNextType(components, section),
     openNew,

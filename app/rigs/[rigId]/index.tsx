@@ -9,7 +9,7 @@ import { ShareSheet } from '@/components/rig/share/ShareSheet';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Ellipsis, Gauge, Pencil, Share2 } from '@/components/ui/icons';
+import { Ellipsis, Gauge, Pencil, Plus, Share2 } from '@/components/ui/icons';
 import { Grid } from '@/components/ui/layout';
 import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { Screen } from '@/components/ui/screen/Screen';
@@ -42,6 +42,7 @@ export default function RigDetailRoute(): ReactNode {
     if (await save(deleteRig(rigId))) goBack();
   }
 
+  const openEditor = (): void => router.navigate(`/rigs/${rigId}/edit`);
   const closeOverlay = (): void => setOverlayName(null);
   const overlays = {
     menu: <RigMenu rig={rig} onSelect={setOverlayName} onClose={closeOverlay} />,
@@ -58,27 +59,25 @@ export default function RigDetailRoute(): ReactNode {
     ),
   };
 
-  return (
-    <Screen
-      footer={
-        <Grid>
-          <Button
-            variant="secondary"
-            icon={Share2}
-            label={t('common.share')}
-            onPress={() => setOverlayName('share')}
-          />
-          <Button icon={Gauge} label={t('profiles.title')} onPress={handleCompare} />
-        </Grid>
-      }
-      overlay={overlayName && overlays[overlayName]}
-    >
-      <RigOverview rig={rig}>
-        <IconButton
-          icon={Pencil}
-          label={t('rig.edit')}
-          onPress={() => router.navigate(`/rigs/${rigId}/edit`)}
+  const footer =
+    rig.components.length === 0 ? (
+      <Button icon={Plus} label={t('rigEditor.addComponent')} onPress={openEditor} />
+    ) : (
+      <Grid>
+        <Button
+          variant="secondary"
+          icon={Share2}
+          label={t('common.share')}
+          onPress={() => setOverlayName('share')}
         />
+        <Button icon={Gauge} label={t('profiles.title')} onPress={handleCompare} />
+      </Grid>
+    );
+
+  return (
+    <Screen footer={footer} hasGlow={false} overlay={overlayName && overlays[overlayName]}>
+      <RigOverview rig={rig}>
+        <IconButton icon={Pencil} label={t('rig.edit')} onPress={openEditor} />
         <IconButton
           icon={Ellipsis}
           label={t('common.moreActions', { name: rig.name })}

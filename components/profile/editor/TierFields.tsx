@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogField } from '@/components/rig/CatalogField';
@@ -37,7 +37,7 @@ function ChipRequirementField({ control, tierName, type }: TierFieldsProps & { t
   );
 }
 
-export const TierFields = memo(function TierFields({ control, tierName }: TierFieldsProps): ReactNode {
+export function TierFields({ control, tierName }: TierFieldsProps): ReactNode {
   const { t } = useTranslation();
   const fieldNames = TIER_FIELD_NAMES[tierName];
   return (
@@ -62,4 +62,4 @@ export const TierFields = memo(function TierFields({ control, tierName }: TierFi
       </Grid>
     </>
   );
-});
+}

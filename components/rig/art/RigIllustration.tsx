@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { Defs, LinearGradient, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
 
@@ -11,7 +11,7 @@ import { GraphicsCard, LiquidCooler, Motherboard } from './Internals';
 const VIEW_BOX = { width: 280, height: 260 };
 const FAN_CENTERS_Y = [57, 110, 163];
 
-export const RigIllustration = memo(function RigIllustration({ height }: { height: number }): ReactNode {
+export function RigIllustration({ height }: { height: number }): ReactNode {
   const [startColor, endColor] = useTheme().gradient;
   const lightId = useId();
   const glowId = useId();
@@ -44,4 +44,4 @@ export const RigIllustration = memo(function RigIllustration({ height }: { heigh
       </Svg>
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { ManufacturerField, NameField } from './NameFields';
 import { QuantityField } from './QuantityField';
 import { TypeSpecificFields } from './TypeSpecificFields';
 
-export const ComponentFields = memo(function ComponentFields({ form }: { form: ComponentForm }): ReactNode {
+export function ComponentFields({ form }: { form: ComponentForm }): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field;
@@ -42,4 +42,4 @@ export const ComponentFields = memo(function ComponentFields({ form }: { form: C
       />
     </>
   );
-});
+}

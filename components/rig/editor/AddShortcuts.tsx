@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionCard } from '@/components/ui/ActionRow';
@@ -22,7 +22,7 @@ interface AddShortcutsProps {
 }
 
 /** The quick ways to add components: a chip for each common type that is missing, and a system report. */
-export const AddShortcuts = memo(function AddShortcuts({
+export function AddShortcuts({
   components,
   section,
   savedRigId,
@@ -59,4 +59,4 @@ export const AddShortcuts = memo(function AddShortcuts({
       />
     </>
   );
-});
+}

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
+import { CardRow, type RowPosition } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ArrowDown, ArrowUp } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
@@ -13,11 +14,9 @@ import { moveComponent } from '@/src/utils/rig/rigDraft';
 
 import { COMPONENT_ICONS } from '../componentIcons';
 
-interface DraftComponentRowProps {
+interface DraftComponentRowProps extends RowPosition {
   component: DraftComponent;
   isReordering: boolean;
-  isFirst: boolean;
-  isLast: boolean;
   changeDraft: ChangeDraft;
   onEdit: (component: DraftComponent) => void;
 }
@@ -36,29 +35,30 @@ export const DraftComponentRow = memo(function DraftComponentRow({
     overline: formatComponentLabel(component, t),
     title: name,
   };
-  if (!isReordering)
-    return (
-      <ActionRow {...rowProps} icon={COMPONENT_ICONS[component.type]} onPress={() => onEdit(component)} />
-    );
-
   const handleMove = (offset: -1 | 1): void =>
     changeDraft(({ components }) => ({ components: moveComponent(components, component, offset) }));
   return (
-    <ListRow {...rowProps}>
-      <Row gap="xs">
-        <IconButton
-          icon={ArrowUp}
-          label={t('rigEditor.moveUp', { name })}
-          disabled={isFirst}
-          onPress={() => handleMove(-1)}
-        />
-        <IconButton
-          icon={ArrowDown}
-          label={t('rigEditor.moveDown', { name })}
-          disabled={isLast}
-          onPress={() => handleMove(1)}
-        />
-      </Row>
-    </ListRow>
+    <CardRow isFirst={isFirst} isLast={isLast}>
+      {isReordering ? (
+        <ListRow {...rowProps}>
+          <Row gap="xs">
+            <IconButton
+              icon={ArrowUp}
+              label={t('rigEditor.moveUp', { name })}
+              disabled={isFirst}
+              onPress={() => handleMove(-1)}
+            />
+            <IconButton
+              icon={ArrowDown}
+              label={t('rigEditor.moveDown', { name })}
+              disabled={isLast}
+              onPress={() => handleMove(1)}
+            />
+          </Row>
+        </ListRow>
+      ) : (
+        <ActionRow {...rowProps} icon={COMPONENT_ICONS[component.type]} onPress={() => onEdit(component)} />
+      )}
+    </CardRow>
   );
 });

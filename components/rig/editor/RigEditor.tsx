@@ -1,11 +1,10 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { FormScroll } from '@/components/ui/form/FormScroll';
 import { TextField } from '@/components/ui/form/TextField';
-import { Plus, RotateCcw } from '@/components/ui/icons';
+import { Check, Plus, RotateCcw } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
@@ -19,6 +18,7 @@ import type { Rig } from '@/src/data/schemas/rig';
 import { useDraftComponents } from '@/src/hooks/useDraftComponents';
 import { useDraftPhoto } from '@/src/hooks/useDraftPhoto';
 import { useRigEditor } from '@/src/hooks/useRigEditor';
+import { filterBySection } from '@/src/utils/rig/filterBySection';
 
 import { AddShortcuts } from './AddShortcuts';
 import { DraftComponentList } from './DraftComponentList';
@@ -33,6 +33,7 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
   const { draft, changeDraft, ...editor } = useRigEditor(savedRig);
   const parts = useDraftComponents(draft, changeDraft);
   const photo = useDraftPhoto(draft);
+  const [isReordering, setIsReordering] = useState(false);
 
   const header = (
     <TopBar exit="close" title={t(savedRig ? 'rig.edit' : 'rigEditor.newTitle')}>
@@ -44,7 +45,14 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
       />
     </TopBar>
   );
-  const footer = (
+  const footer = isReordering ? (
+    <Button
+      variant="secondary"
+      icon={Check}
+      label={t('common.done')}
+      onPress={() => setIsReordering(false)}
+    />
+  ) : (
     <FooterAction
       variant="secondary"
       icon={Plus}
@@ -53,6 +61,41 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
       note={parts.isFull && t('rigEditor.componentLimit', { limit: LIMITS.componentCount })}
       onPress={() => parts.openNew(parts.nextType)}
     />
+  );
+  const fields = (
+    <>
+      {(editor.isRestored || editor.isOutdated) && (
+        <Notice
+          icon={RotateCcw}
+          title={t('rigEditor.restoredTitle')}
+          body={t(editor.isOutdated ? 'rigEditor.outdatedBody' : 'rigEditor.restoredBody')}
+          isWarning={editor.isOutdated}
+          action={{ label: t('discard.confirm'), onPress: editor.requestRevert }}
+        />
+      )}
+      <Row gap="md" align="flex-start">
+        <PhotoButton draft={draft} onPress={draft.photoFileName ? photo.openMenu : photo.pickPhoto} />
+        <Column fill>
+          <TextField
+            ref={nameRef}
+            label={t('rigEditor.name')}
+            value={draft.name}
+            error={editor.nameError}
+            returnKeyType="done"
+            onChangeText={(name) => changeDraft(() => ({ name }))}
+          />
+        </Column>
+      </Row>
+      <SegmentedControl
+        label={t('componentForm.type')}
+        options={SECTIONS.map((value) => ({
+          value,
+          label: `${t(`section.${value}`)} · ${filterBySection(draft.components, value).length}`,
+        }))}
+        value={parts.section}
+        onChange={parts.setSection}
+      />
+    </>
   );
   const overlay = (
     <>
@@ -64,53 +107,24 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
 
   return (
     <Screen header={header} footer={footer} overlay={overlay}>
-      <FormScroll>
-        {(editor.isRestored || editor.isOutdated) && (
-          <Notice
-            icon={RotateCcw}
-            title={t('rigEditor.restoredTitle')}
-            body={t(editor.isOutdated ? 'rigEditor.outdatedBody' : 'rigEditor.restoredBody')}
-            isWarning={editor.isOutdated}
-            action={{ label: t('discard.confirm'), onPress: editor.requestRevert }}
+      <DraftComponentList
+        section={parts.section}
+        components={draft.components}
+        isReordering={isReordering}
+        header={fields}
+        footer={
+          <AddShortcuts
+            components={draft.components}
+            section={parts.section}
+            savedRigId={savedRig?.id}
+            isFull={parts.isFull}
+            onAdd={parts.openNew}
           />
-        )}
-        <Row gap="md" align="flex-start">
-          <PhotoButton draft={draft} onPress={draft.photoFileName ? photo.openMenu : photo.pickPhoto} />
-          <Column fill>
-            <TextField
-              ref={nameRef}
-              label={t('rigEditor.name')}
-              value={draft.name}
-              error={editor.nameError}
-              returnKeyType="done"
-              onChangeText={(name) => changeDraft(() => ({ name }))}
-            />
-          </Column>
-        </Row>
-        <SegmentedControl
-          label={t('componentForm.type')}
-          options={SECTIONS.map((value) => ({
-            value,
-            label: `${t(`section.${value}`)} · ${parts.countComponents(value)}`,
-          }))}
-          value={parts.section}
-          onChange={parts.setSection}
-        />
-        <DraftComponentList
-          key={parts.section}
-          section={parts.section}
-          components={draft.components}
-          changeDraft={changeDraft}
-          onEdit={parts.openExisting}
-        />
-        <AddShortcuts
-          components={draft.components}
-          section={parts.section}
-          savedRigId={savedRig?.id}
-          isFull={parts.isFull}
-          onAdd={parts.openNew}
-        />
-      </FormScroll>
+        }
+        changeDraft={changeDraft}
+        onEdit={parts.openExisting}
+        onReorder={() => setIsReordering(true)}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import {
   createBottomSheetScrollableComponent,
   SCROLLABLE_TYPE,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 import { createAnimatedComponent } from 'react-native-reanimated';
 
@@ -21,13 +22,18 @@ const SheetScrollView = createBottomSheetScrollableComponent<
 >(SCROLLABLE_TYPE.SCROLLVIEW, createAnimatedComponent(KeyboardAwareScrollView));
 
 /** A scroll view that keeps the focused field and its suggestions above the keyboard. */
-export function FormScroll({ isInSheet, children }: PropsWithChildren<{ isInSheet?: boolean }>): ReactNode {
+export function FormScroll({
+  isInSheet,
+  children,
+  ...props
+}: ScrollViewProps & { isInSheet?: boolean }): ReactNode {
   const ScrollView = isInSheet ? SheetScrollView : KeyboardAwareScrollView;
   return (
     <ScrollView
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={SCROLL_CONTENT_STYLE}
+      {...props}
     >
       <FieldGroup isInSheet={isInSheet}>{children}</FieldGroup>
     </ScrollView>

@@ -10,6 +10,7 @@ interface SuggestionFieldProps<Item> extends TextFieldProps {
   /** The part of the text to search for; all of it by default. */
   query?: string;
   search: (query: string) => readonly Item[];
+  formatDetail?: (suggestion: Item) => string;
   onPick: (suggestion: Item) => void;
 }
 
@@ -18,6 +19,7 @@ export function SuggestionField<Item extends Suggestion>({
   value,
   query = value,
   search,
+  formatDetail,
   onPick,
   onChangeText,
   children,
@@ -54,7 +56,12 @@ export function SuggestionField<Item extends Suggestion>({
         {...fieldProps}
       />
       {suggestions.length > 0 ? (
-        <SuggestionList query={query} suggestions={suggestions} onPick={handlePick} />
+        <SuggestionList
+          query={query}
+          suggestions={suggestions}
+          formatDetail={formatDetail}
+          onPick={handlePick}
+        />
       ) : (
         children
       )}

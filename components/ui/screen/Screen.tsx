@@ -16,16 +16,23 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Sheets and dialogs. While one is mounted, the rest of the screen is hidden from screen readers. */
   overlay?: ReactNode;
+  hasGlow?: boolean;
 }
 
-export function Screen({ header, footer, overlay, children }: PropsWithChildren<ScreenProps>): ReactNode {
+export function Screen({
+  header,
+  footer,
+  overlay,
+  hasGlow = true,
+  children,
+}: PropsWithChildren<ScreenProps>): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const { background } = theme.colors;
   return (
     <Column fill style={[styles.screen, { backgroundColor: background }]}>
-      <LinearGradient colors={[getGlowColor(theme), background]} style={styles.glow} />
+      {hasGlow && <LinearGradient colors={[getGlowColor(theme), background]} style={styles.glow} />}
       <Column fill aria-hidden={overlayIds.length > 0} style={{ paddingBottom: insets.bottom }}>
         {header}
         <Column fill>{children}</Column>

@@ -2,6 +2,8 @@ import type { ComponentType, Section } from '@/src/data/schemas/component';
 import type { Rig } from '@/src/data/schemas/rig';
 import type { DraftComponent, RigDraft } from '@/src/data/schemas/rigDraft';
 
+import { filterBySection } from './filterBySection';
+
 /** The parts that nearly every PC has, in the order that owners list them. */
 const COMMON_TYPES: Record<Section, readonly ComponentType[]> = {
   hardware: ['cpu', 'gpu', 'ram', 'motherboard', 'storage', 'psu', 'case', 'cooler', 'os'],
@@ -59,7 +61,7 @@ export function moveComponent(
   component: DraftComponent,
   offset: -1 | 1,
 ): DraftComponent[] {
-  const sectionComponents = components.filter(({ section }) => section === component.section);
+  const sectionComponents = filterBySection(components, component.section);
   const sectionIndex = sectionComponents.indexOf(component);
   const neighbour = sectionComponents[sectionIndex + offset];
   if (sectionIndex === -1 || !neighbour) return components;

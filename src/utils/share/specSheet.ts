@@ -4,6 +4,7 @@ import { type ComponentType, SECTIONS } from '@/src/data/schemas/component';
 import type { Rig } from '@/src/data/schemas/rig';
 import { formatComponentDetail } from '@/src/utils/format/formatComponent';
 import { formatGb } from '@/src/utils/format/formatValues';
+import { filterBySection } from '@/src/utils/rig/filterBySection';
 import { getTotalGb, TOTAL_TYPES } from '@/src/utils/rig/totals';
 
 export interface SpecRow {
@@ -26,16 +27,14 @@ export interface SpecSheet {
 export function createSpecSheet(rig: Rig, includesNotes: boolean, t: TFunction): SpecSheet {
   const sections = SECTIONS.map((section) => ({
     title: t(`section.${section}`),
-    rows: rig.components
-      .filter((component) => component.section === section)
-      .map((component) => ({
-        type: component.type,
-        label: t(`componentType.${component.type}`),
-        name: component.name,
-        manufacturer: component.manufacturer,
-        detail: formatComponentDetail(component, t),
-        notes: includesNotes ? component.notes : '',
-      })),
+    rows: filterBySection(rig.components, section).map((component) => ({
+      type: component.type,
+      label: t(`componentType.${component.type}`),
+      name: component.name,
+      manufacturer: component.manufacturer,
+      detail: formatComponentDetail(component, t),
+      notes: includesNotes ? component.notes : '',
+    })),
   }));
   const totals = TOTAL_TYPES.flatMap((type) => {
     const totalGb = getTotalGb(rig.components, type);

@@ -39,7 +39,7 @@ describe('specs', () => {
   it('leads to the editor from a rig without components', async () => {
     const { user } = await renderDetail();
 
-    await user.press(getButton(/No components yet/));
+    await user.press(getButton('Add component'));
 
     expect(screen).toHavePathname('/rigs/desk/edit');
   });
