@@ -3,6 +3,8 @@ import { computeCpuScore } from './computeCpuScore';
 import { getCpuGroups } from './getCpuGroups';
 import type { CpuGroup, CpuModel } from './types';
 
+const NO_ALIASES: readonly string[] = [];
+
 let cachedEntries: readonly CpuEntry[] | undefined;
 
 function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
@@ -10,7 +12,7 @@ function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
     type: 'cpu',
     name: model.name,
     manufacturer: group.manufacturer,
-    aliases: model.aliases ?? [],
+    aliases: model.aliases ?? NO_ALIASES,
     segment: group.segment,
     architecture: group.architecture,
     releaseYear: group.releaseYear,
@@ -23,9 +25,9 @@ function createCpuEntry(model: CpuModel, group: CpuGroup): CpuEntry {
 
 function createCpuEntries(): CpuEntry[] {
   const entries: CpuEntry[] = [];
-  for (const group of getCpuGroups()) {
-    for (const model of group.models) entries.push(createCpuEntry(model, group));
-  }
+  getCpuGroups().forEach((group) => {
+    group.models.forEach((model) => entries.push(createCpuEntry(model, group)));
+  });
   return entries;
 }
 

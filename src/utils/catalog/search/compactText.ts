@@ -27,7 +27,7 @@ export function createCompactText(texts: readonly string[]): CompactText {
   let numberBoundary = 0;
   let followsNumber = false;
   let offset = 0;
-  for (const token of tokens) {
+  tokens.forEach((token) => {
     if (token === '\n') {
       markLineEnd(boundaries, offset);
     } else if (token === TEXT_SEPARATOR) {
@@ -46,7 +46,7 @@ export function createCompactText(texts: readonly string[]): CompactText {
       offset += token.length;
       boundaries[offset] = BOUNDARY.token;
     }
-  }
+  });
   markLineEnd(boundaries, offset);
   nextNumberBoundaries.fill(value.length, numberBoundary);
   return { value, boundaries, nextNumberBoundaries };

@@ -16,8 +16,10 @@ function getKeywords(entry: CatalogEntry): readonly string[] {
   return entry.refreshHz ? [`${entry.refreshHz}Hz`] : [];
 }
 
+const appendLine = (text: string, line: string): string => `${text}\n${line}`;
+
 function getSearchText(entry: CatalogEntry): string {
-  return [entry.manufacturer, entry.name, ...getKeywords(entry)].join('\n');
+  return getKeywords(entry).reduce(appendLine, appendLine(entry.manufacturer, entry.name));
 }
 
 function createCatalogIndex(type: ComponentType): SearchIndex<CatalogEntry> {

@@ -1,7 +1,7 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 
-/** The digits that number a model within its series: "060" of "RTX 3060 Ti". */
-const MODEL_WITHIN_SERIES = /(?<=\d)\d{2,3}(?!\d)/;
+/** A series digit and the digits that number a model within it: "3060" in "RTX 3060", "2400" in "i5-12400". */
+const SERIES_AND_MODEL = /\d{3,4}(?!\d)/;
 /** Low-power, business and regional editions: "Core i5-12400T", "Ryzen 5 PRO 5650G", "RX 580 2048SP". */
 const NICHE_EDITION = /\d(?:T|S|GE|GT|SP)\b| (?:PRO|OEM|D)\b/;
 /** "GeForce RTX 3060 8GB" */
@@ -13,18 +13,18 @@ const PRIORITY = { desktop: 0, secondary: 1, rare: 2 } as const;
 
 /** "GeForce RTX 3060 Ti" gives "GeForce RTX 3000". */
 function getSeries(name: string): string {
-  const match = MODEL_WITHIN_SERIES.exec(name);
-  return match ? name.slice(0, match.index) + '0'.repeat(match[0].length) : name;
+  const match = SERIES_AND_MODEL.exec(name);
+  return match ? name.slice(0, match.index + 1).padEnd(match.index + match[0].length, '0') : name;
 }
 
 function groupBySeries(chips: readonly ChipEntry[]): Map<string, ChipEntry[]> {
   const chipsBySeries = new Map<string, ChipEntry[]>();
-  for (const chip of chips) {
+  chips.forEach((chip) => {
     const series = getSeries(chip.name);
     const seriesChips = chipsBySeries.get(series);
     if (seriesChips) seriesChips.push(chip);
     else chipsBySeries.set(series, [chip]);
-  }
+  });
   return chipsBySeries;
 }
 
@@ -58,8 +58,9 @@ export function sortChips(chips: readonly ChipEntry[]): ChipEntry[] {
     .sort((first, second) => second.launchYear - first.launchYear || (first.name > second.name ? -1 : 1));
 
   const chipsByPriority: [ChipEntry[], ChipEntry[], ChipEntry[]] = [[], [], []];
-  for (const { seriesChips } of sortedSeries) {
-    for (const chip of seriesChips) chipsByPriority[getPriority(chip, seriesChips)].push(chip);
-  }
-  return chipsByPriority.flat();
+  sortedSeries.forEach(({ seriesChips }) => {
+    seriesChips.forEach((chip) => chipsByPriority[getPriority(chip, seriesChips)].push(chip));
+  });
+  const [desktopChips, secondaryChips, rareChips] = chipsByPriority;
+  return desktopChips.concat(secondaryChips, rareChips);
 }
