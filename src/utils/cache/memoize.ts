@@ -3,21 +3,34 @@ import type { ChipType } from '@/src/data/catalog/types';
 /** Covers the distinct words of a full document: 300 profiles with four CPU and GPU fields each. */
 const MAX_CACHE_SIZE = 5000;
 
-/** Caches `compute` by its argument. A full cache is emptied, so typing cannot grow it without bound. */
+/** A full `cache` is emptied, so typing cannot grow it without bound. */
+function storeValue<Key, Value>(cache: Map<Key, Value>, key: Key, value: Value): Value {
+  if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+  cache.set(key, value);
+  return value;
+}
+
+/** Caches `compute` by its argument. */
 export function memoize<Key, Value extends object | string | null>(
   compute: (key: Key) => Value,
-  getCacheKey?: (key: Key) => string,
 ): (key: Key) => Value {
-  const cache = new Map<unknown, Value>();
+  const cache = new Map<Key, Value>();
   return (key) => {
-    const cacheKey = getCacheKey ? getCacheKey(key) : key;
-    let value = cache.get(cacheKey);
-    if (value === undefined) {
-      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-      value = compute(key);
-      cache.set(cacheKey, value);
-    }
-    return value;
+    const value = cache.get(key);
+    return value === undefined ? storeValue(cache, key, compute(key)) : value;
+  };
+}
+
+/** Caches `compute` by the string that `getCacheKey` derives from its argument. */
+export function memoizeByKey<Input, Value extends object | null>(
+  compute: (input: Input) => Value,
+  getCacheKey: (input: Input) => string,
+): (input: Input) => Value {
+  const cache = new Map<string, Value>();
+  return (input) => {
+    const key = getCacheKey(input);
+    const value = cache.get(key);
+    return value === undefined ? storeValue(cache, key, compute(input)) : value;
   };
 }
 

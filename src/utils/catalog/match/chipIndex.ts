@@ -105,6 +105,11 @@ export function listSameNumberCandidates({ type, number, manufacturer }: ModelNa
   return labels.filter(({ entry }) => hasManufacturer(entry, manufacturer)).map(getCandidate);
 }
 
+export function hasDesktopModel({ type, number }: ModelName, manufacturer: string): boolean {
+  const labels = getLabelsByNumber(type).get(number) ?? [];
+  return labels.some(({ entry }) => entry.segment === 'desktop' && entry.manufacturer === manufacturer);
+}
+
 /** Returns the catalog names with the manufacturer, number and suffix of a stated name. */
 export function listCandidates({ type, number, manufacturer, suffix }: ModelName): Candidate[] {
   const candidates: Candidate[] = [];

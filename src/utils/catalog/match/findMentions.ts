@@ -1,7 +1,7 @@
 import type { ChipType } from '@/src/data/catalog/types';
 
 import { findNameContext } from './findNameContext';
-import { findUnnumberedMentions } from './findUnnumberedMentions';
+import { findUnnumberedMentions, mayHaveUnnumberedName } from './findUnnumberedMentions';
 import { type ModelName, readModelName } from './readModelName';
 import { resolveNumberedName } from './resolveNumberedName';
 import { hasReusedNumber, resolveReusedNumbers } from './resolveReusedNumbers';
@@ -24,11 +24,10 @@ export function findMentions(type: ChipType, tokens: readonly Token[]): Mention[
   let previous: ModelName | null = null;
   let gapStart = 0;
   const searchGap = (end: number): void => {
-    if (end > gapStart)
+    if (mayHaveUnnumberedName(type, tokens, gapStart, end))
       findUnnumberedMentions(type, tokens, gapStart, end).forEach((mention) => mentions.push(mention));
   };
-  tokens.forEach((token, index) => {
-    if (token.kind !== 'number' || index < gapStart || !isModelNumber(token)) return;
+  const readNumberedName = (index: number): void => {
     const name = readModelName(type, tokens, index, gapStart);
     let context = name.words.length === 0 ? findNameContext(name, previous, tokens) : null;
     // After a model, a lone number is the end of a range or part of a product code: "GeForce 6100-6800".
@@ -50,6 +49,9 @@ export function findMentions(type: ChipType, tokens: readonly Token[]): Mention[
     previous = context ? { ...name, words: context.words, manufacturer: context.manufacturer } : name;
     if (hasReusedNumber(previous)) reusedNames.push([mention, previous]);
     gapStart = name.end;
+  };
+  tokens.forEach((token, index) => {
+    if (token.kind === 'number' && index >= gapStart && isModelNumber(token)) readNumberedName(index);
   });
   searchGap(tokens.length);
   return reusedNames.length > 0 ? resolveReusedNumbers(mentions, new Map(reusedNames), tokens) : mentions;

@@ -17,7 +17,13 @@ const getTriggerWords = memoizeByType((type) => {
   return words;
 });
 
-function hasTriggerWord(type: ChipType, tokens: readonly Token[], start: number, end: number): boolean {
+/** Most ranges hold only separators and quantities, and need no search. */
+export function mayHaveUnnumberedName(
+  type: ChipType,
+  tokens: readonly Token[],
+  start: number,
+  end: number,
+): boolean {
   for (let index = start; index < end; index += 1) {
     const { kind, text } = getToken(tokens, index);
     if (kind === 'word' && getTriggerWords(type).has(text)) return true;
@@ -52,8 +58,6 @@ export function findUnnumberedMentions(
   start: number,
   end: number,
 ): Mention[] {
-  // Most ranges hold only separators and quantities.
-  if (!hasTriggerWord(type, tokens, start, end)) return [];
   const phraseWords = getPhraseWords(type);
   const mentions: Mention[] = [];
   let gapStart = start;

@@ -1,26 +1,33 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
-import { createLazy, memoize, memoizeByType } from '@/src/utils/cache/memoize';
+import { createLazy, memoizeByType } from '@/src/utils/cache/memoize';
 
 import { getChipEntries } from './chipIndex';
 import { ARCHITECTURE_ROWS, EARLY_FAMILIES, FAMILY_ROWS, type FamilyRow } from './families';
 import { selectMainstreamMembers } from './selectMainstreamMembers';
 import type { Referent } from './types';
 
-const getDesktopEntries = memoizeByType((type) =>
-  memoize((manufacturer: string) =>
-    getChipEntries(type).filter(
-      (entry) => entry.segment === 'desktop' && entry.manufacturer === manufacturer,
-    ),
-  ),
-);
+interface ManufacturerEntries {
+  desktopEntries: ChipEntry[];
+  otherEntries: ChipEntry[];
+}
+
+const getEntriesByManufacturer = memoizeByType((type) => {
+  const entriesByManufacturer: Record<string, ManufacturerEntries> = {};
+  getChipEntries(type).forEach((entry) => {
+    const group = (entriesByManufacturer[entry.manufacturer] ??= { desktopEntries: [], otherEntries: [] });
+    (entry.segment === 'desktop' ? group.desktopEntries : group.otherEntries).push(entry);
+  });
+  return entriesByManufacturer;
+});
 
 function createFamily(type: ChipType, row: FamilyRow): Referent {
   const [name, manufacturer, , memberPattern] = row;
   if (!memberPattern) return { kind: 'family', name, manufacturer, entries: [], predatesCatalog: true };
   const isMember = (entry: ChipEntry): boolean => memberPattern.test(entry.name);
+  const { desktopEntries = [], otherEntries = [] } = getEntriesByManufacturer(type)[manufacturer] ?? {};
   // Only a family without desktop members is represented by its others.
-  const desktopMembers = getDesktopEntries(type)(manufacturer).filter(isMember);
-  const members = desktopMembers.length > 0 ? desktopMembers : getChipEntries(type).filter(isMember);
+  const desktopMembers = desktopEntries.filter(isMember);
+  const members = desktopMembers.length > 0 ? desktopMembers : otherEntries.filter(isMember);
   return {
     kind: 'family',
     name,

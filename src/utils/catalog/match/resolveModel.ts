@@ -1,6 +1,6 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 
-import { type Candidate, listCandidates, listSameNumberCandidates } from './chipIndex';
+import { type Candidate, hasDesktopModel, listCandidates, listSameNumberCandidates } from './chipIndex';
 import { getFirstReading, listOtherReadings } from './listReadings';
 import { FIRST_REUSED_NUMBER, getNameWords, LINE_SUBSTITUTES } from './nameWords';
 import type { ModelName } from './readModelName';
@@ -19,12 +19,7 @@ function hasFormFactor(stated: ModelName, { entry, name }: Candidate): boolean {
   if (stated.formFactor === 'laptop')
     return entry.segment !== 'desktop' && (entry.segment !== 'workstation' || name.suffix === 'm');
   // An "RTX 4050" exists only in laptops, but "HD 2600" also begins the names of desktop cards.
-  return (
-    name.suffix !== '' ||
-    !listSameNumberCandidates(stated).some(
-      (other) => other.entry.segment === 'desktop' && other.entry.manufacturer === entry.manufacturer,
-    )
-  );
+  return name.suffix !== '' || !hasDesktopModel(stated, entry.manufacturer);
 }
 
 /** Tells whether `word` names a product line that the candidate is not from. */
@@ -93,17 +88,22 @@ function getRank(stated: ModelName, candidate: Candidate): number[] {
   ];
 }
 
-function getBetterCandidate(stated: ModelName, left: Candidate, right: Candidate): Candidate {
-  const rightRank = getRank(stated, right);
-  const differences = getRank(stated, left).map((value, index) => value - (rightRank[index] ?? 0));
-  return (differences.find((difference) => difference !== 0) ?? 0) < 0 ? right : left;
+function isHigherRank(rank: readonly number[], otherRank: readonly number[]): boolean {
+  const index = rank.findIndex((value, valueIndex) => value !== otherRank[valueIndex]);
+  return index >= 0 && (rank[index] ?? 0) > (otherRank[index] ?? 0);
+}
+
+function selectBestEntry(stated: ModelName, matches: readonly Candidate[]): ChipEntry {
+  return matches
+    .map((candidate) => ({ entry: candidate.entry, rank: getRank(stated, candidate) }))
+    .reduce((best, next) => (isHigherRank(next.rank, best.rank) ? next : best)).entry;
 }
 
 function resolveReading(stated: ModelName): ChipEntry[] {
   const matches = listCandidates(stated).filter((candidate) => isMatch(stated, candidate));
   if (matches.length < 2) return matches[0] ? [matches[0].entry] : [];
   const entries = matches.map(({ entry }) => entry);
-  const best = matches.reduce((left, right) => getBetterCandidate(stated, left, right)).entry;
+  const best = selectBestEntry(stated, matches);
   // A bare "7600" is a Core i5 or a Ryzen 5.
   const isBare = stated.words.length === 0 && stated.qualifier !== '+';
   if (isBare && entries.some(({ manufacturer }) => manufacturer !== best.manufacturer)) return [];

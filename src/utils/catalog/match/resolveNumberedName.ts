@@ -1,4 +1,4 @@
-import { memoize } from '@/src/utils/cache/memoize';
+import { memoizeByKey } from '@/src/utils/cache/memoize';
 
 import type { NameContext } from './findNameContext';
 import { getNameWords } from './nameWords';
@@ -34,7 +34,7 @@ function resolveStatedSeries(name: ModelName): Referent | null {
 }
 
 /** Resolves a name that may be a series or family. Cached, because those scan many entries. */
-const resolveSeriesName = memoize(
+const resolveSeriesName = memoizeByKey(
   (name: ModelName): Referent | null =>
     resolveStatedSeries(name) ??
     createModel(resolveModel(name)) ??

@@ -1,4 +1,4 @@
-import { memoize } from '@/src/utils/cache/memoize';
+import { memoizeByKey } from '@/src/utils/cache/memoize';
 
 import { getModelNumber } from './chipIndex';
 import { findGenericEntry } from './findPhrase';
@@ -73,7 +73,7 @@ function resolveGeneration({ manufacturer, words }: WordRun, generation: number)
     : createUnrecognized(manufacturer);
 }
 
-const resolveRun = memoize(
+const resolveRun = memoizeByKey(
   ({ run, range }: { run: WordRun; range: NumberRange | null }): Referent | null => {
     const { type, manufacturer, words, generation } = run;
     if (range) return resolveRange(run, range) ?? createUnrecognized(manufacturer);

@@ -1,12 +1,12 @@
 import type { ChipEntry } from '@/src/data/catalog/types';
 import { getOwnedValues } from '@/src/utils/catalog/match/findStatements';
 import { listStatedVariants } from '@/src/utils/catalog/match/matchText';
-import type { Referent } from '@/src/utils/catalog/match/types';
+import type { Mention, Referent } from '@/src/utils/catalog/match/types';
 
 import { getFactValue } from './factValues';
 import type { Line } from './readLine';
 import { selectFamilies } from './selectFamilies';
-import type { Alternative, NumericFactKind } from './types';
+import type { Alternative, Fact, NumericFactKind } from './types';
 
 /** Lines round clocks: 2.66 GHz appears as "2.7 GHz". */
 const CLOCK_TOLERANCE_GHZ = 0.05;
@@ -54,23 +54,40 @@ function createAlternative(
   };
 }
 
-/** Returns the recognized models and families of `line`. `vramGb` is the size that binds the whole line, or 0. */
-export function listAlternatives(line: Line, vramGb: number): Alternative[] {
-  const { mentions, sizesGb, statements } = line;
-  const coreCounts = getOwnedValues(statements.cores);
-  const clocksGhz = getOwnedValues(statements.clockGhz);
-  const families = selectFamilies(line);
+/** Maps each family of `line` that is an alternative in its own right to the members that the line accepts. */
+function selectFamilyMembers(line: Line): Map<Mention, readonly ChipEntry[]> {
+  const coreCounts = getOwnedValues(line.statements.cores);
+  const clocksGhz = getOwnedValues(line.statements.clockGhz);
+  return new Map(
+    selectFamilies(line).map((family) => [
+      family,
+      selectMembers(family.referent, coreCounts.get(family), clocksGhz.get(family)),
+    ]),
+  );
+}
+
+function selectModelVariants(line: Line, model: Mention, facts: readonly Fact[]): readonly ChipEntry[] {
+  const { entries } = model.referent;
+  if (entries.length === 1) return entries;
+  const vramFact = facts.find(({ kind }) => kind === 'vramGb');
+  return skipBelow(
+    listStatedVariants(line, model),
+    'vramGb',
+    vramFact?.kind === 'vramGb' ? vramFact.value : 0,
+  );
+}
+
+/** Returns the recognized models and families of `line`. `facts` are those that bind the whole line. */
+export function listAlternatives(line: Line, facts: readonly Fact[]): Alternative[] {
   const alternatives: Alternative[] = [];
-  mentions.forEach((mention) => {
+  let membersByFamily: Map<Mention, readonly ChipEntry[]> | undefined;
+  line.mentions.forEach((mention) => {
     const { referent } = mention;
-    const sizeGb = sizesGb.get(mention) ?? null;
-    if (referent.kind === 'model') {
-      const variants = skipBelow(listStatedVariants(line, mention), 'vramGb', vramGb);
-      alternatives.push(createAlternative(referent, variants, sizeGb));
-    } else if (families?.has(mention)) {
-      const members = selectMembers(referent, coreCounts.get(mention), clocksGhz.get(mention));
-      alternatives.push(createAlternative(referent, members, sizeGb));
-    }
+    const entries =
+      referent.kind === 'model'
+        ? selectModelVariants(line, mention, facts)
+        : (membersByFamily ??= selectFamilyMembers(line)).get(mention);
+    if (entries) alternatives.push(createAlternative(referent, entries, line.sizesGb.get(mention) ?? null));
   });
   return alternatives;
 }

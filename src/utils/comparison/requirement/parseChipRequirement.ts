@@ -18,8 +18,7 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
   const line = readLine(type, text);
   const { tokens, mentions } = line;
   const facts = readFacts(type, line);
-  const vramFact = facts.find(({ kind }) => kind === 'vramGb');
-  const alternatives = listAlternatives(line, vramFact?.kind === 'vramGb' ? vramFact.value : 0);
+  const alternatives = listAlternatives(line, facts);
   return {
     alternatives,
     names: [...new Set(alternatives.map(({ name }) => name))],

@@ -42,19 +42,16 @@ function isPrefixOfNextModel({ tokens }: Line, { end }: Mention): boolean {
   );
 }
 
-/** Returns the families of `line` that are alternatives in their own right, or `null` when it names none. */
-export function selectFamilies(line: Line): ReadonlySet<Mention> | null {
-  const families = line.mentions.filter(({ referent }) => referent.kind === 'family');
-  if (families.length === 0) return null;
+/** Returns the families of `line` that are alternatives in their own right. */
+export function selectFamilies(line: Line): Mention[] {
   const referents = [...new Set(line.mentions.map(({ referent }) => referent))];
   const models = referents.filter(({ kind }) => kind === 'model');
-  return new Set(
-    families.filter(
-      (family) =>
-        !containsListedModel(family.referent, models) &&
-        !isEquivalentOfOther(line, family) &&
-        !isPrefixOfNextModel(line, family) &&
-        !isBroaderThanOthers(family.referent, referents),
-    ),
+  return line.mentions.filter(
+    (mention) =>
+      mention.referent.kind === 'family' &&
+      !containsListedModel(mention.referent, models) &&
+      !isEquivalentOfOther(line, mention) &&
+      !isPrefixOfNextModel(line, mention) &&
+      !isBroaderThanOthers(mention.referent, referents),
   );
 }

@@ -101,8 +101,13 @@ function readRange(tokens: readonly Token[], index: number, value: number): Quan
   return quantity && { kind: quantity.kind, value, tokenCount: upperIndex - index + quantity.tokenCount };
 }
 
-function readSmallNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
-  const { text, isJoined } = getToken(tokens, index + 1);
+function readSmallNumber(
+  tokens: readonly Token[],
+  index: number,
+  value: number,
+  next: Token,
+): Quantity | null {
+  const { text, isJoined } = next;
   const kind = SHORT_UNITS.get(text);
   if (kind && (isJoined || kind === 'sizeGb')) return { kind, value, tokenCount: 2 };
   // "4 x 3.2 GHz".
@@ -111,17 +116,23 @@ function readSmallNumber(tokens: readonly Token[], index: number, value: number)
   return readCount(tokens, index, value) ?? readRange(tokens, index, value);
 }
 
-function isLabelledMemorySize(tokens: readonly Token[], index: number, value: number): boolean {
+function isMemorySize(tokens: readonly Token[], index: number, value: number): boolean {
+  if (MEMORY_SIZES_MB.has(value)) return true;
   if (value % MEMORY_STEP_MB !== 0) return false;
   return getToken(tokens, index - 1).text === 'vram' || getToken(tokens, index + 1).text === 'vram';
 }
 
 /** Reads "1080p", the driver version "460.89", and megabytes without their unit: "512M", "6144 VRAM", "8800 GT 512". */
-function readLargeNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
-  const { kind, text, isJoined } = getToken(tokens, index + 1);
+function readLargeNumber(
+  tokens: readonly Token[],
+  index: number,
+  value: number,
+  next: Token,
+): Quantity | null {
+  const { kind, text, isJoined } = next;
   if (!Number.isInteger(value)) return { kind: 'reference', value, tokenCount: 1 };
   if (text === 'p' && SCREEN_HEIGHTS.has(value)) return { kind: 'measure', value, tokenCount: 2 };
-  if (!MEMORY_SIZES_MB.has(value) && !isLabelledMemorySize(tokens, index, value)) return null;
+  if (!isMemorySize(tokens, index, value)) return null;
   if (text === 'm') return { kind: 'sizeGb', value: value / 1024, tokenCount: 2 };
   return kind === 'word' && isJoined && text !== '+'
     ? null
@@ -143,9 +154,10 @@ function readLabel(tokens: readonly Token[], index: number, text: string): Quant
 }
 
 function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
+  const next = getToken(tokens, index + 1);
   const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
-  if (!UNIT_START_WORDS.has(getToken(tokens, index + 1).text)) return readBareNumber(tokens, index, value);
-  return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value);
+  if (!UNIT_START_WORDS.has(next.text)) return readBareNumber(tokens, index, value, next);
+  return readUnit(tokens, index) ?? readProduct(tokens, index) ?? readBareNumber(tokens, index, value, next);
 }
 
 function readWord(tokens: readonly Token[], index: number, text: string): Quantity | null {

@@ -42,6 +42,8 @@ const GAP = /[\s@'’"_~‐-―−-]/;
 const HYPHEN = /[‐-―−-]/;
 /** A whole lexeme that is a number: "2,66" but not "3d". */
 const NUMBER = /^\d(?:.*\d)?$/;
+/** A whole chunk that is a model number with an optional tier and suffix: "i5-8400", "fx-6300", "5600x", "970". */
+const PLAIN_MODEL = /^(?:([a-z]\d\d?|fx)-)?(\d{3,})([a-z]+)?$/;
 const TRADEMARKS = ['(r)', '(tm)', '(c)', 'tm'];
 
 const getLexemePattern = createLazy(() => {
@@ -75,7 +77,7 @@ function createNumberToken(text: string, gap: string): Token {
   return { kind: 'number', text, value, isJoined: gap === '' || HYPHEN.test(gap) };
 }
 
-const getLexemeTokens = memoize((lexeme: string): Token[] => {
+const getLexemeTokens = memoize((lexeme: string): readonly Token[] => {
   const gap = lexeme.length > 1 && GAP.test(lexeme.charAt(0)) ? lexeme.charAt(0) : '';
   const text = lexeme.slice(gap.length);
   if (DIGITS.test(text)) return [createNumberToken(text, gap)];
@@ -86,11 +88,24 @@ const getLexemeTokens = memoize((lexeme: string): Token[] => {
   return splitWord(text).map((word) => createWordToken(word, gap === ''));
 });
 
+function lexChunk(chunk: string): Token[] {
+  const tokens: Token[] = [];
+  chunk.match(getLexemePattern())?.forEach((lexeme) => tokens.push(...getLexemeTokens(lexeme)));
+  return tokens;
+}
+
+const getSuffixTokens = memoize(lexChunk);
+
+function createModelTokens(tier = '', digits = '', suffix = ''): readonly Token[] {
+  const numberTokens: Token[] = [
+    { kind: 'number', text: digits, value: Number(digits), isJoined: tier !== '' },
+  ];
+  return tier || suffix ? splitChunk(tier).concat(numberTokens, getSuffixTokens(suffix)) : numberTokens;
+}
+
 /** Returns the tokens of folded text without spaces. Texts reuse few chunks, so their tokens are shared. */
 export const splitChunk = memoize((chunk: string): readonly Token[] => {
-  // Many new chunks are bare model numbers, which need no lexing.
-  if (DIGITS.test(chunk)) return [{ kind: 'number', text: chunk, value: Number(chunk), isJoined: false }];
-  const tokens: Token[] = [];
-  ` ${chunk}`.match(getLexemePattern())?.forEach((lexeme) => tokens.push(...getLexemeTokens(lexeme)));
-  return tokens;
+  // Most new chunks differ from an earlier one only in their model number, which needs no lexing.
+  const model = PLAIN_MODEL.exec(chunk);
+  return model ? createModelTokens(model[1], model[2], model[3]) : lexChunk(` ${chunk}`);
 });

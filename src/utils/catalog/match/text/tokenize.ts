@@ -37,17 +37,14 @@ export function tokenize(text: string): Token[] {
   const pairTokens = getPairTokens();
   const tokens: Token[] = [];
   let previousText = '';
-  splitAtSpaces(foldText(text)).forEach((chunk) => {
-    const chunkTokens = splitChunk(chunk);
-    for (let index = 0; index < chunkTokens.length; index += 1) {
-      const nextToken = chunkTokens[index] as Token;
-      const pairToken = pairTokens.get(previousText)?.get(nextToken.text);
-      const token = pairToken ? mergePair(tokens, pairToken) : nextToken;
-      // The dash of "i7 - 7500U" separates no clauses.
-      if (token.kind === 'number' && previousText === '-') tokens.pop();
-      tokens.push(token);
-      previousText = token.text;
-    }
-  });
+  const addToken = (nextToken: Token): void => {
+    const pairToken = pairTokens.get(previousText)?.get(nextToken.text);
+    const token = pairToken ? mergePair(tokens, pairToken) : nextToken;
+    // The dash of "i7 - 7500U" separates no clauses.
+    if (previousText === '-' && token.kind === 'number') tokens.pop();
+    tokens.push(token);
+    previousText = token.text;
+  };
+  splitAtSpaces(foldText(text)).forEach((chunk) => splitChunk(chunk).forEach(addToken));
   return readQuantities(tokens);
 }
