@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,12 +11,11 @@ import { ActionCard } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { Hint } from '@/components/ui/Hint';
-import { FileUp, LifeBuoy, Lock } from '@/components/ui/icons';
+import { FileUp, LifeBuoy, Lock, Plus } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScreenScroll } from '@/components/ui/screen/ScreenScroll';
 import { TopBar } from '@/components/ui/screen/TopBar';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { selectDocument } from '@/context/store/documentSlice';
 import { useAppSelector } from '@/context/store/hooks';
 import { useExport } from '@/src/hooks/useExport';
@@ -54,21 +54,24 @@ export default function BackupRoute(): ReactNode {
       <ScreenScroll>
         <LastBackupCard settings={settings} />
         <Section title={t('backup.export')}>
-          <Card isPadded>
-            {rigs.length + profiles.length === 0 ? (
-              <Text color="textMuted">{t('backup.nothingToExport')}</Text>
-            ) : (
-              <>
-                <SelectField
-                  label={t('backup.what')}
-                  options={scopeOptions}
-                  value={rig?.id ?? ALL_RIGS}
-                  onChange={setScope}
-                />
-                <ExportActions rig={rig} exporter={exporter} />
-              </>
-            )}
-          </Card>
+          {rigs.length + profiles.length === 0 ? (
+            <ActionCard
+              icon={Plus}
+              title={t('backup.nothingToExport')}
+              subtitle={t('home.addFirstRig')}
+              onPress={() => router.navigate('/rigs/new')}
+            />
+          ) : (
+            <Card isPadded>
+              <SelectField
+                label={t('backup.what')}
+                options={scopeOptions}
+                value={rig?.id ?? ALL_RIGS}
+                onChange={setScope}
+              />
+              <ExportActions rig={rig} exporter={exporter} />
+            </Card>
+          )}
         </Section>
         <Section title={t('import.title')}>
           <ActionCard

@@ -54,7 +54,12 @@ export default function ProfileListRoute(): ReactNode {
           </EmptyState>
         </ScreenScroll>
       ) : (
-        <ProfileList profiles={matchingProfiles} isSearching={query !== null} onOpenMenu={setMenuProfile} />
+        <ProfileList
+          profiles={matchingProfiles}
+          isSearching={query !== null}
+          isFull={isFull}
+          onOpenMenu={setMenuProfile}
+        />
       )}
     </Screen>
   );

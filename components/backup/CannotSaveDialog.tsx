@@ -10,6 +10,7 @@ export function CannotSaveDialog({ exporter }: { exporter: Exporter }): ReactNod
   if (!exporter.isDirectoryUnwritable) return null;
   return (
     <Dialog
+      isError
       icon={FolderX}
       title={t('backup.cannotSaveTitle')}
       body={t('backup.cannotSaveBody')}

@@ -15,6 +15,7 @@ export function ImportErrorDialog({
   if (!error) return null;
   return (
     <Dialog
+      isError
       icon={FileX}
       title={t(error.status === 'newer_version' ? 'import.newerTitle' : 'import.invalidTitle')}
       body={formatImportError(error, t)}

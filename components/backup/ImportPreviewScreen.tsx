@@ -24,6 +24,8 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
   const limit = LIMITS.rigCount;
   const profileCount = file.requirementProfiles?.length ?? 0;
   const importCount = rigImports.filter(({ action }) => action !== 'skip').length;
+  const hasSelection = importCount > 0 || includesProfiles;
+  const labelWithoutRigs = t(includesProfiles ? 'import.confirmProfiles' : 'import.confirmNone');
   const rigLimitMessage = t(savedRigs.length < limit ? 'import.noRoom' : 'import.noRoomFull');
 
   return (
@@ -32,13 +34,11 @@ export function ImportPreviewScreen({ file, decodablePhotoIndexes }: PendingImpo
       footer={
         <FooterAction
           icon={Check}
-          label={
-            importCount === 0 && includesProfiles
-              ? t('import.confirmProfiles')
-              : t('import.confirm', { count: importCount })
+          label={importCount > 0 ? t('import.confirm', { count: importCount }) : labelWithoutRigs}
+          disabled={!hasSelection}
+          note={
+            hasSelection ? t('import.rigsAfter', { used: rigCountAfter, limit }) : t('import.nothingSelected')
           }
-          disabled={importCount === 0 && !includesProfiles}
-          note={t('import.rigsAfter', { used: rigCountAfter, limit })}
           onPress={preview.confirmImport}
         />
       }

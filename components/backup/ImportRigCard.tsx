@@ -81,6 +81,7 @@ export function ImportRigCard({
             disabled={!availableActions.includes('add')}
             onSelect={() => onChange('add')}
           />
+          {!availableActions.includes('add') && <Hint icon={Info} text={t('import.noRoomForCopy')} />}
         </Column>
       )}
       {conflict === 'stored_is_newer' && (

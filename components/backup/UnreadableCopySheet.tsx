@@ -6,6 +6,7 @@ import { CardList } from '@/components/ui/CardList';
 import { Share2, Trash } from '@/components/ui/icons';
 import { DeleteDialog } from '@/components/ui/overlay/DeleteDialog';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useSharing } from '@/src/hooks/useSharing';
 
 interface UnreadableCopySheetProps {
@@ -30,6 +31,7 @@ export function UnreadableCopySheet({ rawText, onDelete, onClose }: UnreadableCo
   }
   return (
     <Sheet title={t('recovery.copyTitle')} onClose={onClose}>
+      {rawText !== '' && <Text color="textMuted">{t('recovery.copyBody')}</Text>}
       <CardList>
         {rawText !== '' && (
           <ActionRow icon={Share2} title={t('recovery.shareRaw')} onPress={() => shareRawData(rawText)} />

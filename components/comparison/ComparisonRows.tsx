@@ -29,17 +29,19 @@ function ResultRow({ row }: { row: ComparisonRow }): ReactNode {
   const remark = formatRemark(row, t);
   return (
     <Column accessible style={styles.row}>
-      <Row wrap gap="sm">
-        <Icon icon={COMPONENT_ICONS[row.key]} color="textMuted" />
-        <Column fill style={styles.part}>
-          <Text variant="caption" color="textMuted">
-            {t(`componentType.${row.key}`)}
-          </Text>
-          <Text variant="bodyStrong">{formatActual(row, t)}</Text>
-        </Column>
+      <Row wrap gap="sm" justify="space-between">
+        <Row style={styles.part}>
+          <Icon icon={COMPONENT_ICONS[row.key]} color="textMuted" />
+          <Column style={styles.partText}>
+            <Text variant="caption" color="textMuted">
+              {t(`componentType.${row.key}`)}
+            </Text>
+            <Text variant="bodyStrong">{formatActual(row, t)}</Text>
+          </Column>
+        </Row>
         <StatusBadge status={row.status} label={t(`status.${row.status}`)} />
       </Row>
-      <RatioBar row={row} />
+      {(row.ratio !== null || row.status !== 'unknown') && <RatioBar row={row} />}
       <Text variant="caption" color="textMuted">
         {formatRequired(row, t)}
       </Text>
@@ -55,12 +57,15 @@ function ResultRow({ row }: { row: ComparisonRow }): ReactNode {
 export function ComparisonRows({
   rows,
   rigId,
+  profileId,
 }: {
   rows: readonly ComparisonRow[];
   rigId: string;
+  profileId: string;
 }): ReactNode {
   const { t } = useTranslation();
   const needsRigEdit = rows.some(({ reason }) => reason && RIG_REASON_CODES.includes(reason.code));
+  const needsProfileEdit = rows.some(({ reason }) => reason?.code === 'unrecognized_requirement');
   return (
     <CardList>
       {rows.map((row) => (
@@ -69,11 +74,19 @@ export function ComparisonRows({
       {needsRigEdit && (
         <Button variant="link" label={t('rig.edit')} onPress={() => router.navigate(`/rigs/${rigId}/edit`)} />
       )}
+      {needsProfileEdit && (
+        <Button
+          variant="link"
+          label={t('profileEditor.editTitle')}
+          onPress={() => router.navigate(`/profiles/${profileId}/edit`)}
+        />
+      )}
     </CardList>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: 14, paddingVertical: spacing.md },
-  part: { minWidth: '40%', marginLeft: 2 },
+  part: { flexShrink: 1, gap: 10 },
+  partText: { flexShrink: 1 },
 });

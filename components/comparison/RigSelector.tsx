@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionCard } from '@/components/ui/ActionRow';
-import { Plus } from '@/components/ui/icons';
+import { Hint } from '@/components/ui/Hint';
+import { PcCase, Plus } from '@/components/ui/icons';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { selectRigs } from '@/context/store/documentSlice';
 import { useAppDispatch, useAppSelector } from '@/context/store/hooks';
 import { comparedRigSelected } from '@/context/store/sessionSlice';
+import { spacing } from '@/src/data/themes';
 import { useComparedRig } from '@/src/hooks/useComparison';
 
 /** Chooses the rig that every comparison screen uses, or offers to add the first one. */
@@ -26,6 +29,8 @@ export function RigSelector(): ReactNode {
       />
     );
   }
+  if (rigs.length === 1)
+    return <Hint icon={PcCase} text={t('profiles.checkedAgainst', { name: rig.name })} style={styles.hint} />;
   return (
     <SegmentedControl
       label={t('profiles.rig')}
@@ -35,3 +40,5 @@ export function RigSelector(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.xs } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
@@ -19,7 +19,7 @@ export function StatusBadge({ status, label }: { status: ComparisonStatus; label
   const { icon, color } = STATUS_STYLES[status];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: getTintColor(theme.colors[color], theme) }]}>
-      <Icon icon={icon} color={color} size={15} />
+      <InlineIcon icon={icon} color={color} size={15} />
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>

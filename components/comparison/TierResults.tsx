@@ -43,7 +43,7 @@ export function TierResults({ comparison, rigId, profileId }: TierResultsProps):
         />
       ) : (
         <>
-          <ComparisonRows rows={tier.rows} rigId={rigId} />
+          <ComparisonRows rows={tier.rows} rigId={rigId} profileId={profileId} />
           <ActionCard
             icon={TrendingUp}
             title={t('upgrade.title')}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogField } from '@/components/rig/CatalogField';
 import { ChipRecognition } from '@/components/rig/componentForm/ChipRecognition';
+import { COMPONENT_ICONS } from '@/components/rig/componentIcons';
 import { ChipButton } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/form/Field';
+import { Hint } from '@/components/ui/Hint';
 import { TrendingUp } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -43,13 +45,15 @@ export function ChipUpgradeField({
     <CatalogField
       type={type}
       label={t(`componentType.${type}`)}
-      placeholder={t('upgrade.current', {
-        part: getMainChipName(rig.components, type) ?? t('home.notAdded'),
-      })}
+      placeholder={t('upgrade.placeholder')}
       value={value}
       onChangeText={onChange}
       onPick={({ name }) => onChange(name)}
     >
+      <Hint
+        icon={COMPONENT_ICONS[type]}
+        text={t('upgrade.current', { part: getMainChipName(rig.components, type) ?? t('home.notAdded') })}
+      />
       <ChipRecognition type={type} name={value} onPick={({ name }) => onChange(name)} />
       {value === '' && suggestions.length > 0 && (
         <>

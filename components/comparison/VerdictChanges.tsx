@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CardList } from '@/components/ui/CardList';
+import { TrendingUp } from '@/components/ui/icons';
+import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -35,9 +37,12 @@ export const VerdictChanges = memo(function VerdictChanges({
     <Section title={t('upgrade.changes')}>
       <CardList>
         {changes.length === 0 && (
-          <Text color="textMuted" style={styles.row}>
-            {t(hasUpgrade ? 'upgrade.noChanges' : 'upgrade.prompt')}
-          </Text>
+          <Column gap="sm" align="center" style={styles.row}>
+            <IconTile icon={TrendingUp} />
+            <Text variant="caption" color="textMuted" align="center">
+              {t(hasUpgrade ? 'upgrade.noChanges' : 'upgrade.prompt')}
+            </Text>
+          </Column>
         )}
         {changes.map(({ id, title, before, after }) => (
           <Column key={id} accessible gap="xs" style={styles.row}>

@@ -19,10 +19,11 @@ import { ProfileRow } from './ProfileRow';
 interface ProfileListProps {
   profiles: readonly RequirementProfile[];
   isSearching: boolean;
+  isFull: boolean;
   onOpenMenu: (profile: RequirementProfile) => void;
 }
 
-export function ProfileList({ profiles, isSearching, onOpenMenu }: ProfileListProps): ReactNode {
+export function ProfileList({ profiles, isSearching, isFull, onOpenMenu }: ProfileListProps): ReactNode {
   const { t } = useTranslation();
   const rig = useComparedRig();
   const comparisons = useComparisons(rig, profiles);
@@ -50,7 +51,10 @@ export function ProfileList({ profiles, isSearching, onOpenMenu }: ProfileListPr
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState title={t('profiles.noMatchTitle')} body={t('profiles.noMatchBody')}>
+        <EmptyState
+          title={t('profiles.noMatchTitle')}
+          body={t(isFull ? 'profiles.noMatchFull' : 'profiles.noMatchBody')}
+        >
           <IconTile icon={SearchX} size={64} />
         </EmptyState>
       }

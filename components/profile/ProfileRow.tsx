@@ -13,8 +13,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
+import { formatShortfall } from '@/src/utils/format/formatComparison';
 import { summarizeProfile } from '@/src/utils/format/formatRequirement';
-import { getUnmetKeys } from '@/src/utils/profiles/verdicts';
 
 interface ProfileRowProps extends RowPosition {
   profile: RequirementProfile;
@@ -30,9 +30,7 @@ export const ProfileRow = memo(function ProfileRow({
   onOpenMenu,
 }: ProfileRowProps): ReactNode {
   const { t } = useTranslation();
-  const unmetParts = comparison
-    ? getUnmetKeys(comparison.minimum).map((key) => t(`componentType.${key}`))
-    : [];
+  const shortfall = comparison && formatShortfall(comparison, t);
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
@@ -48,9 +46,9 @@ export const ProfileRow = memo(function ProfileRow({
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {summarizeProfile(profile, t)}
           </Text>
-          {unmetParts.length > 0 && (
+          {shortfall && (
             <Text variant="caption" color="notMet">
-              {t('profiles.belowMinimum', { parts: unmetParts.join(', ') })}
+              {shortfall}
             </Text>
           )}
         </Column>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Column, Grid, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
+import { Column, Row } from '@/components/ui/layout';
+import { Text, type TextProps } from '@/components/ui/Text';
 import type { ComponentType } from '@/src/data/schemas/component';
 import { spacing } from '@/src/data/themes';
 
@@ -16,48 +16,53 @@ interface SpecGridProps {
   maxLineCount?: number;
 }
 
+/** Text in a picture, which looks the same at every font scale. */
+function FixedText(props: TextProps): ReactNode {
+  return <Text allowFontScaling={false} {...props} />;
+}
+
 /** A rig's name above two columns of specs, as the shared image and the widget preview draw them. */
 export function SpecGrid({ title, specs, maxLineCount }: SpecGridProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="md" style={styles.container}>
       <Row gap="sm" justify="space-between">
-        <Text variant="title" numberOfLines={maxLineCount}>
+        <FixedText variant="title" numberOfLines={maxLineCount}>
           {title}
-        </Text>
-        <Text variant="caption" color="textMuted" style={styles.appName}>
+        </FixedText>
+        <FixedText variant="caption" color="textMuted" style={styles.appName}>
           {t('common.appName')}
-        </Text>
+        </FixedText>
       </Row>
-      <Grid minColumnWidth={120}>
+      <Row wrap gap="sm" align="flex-start">
         {specs.map(({ type, label, value, notes }, index) => (
           <Row key={index} gap="sm" align="flex-start" style={styles.spec}>
             <View style={styles.icon}>
               <Icon icon={COMPONENT_ICONS[type]} color="accent" size={18} />
             </View>
             <Column fill>
-              <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
+              <FixedText variant="caption" color="textMuted" numberOfLines={maxLineCount}>
                 {label}
-              </Text>
-              <Text variant="captionStrong" numberOfLines={maxLineCount}>
+              </FixedText>
+              <FixedText variant="captionStrong" numberOfLines={maxLineCount}>
                 {value}
-              </Text>
+              </FixedText>
               {notes ? (
-                <Text variant="caption" color="textMuted">
+                <FixedText variant="caption" color="textMuted">
                   {notes}
-                </Text>
+                </FixedText>
               ) : null}
             </Column>
           </Row>
         ))}
-      </Grid>
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { padding: spacing.lg, paddingBottom: spacing.md },
-  spec: { marginBottom: spacing.xs },
+  spec: { flexBasis: '40%', flexGrow: 1, marginBottom: spacing.xs },
   appName: { flexShrink: 0 },
   icon: { marginTop: 9 },
 });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Hint } from '@/components/ui/Hint';
 import { CircleAlert, CloudOff, Heart, Info } from '@/components/ui/icons';
-import { Column, Grid, Row } from '@/components/ui/layout';
+import { Grid, Row } from '@/components/ui/layout';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { DonationResult } from '@/src/data/services/types';
@@ -25,11 +25,7 @@ function DonationStatus({ status }: DonationResult): ReactNode {
   const { t } = useTranslation();
   const message = t(`donate.result.${status}`);
   useAnnouncement(message);
-  return (
-    <Column role="alert" accessible style={{ flexShrink: 1 }}>
-      <Hint {...RESULT_STYLES[status]} text={message} />
-    </Column>
-  );
+  return <Hint role="alert" {...RESULT_STYLES[status]} text={message} />;
 }
 
 export function DonateCard(): ReactNode {
@@ -49,10 +45,10 @@ export function DonateCard(): ReactNode {
         </Row>
       )}
       {tiersResult?.status === 'unavailable' && (
-        <Row wrap justify="space-between">
+        <>
           <DonationStatus status="unavailable" />
-          <Button variant="link" label={t('common.retry')} onPress={loadTiers} />
-        </Row>
+          <Button variant="secondary" label={t('common.retry')} onPress={loadTiers} />
+        </>
       )}
       {tiersResult?.status === 'ok' && (
         <Grid minColumnWidth={76}>

@@ -13,7 +13,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   // An error in the first render would otherwise stay behind the splash screen.
   useEffect(() => hideSplashScreen(), []);
   return (
-    <MessageScreen icon={TriangleAlert} title={t('error.crashTitle')} body={t('error.crashBody')}>
+    <MessageScreen isError icon={TriangleAlert} title={t('error.crashTitle')} body={t('error.crashBody')}>
       <Button icon={RefreshCw} label={t('common.retry')} onPress={retry} />
     </MessageScreen>
   );

@@ -12,6 +12,7 @@ interface MessageScreenProps {
   icon: IconData;
   title: string;
   body: string;
+  isError?: boolean;
   overlay?: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function MessageScreen({
   icon,
   title,
   body,
+  isError,
   overlay,
   children,
 }: PropsWithChildren<MessageScreenProps>): ReactNode {
@@ -28,7 +30,7 @@ export function MessageScreen({
     <Screen header={<TopBar exit="none" title={t('common.appName')} />} footer={children} overlay={overlay}>
       <ScreenScroll>
         <EmptyState title={title} body={body}>
-          <IconTile icon={icon} size={88} />
+          <IconTile icon={icon} color={isError ? 'notMet' : 'accent'} size={88} />
         </EmptyState>
       </ScreenScroll>
     </Screen>

@@ -12,7 +12,11 @@ import { radius, spacing, TOP_BAR_HEIGHT } from '@/src/data/themes';
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
   const color = type === 'error' ? 'notMet' : 'met';
   return (
-    <Card aria-hidden={!isVisible} borderColor={color} style={styles.toast}>
+    <Card
+      aria-hidden={!isVisible}
+      borderColor={color}
+      style={[styles.toast, type === 'error' && styles.error]}
+    >
       <Icon icon={type === 'error' ? CircleAlert : CircleCheck} color={color} />
       <Text variant="label">{text1}</Text>
     </Card>
@@ -32,10 +36,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '90%',
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     boxShadow: '0 8px 24px #00000055',
   },
+  error: { alignSelf: 'stretch', paddingVertical: spacing.xl },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { MAX_BAR_FONT_SCALE, radius, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import { type Action, usePendingAction } from '@/src/hooks/usePendingAction';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 
 import { Icon } from './Icon';
 import type { IconData } from './icons';
@@ -39,6 +40,8 @@ export function Button({
   const { colors } = useTheme();
   const { isPending, run } = usePendingAction(onPress);
   const { background, content } = VARIANTS[disabled && variant === 'primary' ? 'secondary' : variant];
+  // Large text wraps, and a wrapped label pushes the icon to the edge.
+  const hasIcon = !useWindowSize().hasLargeText && icon !== undefined;
   return (
     <Touchable
       aria-label={label}
@@ -52,7 +55,7 @@ export function Button({
         background === 'surfaceRaised' && { borderWidth: 1, borderColor: colors.border },
       ]}
     >
-      {isPending ? <Spinner color={content} /> : icon && <Icon icon={icon} color={content} />}
+      {isPending ? <Spinner color={content} /> : hasIcon && <Icon icon={icon} color={content} />}
       <Text
         variant="bodyStrong"
         color={content}

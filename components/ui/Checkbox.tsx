@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { spacing } from '@/src/data/themes';
@@ -13,6 +13,7 @@ interface CheckboxProps {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   disabled?: boolean;
+  style?: ViewStyle;
 }
 
 /** A row whose `children` are the label, followed by the box. */
@@ -20,6 +21,7 @@ export function Checkbox({
   isChecked,
   onChange,
   disabled,
+  style,
   children,
 }: PropsWithChildren<CheckboxProps>): ReactNode {
   const { colors } = useTheme();
@@ -32,7 +34,7 @@ export function Checkbox({
       aria-checked={isChecked}
       disabled={disabled}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
+      style={[styles.row, style]}
     >
       <Column fill>{children}</Column>
       <Column align="center" justify="center" style={[styles.box, boxColors]}>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { type ColorName, radius, spacing } from '@/src/data/themes';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import type { IconData } from './icons';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,7 +18,7 @@ interface ChipProps {
 export function Chip({ label, icon, iconColor = 'accent' }: ChipProps): ReactNode {
   return (
     <Card style={styles.chip}>
-      {icon && <Icon icon={icon} color={iconColor} size={16} />}
+      {icon && <InlineIcon icon={icon} color={iconColor} size={16} />}
       <Text variant="captionStrong">{label}</Text>
     </Card>
   );

@@ -1,31 +1,30 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewProps } from 'react-native';
 
 import type { ColorName } from '@/src/data/themes';
+import { typography } from '@/src/data/typography';
 
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import type { IconData } from './icons';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 
-interface HintProps {
+interface HintProps extends Pick<ViewProps, 'role' | 'style'> {
   icon: IconData;
   text: string;
   color?: ColorName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Hint({ icon, text, color = 'textMuted', style }: HintProps): ReactNode {
+export function Hint({ icon, text, color = 'textMuted', role, style }: HintProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="sm" align="flex-start" style={style}>
-      <View style={styles.icon}>
-        <Icon icon={icon} color={color} size={16} />
-      </View>
-      <Text variant="caption" color={color}>
+      <Column justify="center" style={{ height: typography.caption.lineHeight * fontScale }}>
+        <InlineIcon icon={icon} color={color} size={16} />
+      </Column>
+      <Text role={role} variant="caption" color={color}>
         {text}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ icon: { marginTop: 1 } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/context/ThemeContext';
@@ -7,6 +7,8 @@ import type { ColorName } from '@/src/data/themes';
 import { getIconPath } from '@/src/utils/format/getIconPath';
 
 import type { IconData } from './icons';
+
+const MAX_INLINE_SCALE = 1.6;
 
 interface IconProps {
   icon: IconData;
@@ -29,6 +31,12 @@ export function Icon({ icon, color = 'text', size = 20 }: IconProps): ReactNode 
       />
     </Svg>
   );
+}
+
+/** An icon within a line of text, which grows with the user's font scale. */
+export function InlineIcon({ size, ...props }: IconProps & { size: number }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <Icon size={size * Math.min(fontScale, MAX_INLINE_SCALE)} {...props} />;
 }
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
-import { radius, spacing } from '@/src/data/themes';
+import { CONTROL_HEIGHT, radius, spacing } from '@/src/data/themes';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 import { getTintColor } from '@/src/utils/format/color';
 
 import { Card } from './Card';
@@ -27,9 +28,11 @@ export function SegmentedControl<Value extends string>({
   role = 'tab',
 }: SegmentedControlProps<Value>): ReactNode {
   const theme = useTheme();
+  const { hasLargeText } = useWindowSize();
   const selectedStyle = { backgroundColor: getTintColor(theme.colors.accent, theme) };
   // Segments are equal while their labels fit; a longer label widens its segment, then wraps the row.
-  const minWidth = `${100 / options.length - WIDTH_TOLERANCE_PERCENT}%` as const;
+  const columnCount = Math.min(options.length, hasLargeText ? 2 : Infinity);
+  const minWidth = `${100 / columnCount - WIDTH_TOLERANCE_PERCENT}%` as const;
   return (
     <Card role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -55,7 +58,13 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  control: {
+    minHeight: CONTROL_HEIGHT,
+    alignContent: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+  },
   segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
   indicator: { flexGrow: 1, padding: spacing.xs, borderRadius: radius.chip },
 });

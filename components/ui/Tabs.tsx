@@ -40,5 +40,5 @@ export function Tabs<Value extends string>({
 
 const styles = StyleSheet.create({
   tabs: { columnGap: spacing.xl, paddingHorizontal: 6, marginTop: -spacing.sm },
-  tab: { justifyContent: 'center', borderBottomWidth: 2 },
+  tab: { alignItems: 'center', justifyContent: 'center', borderBottomWidth: 2 },
 });

@@ -18,7 +18,7 @@ export function WidgetPreview({ snapshot }: { snapshot: WidgetSnapshot }): React
     <Card accessible role="img" aria-label={snapshot.accessibilityLabel}>
       <LinearGradient colors={[backgroundStart, backgroundEnd]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
         {snapshot.hasRig ? (
-          <SpecGrid title={snapshot.title} specs={snapshot.specs} maxLineCount={1} />
+          <SpecGrid title={snapshot.title} specs={snapshot.specs} maxLineCount={2} />
         ) : (
           <Column align="center" style={styles.empty}>
             <RigIllustration height={104} />

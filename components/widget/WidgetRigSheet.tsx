@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
-import { Info } from '@/components/ui/icons';
+import { Info, Plus } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { Radio } from '@/components/ui/Radio';
@@ -35,6 +37,9 @@ export function WidgetRigSheet({ onClose }: { onClose: () => void }): ReactNode 
         </Column>
       )}
       <Hint icon={Info} text={t('widget.howToAdd')} />
+      {rigs.length === 0 && (
+        <Button icon={Plus} label={t('home.addRig')} onPress={() => router.navigate('/rigs/new')} />
+      )}
     </Sheet>
   );
 }

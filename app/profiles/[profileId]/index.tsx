@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RigSelector } from '@/components/comparison/RigSelector';
 import { TierResults } from '@/components/comparison/TierResults';
 import { VerdictBanner } from '@/components/comparison/VerdictBanner';
+import { RequirementTiers } from '@/components/profile/RequirementTiers';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +18,6 @@ import { selectProfile } from '@/context/store/documentSlice';
 import { useAppSelector } from '@/context/store/hooks';
 import { useComparedRig, useComparison } from '@/src/hooks/useComparison';
 import { useSharing } from '@/src/hooks/useSharing';
-import { summarizeProfile } from '@/src/utils/format/formatRequirement';
 import { formatComparisonText } from '@/src/utils/share/formatComparisonText';
 
 export default function ComparisonRoute(): ReactNode {
@@ -54,7 +54,7 @@ export default function ComparisonRoute(): ReactNode {
         {rig && comparison ? (
           <TierResults comparison={comparison} rigId={rig.id} profileId={profileId} />
         ) : (
-          <TextList items={[{ title: t('profileEditor.tierLabel'), body: summarizeProfile(profile, t) }]} />
+          <RequirementTiers profile={profile} />
         )}
         {profile.notes !== '' && (
           <TextList items={[{ title: t('comparison.notChecked'), body: profile.notes }]} />

@@ -70,7 +70,7 @@ export default function RigDetailRoute(): ReactNode {
           label={t('common.share')}
           onPress={() => setOverlayName('share')}
         />
-        <Button icon={Gauge} label={t('profiles.title')} onPress={handleCompare} />
+        <Button icon={Gauge} label={t('rig.compare')} onPress={handleCompare} />
       </Grid>
     );
 

@@ -1,26 +1,19 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/ui/Button';
 import { FormScroll } from '@/components/ui/form/FormScroll';
-import { Trash } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/layout';
 import { DiscardDialog } from '@/components/ui/overlay/DiscardDialog';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { spacing } from '@/src/data/themes';
 import { type ComponentFormOptions, useComponentForm } from '@/src/hooks/useComponentForm';
 
+import { ComponentActions } from './ComponentActions';
 import { ComponentFields } from './ComponentFields';
 
-export function ComponentSheet({
-  component,
-  isNew,
-  onSave,
-  onSaveAndAdd,
-  onDelete,
-  onClose,
-}: ComponentFormOptions): ReactNode {
+export function ComponentSheet({ component, isNew, onClose, ...handlers }: ComponentFormOptions): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useComponentForm(component);
@@ -33,6 +26,10 @@ export function ComponentSheet({
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
 
+  // The buttons stay in view, except that an open keyboard needs their room for suggestions.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const actions = <ComponentActions form={form} {...handlers} />;
+
   return (
     <>
       <Sheet
@@ -43,24 +40,9 @@ export function ComponentSheet({
       >
         <FormScroll isInSheet>
           <ComponentFields form={form} />
-          <Column gap="sm" style={styles.actions}>
-            <Row wrap gap="sm">
-              {onDelete && (
-                <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={onDelete} />
-              )}
-              <Column style={styles.save}>
-                <Button label={t('common.save')} onPress={form.handleSubmit(onSave)} />
-              </Column>
-            </Row>
-            {onSaveAndAdd && (
-              <Button
-                variant="secondary"
-                label={t('componentForm.saveAndAdd')}
-                onPress={form.handleSubmit(onSaveAndAdd)}
-              />
-            )}
-          </Column>
+          {isKeyboardVisible && actions}
         </FormScroll>
+        {!isKeyboardVisible && <View style={styles.footer}>{actions}</View>}
       </Sheet>
       {isConfirmingDiscard && (
         <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
@@ -69,4 +51,6 @@ export function ComponentSheet({
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginTop: 'auto' }, save: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

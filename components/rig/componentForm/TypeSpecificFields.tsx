@@ -33,7 +33,6 @@ function RamFields({ control }: FieldsProps): ReactNode {
       {typeof capacityGb === 'number' && capacityGb > 0 && (
         <Hint
           icon={COMPONENT_ICONS.ram}
-          color="accent"
           text={`${quantity} × ${formatGb(capacityGb, t)} = ${formatGb(quantity * capacityGb, t)}`}
         />
       )}
@@ -54,7 +53,6 @@ function StorageFields({ control }: FieldsProps): ReactNode {
         control={control}
         name="capacityGb"
         label={t('componentForm.capacity')}
-        unit={t(`unit.${unit}`)}
         inputMode="decimal"
       />
       <Field label={t('componentForm.capacityUnit')}>

@@ -16,10 +16,13 @@ export function FloatingBar({
   isOverArt,
   children,
 }: PropsWithChildren<{ title: string; isOverArt: boolean }>): ReactNode {
-  const { background } = useTheme().colors;
+  const { background, border } = useTheme().colors;
   const isFocused = useIsFocused();
   return (
-    <LinearGradient colors={isOverArt ? SCRIM_COLORS : [background, background]} style={styles.bar}>
+    <LinearGradient
+      colors={isOverArt ? SCRIM_COLORS : [background, background]}
+      style={[styles.bar, !isOverArt && { borderBottomWidth: 1, borderColor: border }]}
+    >
       {isOverArt && isFocused && <StatusBar style="light" />}
       <TopBar title={isOverArt ? undefined : title}>{children}</TopBar>
     </LinearGradient>

@@ -29,14 +29,11 @@ const CARD_SPEC_TYPES = ['cpu', 'gpu', 'ram'] as const;
 function RigStatistics({ rig }: { rig: Rig }): ReactNode {
   const { t } = useTranslation();
   const comparisons = useBackgroundComparisons(rig, useAppSelector(selectProfiles));
-  const games =
-    comparisons.length > 0 &&
-    t('home.runsGames', { met: countGames(comparisons, 'met'), count: comparisons.length });
-  return (
-    <Text variant="caption" color="textMuted" style={styles.statistics}>
-      {joinDetails([t('format.components', { count: rig.components.length }), games])}
-    </Text>
-  );
+  const { isNarrow } = useWindowSize();
+  const statistics: string[] = [t('format.components', { count: rig.components.length })];
+  if (comparisons.length > 0)
+    statistics.push(t('home.runsGames', { met: countGames(comparisons, 'met'), count: comparisons.length }));
+  return isNarrow ? statistics.join('\n') : joinDetails(statistics);
 }
 
 export const RigCard = memo(function RigCard({
@@ -74,17 +71,21 @@ export const RigCard = memo(function RigCard({
           </Column>
         </Row>
         <Divider />
-        <Row gap="sm" style={styles.footer}>
-          <RigStatistics rig={rig} />
-          {isWidgetRig && (
-            <Row gap="xs">
-              <Icon icon={LayoutGrid} color="accent" size={14} />
-              <Text variant="captionStrong" color="accent">
-                {t('home.widgetBadge')}
-              </Text>
-            </Row>
-          )}
-          <Chevron />
+        <Row wrap gap="sm" style={styles.footer}>
+          <Text variant="caption" color="textMuted">
+            {rig.components.length > 0 ? <RigStatistics rig={rig} /> : t('rig.emptyTitle')}
+          </Text>
+          <Row gap="sm" style={styles.trailing}>
+            {isWidgetRig && (
+              <Row gap="xs">
+                <Icon icon={LayoutGrid} color="accent" size={14} />
+                <Text variant="captionStrong" color="accent">
+                  {t('home.widgetBadge')}
+                </Text>
+              </Row>
+            )}
+            <Chevron />
+          </Row>
         </Row>
       </Card>
     </Touchable>
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
   art: { width: '39%', maxWidth: 156, height: 116, borderRadius: radius.control },
   narrowArt: { width: 84, height: 100 },
   footer: { paddingLeft: 14, paddingRight: 10, paddingVertical: 10 },
-  statistics: { flex: 1 },
+  trailing: { marginLeft: 'auto' },
 });

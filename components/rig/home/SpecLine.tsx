@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
+import { InlineIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import type { ComponentType } from '@/src/data/schemas/component';
@@ -12,7 +12,7 @@ export function SpecLine({ type, value }: { type: ComponentType; value: string |
   const { t } = useTranslation();
   return (
     <Row gap="sm">
-      <Icon icon={COMPONENT_ICONS[type]} color="accent" size={16} />
+      <InlineIcon icon={COMPONENT_ICONS[type]} color="accent" size={16} />
       <Text variant="detail" color={value ? 'text' : 'textMuted'} numberOfLines={2}>
         {value ?? t('home.notAdded')}
       </Text>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,8 +11,10 @@ import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/src/data/themes';
 import { formatComponentLabel } from '@/src/utils/format/formatComponent';
+import { formatGb } from '@/src/utils/format/formatValues';
 import { getFullName } from '@/src/utils/rig/identifyComponent';
 import { type ChecklistItem, hasUndecodableName } from '@/src/utils/rig/reportChecklist';
+import { getTotalGb } from '@/src/utils/rig/totals';
 
 import { COMPONENT_ICONS } from '../componentIcons';
 
@@ -22,13 +25,18 @@ interface ChecklistRowProps {
   onEdit: () => void;
 }
 
-export function ChecklistRow({
-  item: { component, isChecked, isInRig },
-  isFull,
-  onChange,
-  onEdit,
-}: ChecklistRowProps): ReactNode {
+function formatOverlap({ isInRig, conflicts }: ChecklistItem, t: TFunction): string | undefined {
+  if (isInRig) return t('report.alreadyInRig');
+  if (conflicts.length === 0) return undefined;
+  const ramGb = getTotalGb(conflicts, 'ram');
+  return t('report.rigLists', {
+    name: ramGb ? formatGb(ramGb, t) : conflicts.map(({ name }) => name).join(', '),
+  });
+}
+
+export function ChecklistRow({ item, isFull, onChange, onEdit }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
+  const { component, isChecked } = item;
   return (
     <>
       <Checkbox isChecked={isChecked} disabled={isFull && !isChecked} onChange={onChange}>
@@ -36,7 +44,7 @@ export function ChecklistRow({
           icon={COMPONENT_ICONS[component.type]}
           overline={formatComponentLabel(component, t)}
           title={getFullName(component)}
-          subtitle={isInRig ? t('report.alreadyInRig') : undefined}
+          subtitle={formatOverlap(item, t)}
         />
       </Checkbox>
       {hasUndecodableName(component) && (

@@ -25,8 +25,16 @@ import { ChecklistRow } from './ChecklistRow';
 import { SOURCE_NAMES } from './sourceNames';
 import { ComponentSheet } from '../componentForm/ComponentSheet';
 
-function ReportSummary({ report: { format, components } }: { report: SystemReport }): ReactNode {
+function ReportSummary({
+  report: { format, components },
+  isRigFull,
+}: {
+  report: SystemReport;
+  isRigFull: boolean;
+}): ReactNode {
   const { t } = useTranslation();
+  const source =
+    format === 'freeform' ? t('report.foundInList') : t('report.foundIn', { source: SOURCE_NAMES[format] });
   return (
     <Card isPadded>
       <Row gap="md">
@@ -36,9 +44,7 @@ function ReportSummary({ report: { format, components } }: { report: SystemRepor
             {t('report.found', { count: components.length })}
           </Text>
           <Text variant="caption" color="textMuted">
-            {format === 'freeform'
-              ? t('report.foundInList')
-              : t('report.foundIn', { source: SOURCE_NAMES[format] })}
+            {isRigFull ? t('report.rigFull') : source}
           </Text>
         </Column>
       </Row>
@@ -71,7 +77,7 @@ export function ReportChecklistScreen({ report, savedRig, onReset }: ReportCheck
       footer={
         <FooterAction
           icon={Check}
-          label={t('report.add', { count: checkedCount })}
+          label={checkedCount > 0 ? t('report.add', { count: checkedCount }) : t('report.addNone')}
           disabled={checkedCount === 0}
           note={isFull && t('rigEditor.componentLimit', { limit: LIMITS.componentCount })}
           onPress={addToDraft}
@@ -91,7 +97,7 @@ export function ReportChecklistScreen({ report, savedRig, onReset }: ReportCheck
       }
     >
       <ScreenScroll>
-        <ReportSummary report={report} />
+        <ReportSummary report={report} isRigFull={isFull && checkedCount === 0} />
         <CardList>
           {items.map((item, index) => (
             <ChecklistRow

@@ -59,8 +59,8 @@ export function ShareSheet({ rig, onClose }: { rig: Rig; onClose: () => void }):
             )}
           </BottomSheetScrollView>
         </Card>
-        <Checkbox isChecked={includesNotes} onChange={setIncludesNotes}>
-          <Text style={styles.checkboxLabel}>{t('share.includeNotes')}</Text>
+        <Checkbox isChecked={includesNotes} onChange={setIncludesNotes} style={styles.checkbox}>
+          <Text>{t('share.includeNotes')}</Text>
         </Checkbox>
         <Grid>
           <Button variant="secondary" icon={Copy} label={t('common.copy')} onPress={handleCopy} />
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   preview: { flex: 1, marginTop: spacing.xs },
   text: { padding: spacing.lg },
-  checkboxLabel: { paddingLeft: spacing.xs },
+  checkbox: { paddingLeft: spacing.xs, paddingRight: spacing.xs },
 });

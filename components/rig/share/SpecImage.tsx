@@ -26,7 +26,14 @@ export function SpecImage({ sheet, photoUri, ref }: SpecImageProps): ReactNode {
       notes: joinDetails([manufacturer, detail, notes]),
     }));
   return (
-    <View ref={ref} collapsable={false} style={{ backgroundColor: colors.background }}>
+    <View
+      ref={ref}
+      accessible
+      role="img"
+      aria-label={sheet.title}
+      collapsable={false}
+      style={{ backgroundColor: colors.background }}
+    >
       <RigArt
         rigName={sheet.title}
         photoUri={photoUri}

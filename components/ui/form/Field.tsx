@@ -6,6 +6,8 @@ import { type ColorName, CONTROL_HEIGHT, radius } from '@/src/data/themes';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import { createThemedStyles } from '../createThemedStyles';
+import { Hint } from '../Hint';
+import { CircleAlert } from '../icons';
 import { Text } from '../Text';
 
 /** A label above a control, and its error beneath. */
@@ -22,11 +24,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" color="notMet">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <Hint role="alert" icon={CircleAlert} color="notMet" text={error} /> : null}
     </View>
   );
 }

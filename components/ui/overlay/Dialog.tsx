@@ -20,6 +20,7 @@ export interface DialogProps extends OverlayProps {
   onConfirm: Action;
   closeLabel?: string;
   isDestructive?: boolean;
+  isError?: boolean;
 }
 
 export function Dialog({
@@ -31,13 +32,14 @@ export function Dialog({
   closeLabel,
   onClose,
   isDestructive,
+  isError,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Overlay title={title} onClose={onClose}>
       <Card style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <IconTile icon={icon} color={isDestructive ? 'notMet' : 'accent'} size={48} />
+          <IconTile icon={icon} color={isDestructive || isError ? 'notMet' : 'accent'} size={48} />
           <Column gap="xs">
             <Text role="heading" variant="title">
               {title}

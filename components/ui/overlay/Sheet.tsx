@@ -39,12 +39,12 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isShort, isNarrow } = useWindowSize();
+  const { isShort, isSmallPhone } = useWindowSize();
   const header = (
     <Row role="toolbar" gap="md" justify="space-between" style={styles.header}>
       <Text
         role="heading"
-        variant={isNarrow ? 'subtitle' : 'title'}
+        variant={isSmallPhone ? 'subtitle' : 'title'}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {title}

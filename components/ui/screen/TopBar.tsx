@@ -29,7 +29,8 @@ function ExitButton({ exit }: { exit: 'back' | 'close' }): ReactNode {
 /** `children` are the trailing actions. */
 export function TopBar({ title = '', exit = 'back', children }: PropsWithChildren<TopBarProps>): ReactNode {
   const insets = useSafeAreaInsets();
-  const titleVariant = useWindowSize().isNarrow || title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title';
+  const titleVariant =
+    useWindowSize().isSmallPhone || title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title';
   return (
     <Row role="toolbar" gap="sm" style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
       {exit !== 'none' && <ExitButton exit={exit} />}

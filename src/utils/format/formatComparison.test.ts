@@ -11,7 +11,13 @@ import {
   createTier,
 } from '@/tests/support/factories';
 
-import { formatActual, formatRemark, formatRequired, formatVerdictSummary } from './formatComparison';
+import {
+  formatActual,
+  formatRemark,
+  formatRequired,
+  formatShortfall,
+  formatVerdictSummary,
+} from './formatComparison';
 
 const { t } = createI18n('en');
 const RIG = createRig({
@@ -64,7 +70,7 @@ describe('formatRequired', () => {
 describe('formatRemark', () => {
   it.each([
     [{ gpu: 'GTX 750' }, ''],
-    [{ cpu: 'Ryzen 5 5600X' }, 'Close call · Slower than the part it asks for.'],
+    [{ cpu: 'Ryzen 5 5600X' }, 'Close call · Slower than the required model.'],
     [{ cpu: '8 cores' }, 'Too few cores: 6 of 8.'],
     [{ gpu: '12 GB VRAM' }, 'Too little video memory: 8 GB of 12 GB.'],
     [{ gpu: 'Ray tracing required' }, 'Has no hardware ray tracing.'],
@@ -92,7 +98,7 @@ describe('formatVerdictSummary', () => {
     [{ minRamGb: 8, recommendedRamGb: 32 }, 'Every checked part reaches the minimum.'],
     [{ minRamGb: 32, minStorageGb: 60 }, 'Only the memory falls short.'],
     [{ minRamGb: 32, minGpu: 'RTX 4080' }, 'Several parts fall short.'],
-    [{ minRamGb: 8, minGpu: 'Frobnitz Turbo' }, "Some requirements couldn't be decided."],
+    [{ minRamGb: 8, minGpu: 'Frobnitz Turbo' }, "Some parts couldn't be checked."],
     [{ recommendedRamGb: 32 }, 'There is no minimum to check yet.'],
   ])('summarizes %j as "%s"', (fields, expected) => {
     expect(formatVerdictSummary(compareProfile(RIG, createProfile(fields)), t)).toBe(expected);
@@ -103,4 +109,14 @@ describe('formatVerdictSummary', () => {
 
     expect(formatVerdictSummary(comparison, t)).toBe('Below the minimum: Memory');
   });
+});
+
+it.each([
+  [{ minRamGb: 8 }, null],
+  [{ minRamGb: 16 }, 'Memory is below the minimum'],
+  [{ minRamGb: 16, minStorageGb: 500 }, 'Below the minimum: Memory, Storage'],
+])('formats the shortfall for %j as %j', (fields, expectedText) => {
+  const smallRig = createRig({ components: [createRam(8), createDrive(256)] });
+
+  expect(formatShortfall(compareProfile(smallRig, createProfile(fields)), t)).toBe(expectedText);
 });

@@ -52,6 +52,15 @@ export function formatRemark(row: ComparisonRow, t: TFunction): string {
   return joinDetails([isCloseCall && t('comparison.closeCall'), row.reason && formatReason(row.reason, t)]);
 }
 
+/** Names the parts that are below the minimum; `null` when none is. */
+export function formatShortfall({ minimum }: ProfileComparison, t: TFunction): string | null {
+  const unmetKeys = getUnmetKeys(minimum);
+  const [firstKey] = unmetKeys;
+  if (!firstKey) return null;
+  if (unmetKeys.length === 1) return t(`profiles.partBelowMinimum.${firstKey}`);
+  return t('profiles.belowMinimum', { parts: unmetKeys.map((key) => t(`componentType.${key}`)).join(', ') });
+}
+
 export function formatVerdictSummary({ minimum, verdict }: ProfileComparison, t: TFunction): string {
   if (verdict === 'unknown' && minimum.rows.length === 0) return t('comparison.summary.empty');
   const [unmetKey, ...otherUnmetKeys] = getUnmetKeys(minimum);

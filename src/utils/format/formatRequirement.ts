@@ -4,6 +4,7 @@ import type { ChipType } from '@/src/data/catalog/types';
 import type { RequirementProfile, RequirementTier } from '@/src/data/schemas/profile';
 import { getTier } from '@/src/utils/comparison/compareProfile';
 import { describeRequirement, type RequirementFact } from '@/src/utils/comparison/describeRequirement';
+import type { ComparisonKey } from '@/src/utils/comparison/types';
 
 import { formatGb, joinDetails } from './formatValues';
 import { shortenChipName } from './shortenChipName';
@@ -13,6 +14,20 @@ export function formatFact(fact: RequirementFact, t: TFunction): string {
   const { kind, value } = fact;
   if (kind === 'cores' || kind === 'threads') return t(`format.${kind}`, { count: value });
   return kind === 'clockGhz' ? t('format.gigahertz', { value }) : t(`fact.${kind}`, { value });
+}
+
+/** Returns each requirement that `tier` states, in full. */
+export function formatTierRows(
+  { cpu, gpu, ramGb, storageGb }: RequirementTier,
+  t: TFunction,
+): { key: ComparisonKey; text: string }[] {
+  const rows = [
+    { key: 'cpu', text: cpu },
+    { key: 'gpu', text: gpu },
+    { key: 'ram', text: ramGb && formatGb(ramGb, t) },
+    { key: 'storage', text: storageGb && formatGb(storageGb, t) },
+  ] as const;
+  return rows.flatMap(({ key, text }) => (text ? { key, text } : []));
 }
 
 function summarizeChipText(type: ChipType, text: string | null, t: TFunction): string | null {

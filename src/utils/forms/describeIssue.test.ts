@@ -14,7 +14,7 @@ it.each([
   ['a number above the maximum, without grouping', z.number().max(3000), 3001, 'Enter at most 3000'],
   ['a fraction', z.int(), 1.5, 'Enter a whole number'],
   ['invalid number input', z.number(), 'invalid', 'Enter a number'],
-  ['ambiguous number input', z.number(), 'ambiguous', expect.stringMatching(/^This could mean two numbers/)],
+  ['ambiguous number input', z.number(), 'ambiguous', expect.stringMatching(/^Remove the separator/)],
 ])('describes %s', (_description, schema, input, expectedMessage) => {
   const { error } = schema.safeParse(input, { error: (issue) => describeIssue(issue, t) });
 

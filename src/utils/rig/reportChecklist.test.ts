@@ -27,6 +27,20 @@ describe('createChecklist', () => {
   });
 
   it.each([
+    ['processor', createCpu('Ryzen 7 5800X3D'), createCpu('Ryzen 5 3600')],
+    [
+      'motherboard',
+      createComponent('motherboard', 'B550 AORUS'),
+      createComponent('motherboard', 'B450 Tomahawk'),
+    ],
+    ['memory total', createRam(16, 2), createRam(8, 3)],
+  ])('unchecks another %s as a conflict', (_description, reported, existing) => {
+    expect(createChecklist([reported], [existing])).toMatchObject([
+      { isInRig: false, conflicts: [existing], isChecked: false },
+    ]);
+  });
+
+  it.each([
     [58, [true, true]],
     [59, [true, false]],
     [60, [false, false]],

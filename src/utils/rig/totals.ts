@@ -1,10 +1,10 @@
-import type { Component } from '@/src/data/schemas/component';
+import type { ComponentInput } from '@/src/data/schemas/component';
 
 export const TOTAL_TYPES = ['ram', 'storage'] as const;
 
 /** Returns Σ(capacityGb × quantity) over the components of `type`, or `null` when none states a capacity. */
 export function getTotalGb(
-  components: readonly Component[],
+  components: readonly ComponentInput[],
   type: (typeof TOTAL_TYPES)[number],
 ): number | null {
   const totalGb = components

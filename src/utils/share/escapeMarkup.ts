@@ -1,4 +1,5 @@
-const WHITESPACE = /\s+/g;
+/** Excludes a no-break space between digits, which groups thousands in some languages: "2 000". */
+const WHITESPACE = /(?!(?<=\d)[\u00A0\u202F]\d)\s+/g;
 const MARKDOWN_SYNTAX = /[\\`*_[\]<>|~^#!&:/]/g; // "*bold*", "https://", "r/name"
 const WWW_PREFIX = /(www)\./gi; // "www.example.com"
 

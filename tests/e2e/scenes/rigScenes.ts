@@ -56,7 +56,7 @@ export const RIG_SCENES = {
   detail: { path: getDetailPath },
   'detail-scrolled': {
     path: getDetailPath,
-    act: (app) => app.getText(app.t('rig.copyHint')).scrollIntoViewIfNeeded(),
+    scrollToKey: 'rig.copyHint',
   },
   'detail-empty': {
     path: getDetailPath,
@@ -82,7 +82,13 @@ export const RIG_SCENES = {
   'editor-new': { path: '/rigs/new' },
   'editor-invalid': { path: '/rigs/new', act: (app) => app.tapButton(app.t('common.save')) },
   editor: { path: getEditorPath },
-  'editor-reorder': { path: getEditorPath, act: (app) => app.tapButton(app.t('rigEditor.reorder')) },
+  'editor-reorder': {
+    path: getEditorPath,
+    async act(app) {
+      await app.scrollTo(app.getButton(app.t('rigEditor.reorder')));
+      await app.tapButton(app.t('rigEditor.reorder'));
+    },
+  },
   'editor-restored': { path: getEditorPath, act: restartWithDraft },
   'editor-discard': {
     path: getEditorPath,

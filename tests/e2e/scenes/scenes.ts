@@ -7,13 +7,13 @@ import { waitUntilStable } from '../support/waitUntilStable';
 
 /**
  * Every screen and state, by name. `prepare` derives the stored document, `path` is the first route,
- * and `act` reaches the state from there.
+ * `act` reaches the state from there, and `scrollToKey` names a string to scroll to.
  */
 export const SCENES = { ...RIG_SCENES, ...PROFILE_SCENES, ...BACKUP_SCENES, ...SETTINGS_SCENES };
 
 export async function openScene(
   app,
-  { prepare = (document) => document, path = '/', act },
+  { prepare = (document) => document, path = '/', act, scrollToKey },
   baseDocument,
   fontScale = 1,
 ) {
@@ -26,7 +26,9 @@ export async function openScene(
   await act?.(app, document);
   await app.page.getByRole('heading').first().waitFor();
   await waitUntilStable(app.page);
-  if (fontScale === 1) return;
-  await scaleRenderedText(app.page, fontScale);
+  const scrollTarget = scrollToKey && app.getText(app.t(scrollToKey));
+  if (scrollTarget) await app.scrollTo(scrollTarget);
+  if (fontScale !== 1) await scaleRenderedText(app.page, fontScale);
+  await scrollTarget?.scrollIntoViewIfNeeded();
   await waitUntilStable(app.page);
 }

@@ -1,7 +1,6 @@
 const openDonations = (donation) => async (app) => {
   await app.setOutcomes({ donation });
   await app.tapButton(app.t('settings.title'));
-  await app.getText(app.t('about.title')).scrollIntoViewIfNeeded();
 };
 
 const buyTip = (donation) => async (app) => {
@@ -16,10 +15,10 @@ export const SETTINGS_SCENES = {
     prepare: (document) => ({ ...document, rigs: [] }),
     act: (app) => app.tapRow(app.t('widget.title')),
   },
-  'donate-loading': { act: openDonations('loading') },
-  'donate-unavailable': { act: openDonations('unavailable') },
-  'donate-thanks': { act: buyTip('ok') },
-  'donate-cancelled': { act: buyTip('cancelled') },
-  'donate-failed': { act: buyTip('failed') },
+  'donate-loading': { act: openDonations('loading'), scrollToKey: 'about.title' },
+  'donate-unavailable': { act: openDonations('unavailable'), scrollToKey: 'about.title' },
+  'donate-thanks': { act: buyTip('ok'), scrollToKey: 'about.title' },
+  'donate-cancelled': { act: buyTip('cancelled'), scrollToKey: 'about.title' },
+  'donate-failed': { act: buyTip('failed'), scrollToKey: 'about.title' },
   about: { path: '/settings/about' },
 };

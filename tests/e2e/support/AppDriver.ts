@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { createI18n } from '@/src/data/locales/createI18n';
 import { DOCUMENT_KEY } from '@/src/data/storage/storageKeys';
 
+import { waitUntilStable } from './waitUntilStable';
+
 /** Operates the browser preview as a user would. `t` gives the labels in the app's language. */
 export class AppDriver {
   constructor(page, locale) {
@@ -56,6 +58,16 @@ export class AppDriver {
 
   tapTab(name) {
     return this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Scrolls down until a virtualized list has rendered `locator`, then brings it into view. */
+  async scrollTo(locator) {
+    await this.page.mouse.move(160, 320);
+    while (!(await locator.isVisible())) {
+      await this.page.mouse.wheel(0, 2000);
+      await waitUntilStable(this.page);
+    }
+    await locator.scrollIntoViewIfNeeded();
   }
 
   selectOption(label, value) {

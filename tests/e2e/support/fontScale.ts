@@ -1,21 +1,25 @@
+import { MAX_BAR_FONT_SCALE } from '@/src/data/themes';
+
 /** Makes React Native report `fontScale`, through the dev entry. Call it before opening the app. */
 export function reportFontScale(page, fontScale) {
   return page.addInitScript((value) => sessionStorage.setItem('fontScale', value), String(fontScale));
 }
 
-/** Enlarges the rendered text as a phone does. Text in bars, which cap their scale, stays as it is. */
+/** Enlarges the rendered text as a phone does: less in bars, which cap their scale, and not at all in pictures. */
 export function scaleRenderedText(page, fontScale) {
-  return page.evaluate((scale) => {
-    const elements = document.querySelectorAll('[dir=auto]:not([role=toolbar] *), [dir=auto] span');
-    const sizes = [...elements].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      Object.assign(element.style, {
-        fontSize: `${fontSize * scale}px`,
-        lineHeight: `${lineHeight * scale}px`,
+  return page.evaluate(
+    ([contentScale, barScale]) => {
+      const elements = document.querySelectorAll(':is([dir=auto], [dir=auto] span):not([role=img] *)');
+      const styles = [...elements].map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const scale = element.closest('[role=toolbar]') ? barScale : contentScale;
+        return {
+          fontSize: `${parseFloat(fontSize) * scale}px`,
+          lineHeight: `${parseFloat(lineHeight) * scale}px`,
+        };
       });
-    }
-  }, fontScale);
+      elements.forEach((element, index) => Object.assign(element.style, styles[index]));
+    },
+    [fontScale, Math.min(fontScale, MAX_BAR_FONT_SCALE)],
+  );
 }

@@ -18,7 +18,7 @@ import { openBackupScreen } from './helpers';
 const deskPc = createRig({ name: 'Desk PC', photoFileName: 'desk.jpg', components: [createRam(16, 2)] });
 const laptop = createRig({ name: 'Laptop', photoFileName: 'laptop.jpg' });
 const profile = createProfile({ minRamGb: 8 });
-const CHANGED_SINCE = 'Your rigs or games have changed since.';
+const CHANGED_SINCE = 'Your rigs or games have changed since. Save a new backup.';
 const FULL_BACKUP = {
   lastBackupAt: '2026-03-04T12:00:00.000Z',
   lastBackupMethod: 'directory',
@@ -52,7 +52,7 @@ describe('export', () => {
   it('offers no export on an empty phone', async () => {
     await openBackupScreen();
 
-    expect(screen.getByText('Nothing to export yet. Add a rig first.')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save to a folder' })).toBeNull();
   });
 

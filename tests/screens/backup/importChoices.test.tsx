@@ -50,6 +50,7 @@ describe('Replace and Add as copy', () => {
 
     expect(getRadio(REPLACE)).toBeChecked();
     expect(getRadio('Add as copy')).toBeDisabled();
+    expect(screen.getByText(/^No room for a copy/)).toBeOnTheScreen();
   });
 
   it('replaces the rig and its photo by default, even on a full phone', async () => {
@@ -127,7 +128,7 @@ describe('over the rig limit', () => {
       file: { rigs: createNamedRigs('Studio') },
     });
     expect(screen.getByText('No room. Delete a rig on this phone to import this one.')).toBeOnTheScreen();
-    expect(getButton('Import 0 rigs')).toBeDisabled();
+    expect(getButton('Import')).toBeDisabled();
 
     await deleteRigFromPreview(user, 'Server');
     await user.press(getButton('Import 1 rig'));
@@ -189,5 +190,5 @@ it('says that a file holds nothing to import', async () => {
   await openPreview({ file: { rigs: [] } });
 
   expect(screen.getByText('This file holds no rigs or games.')).toBeOnTheScreen();
-  expect(getButton('Import 0 rigs')).toBeDisabled();
+  expect(getButton('Import')).toBeDisabled();
 });

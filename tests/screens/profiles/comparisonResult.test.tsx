@@ -48,6 +48,13 @@ describe('verdict', () => {
     expect(getHeading('Does not meet')).toBeOnTheScreen();
   });
 
+  it('names the only rig instead of offering a selector', async () => {
+    await renderResult({ minRamGb: 16 });
+
+    expect(screen.getByText('Checked against Desk PC')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+  });
+
   it('follows an edit of the requirements', async () => {
     const { user } = await renderResult({ minRamGb: 16 });
     await user.press(getButton('Edit requirements'));
@@ -106,7 +113,7 @@ describe('rows', () => {
     await renderResult({ minGpu: 'GTX 960' }, [LAPTOP]);
 
     expect(screen.getByText('Not met')).toBeOnTheScreen();
-    expect(screen.getByText('Slower than the part it asks for.')).toBeOnTheScreen();
+    expect(screen.getByText('Slower than the required model.')).toBeOnTheScreen();
   });
 
   it('marks a different part of nearly the same score as a close call', async () => {
@@ -125,6 +132,21 @@ describe('rows', () => {
     await renderResult({ minStorageGb: 60 });
 
     expect(screen.getByText('1,000 GB in total')).toBeOnTheScreen();
+  });
+
+  it('lists the requirements of both tiers when there is no rig', async () => {
+    await renderResult({ minGpu: 'GTX 1060 or RX 580', recommendedStorageGb: 90 }, []);
+
+    expect(screen.getByText('GTX 1060 or RX 580')).toBeOnTheScreen();
+    expect(screen.getByText('90 GB')).toBeOnTheScreen();
+  });
+
+  it('links to the requirement editor when a requirement is not recognized', async () => {
+    const { user } = await renderResult({ id: 'game', minGpu: 'Frobnitz Turbo' });
+
+    await user.press(screen.getByText('Edit requirements'));
+
+    expect(screen).toHavePathname('/profiles/game/edit');
   });
 
   it('links to the rig editor when the rig lacks a required part', async () => {

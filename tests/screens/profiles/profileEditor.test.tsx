@@ -113,7 +113,7 @@ describe('validation', () => {
     ['Title', "This can't be empty", '  '],
     ['Graphics card', 'Use at most 300 characters', 'x'.repeat(301)],
     ['Memory', 'Enter more than 0', '0'],
-    ['Free storage', 'This could mean two numbers', '1,000'],
+    ['Free storage', 'Remove the separator', '1,000'],
     ['Notes', 'Use at most 500 characters', 'x'.repeat(501)],
   ])('rejects an invalid %s with "%s"', async (label, message, text) => {
     const { user, device } = await renderEditor(SAVED_PROFILE);
@@ -176,7 +176,7 @@ describe('part fields', () => {
   });
 
   it.each([
-    ['Frobnitz Turbo', 'Nothing recognized. This line will need a manual check.'],
+    ['Frobnitz Turbo', 'Not recognized. Check this one manually.'],
     ['GTX 1070 or Radeon RX 9999', 'A model in this line is not in the catalog.'],
   ])('says what it does not recognize in "%s"', async (minGpu, expected) => {
     await renderEditor(createProfile({ minGpu }));

@@ -194,6 +194,14 @@ describe('profile limit', () => {
     expect(getButton('Add game or program')).toBeEnabled();
   });
 
+  it('suggests deleting a game when a search of a full list finds nothing', async () => {
+    const { user } = await renderProfileList(createProfiles(300));
+
+    await searchGames(user, 'zzz');
+
+    expect(screen.getByText(/delete a game to make room/)).toBeOnTheScreen();
+  });
+
   it('disables adding at 300 profiles and names the limit', async () => {
     await renderProfileList(createProfiles(300));
 

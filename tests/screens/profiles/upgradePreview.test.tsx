@@ -49,7 +49,7 @@ it('shows the verdict with and without more memory', async () => {
 
   expect(screen.getByText('Harbour Tycoon')).toBeOnTheScreen();
   expect(screen.getByText('Meets minimum')).toBeOnTheScreen();
-  expect(screen.getByText('Now: Does not meet')).toBeOnTheScreen();
+  expect(screen.getByText('Without the upgrade: Does not meet')).toBeOnTheScreen();
 });
 
 it('previews a suggested part in one tap', async () => {

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { COMPONENT_TYPES } from '@/src/data/schemas/component';
 import { readStoredDocument } from '@/tests/support/device';
@@ -213,4 +214,15 @@ describe('actions', () => {
 
     expect(getField('Name')).toHaveDisplayValue('Wooden crate');
   });
+});
+
+it('keeps its buttons while the keyboard is open', async () => {
+  const { user } = await renderEditor();
+
+  await jest.mocked(useKeyboardState).withImplementation(
+    (selector) => selector({ isVisible: true }),
+    () => user.press(getButton('Add component')),
+  );
+
+  expect(getButton('Save and add another')).toBeEnabled();
 });

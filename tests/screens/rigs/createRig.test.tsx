@@ -147,6 +147,15 @@ describe('component list', () => {
     expect(getButton('Move Arc A750 down')).toBeDisabled();
   });
 
+  it('leaves reordering through Done', async () => {
+    const { user } = await renderEditor([cpu, createGpu('Arc A750')]);
+    await user.press(getButton('Reorder'));
+
+    await user.press(getButton('Done'));
+
+    expect(screen.queryByRole('button', { name: /^Move/ })).not.toBeOnTheScreen();
+  });
+
   it('offers no way to add a component at the limit of 60', async () => {
     await renderEditor(createFans(60));
 

@@ -74,6 +74,13 @@ describe('rig card', () => {
     expect(screen.getByText('1 component')).toBeOnTheScreen();
   });
 
+  it('counts no games for a rig without components', async () => {
+    await renderList([createRig()], [createProfile({ minRamGb: 8 })]);
+
+    expect(screen.getByText('No components yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/runs/)).not.toBeOnTheScreen();
+  });
+
   it('opens the detail of its rig', async () => {
     const { user } = await renderList([createRig(), createRig({ id: 'laptop', name: 'Laptop' })]);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readStoredDocument } from '@/tests/support/device';
-import { createCpu } from '@/tests/support/factories';
+import { createCpu, createRam } from '@/tests/support/factories';
 import { getButton, getCheckbox, getField, getTab } from '@/tests/support/queries';
 import { renderApp } from '@/tests/support/renderApp';
 
@@ -92,6 +92,26 @@ describe('checklist', () => {
     expect(getButton('Add 1 component')).toBeEnabled();
     expect(getCheckbox(/RTX 3070/)).toBeDisabled();
     expect(screen.getByText('Limit of 60 components reached')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [createCpu('Ryzen 5 3600'), /This rig lists Ryzen 5 3600/],
+    [createRam(8, 3), /This rig lists 24 GB/],
+  ])('names what the rig lists in place of a reported part (%#)', async (existing, expectedName) => {
+    const app = await openSource(await renderEditor([existing]));
+
+    await pasteReport(app, TYPED_LIST);
+
+    expect(getCheckbox(expectedName)).not.toBeChecked();
+  });
+
+  it('says how to make room in a full rig', async () => {
+    const app = await openSource(await renderEditor(createFans(60)));
+
+    await pasteReport(app, TYPED_LIST);
+
+    expect(screen.getByText(/^This rig is full/)).toBeOnTheScreen();
+    expect(getButton('Add components')).toBeDisabled();
   });
 
   it('flags an undecodable name until it is edited', async () => {

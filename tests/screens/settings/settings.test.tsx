@@ -37,6 +37,16 @@ describe('theme', () => {
     expect(getStatusBarStyle()).toBe('light-content');
   });
 
+  it('reaches the screen beneath Settings', async () => {
+    const { user } = await renderSettings();
+
+    await user.press(getRadio('Light'));
+
+    expect(screen.getByText('No rigs yet', { includeHiddenElements: true })).toHaveStyle({
+      color: createTheme('blue', 'light').colors.text,
+    });
+  });
+
   it('is kept across a restart', async () => {
     const { user, device } = await renderSettings();
     await user.press(getRadio('Green'));
