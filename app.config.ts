@@ -56,6 +56,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutRouterFont.ts',
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [

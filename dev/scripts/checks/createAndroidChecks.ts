@@ -2,6 +2,7 @@ import { ANDROID_WIDGET_NAMES } from '@/components/widget/android/androidWidgetN
 import { version } from '@/package.json';
 import { escapeQuotes, readNativeStrings } from '@/plugins/nativeStrings';
 import { WIDGET_FONT_PATHS } from '@/plugins/widgetOptions';
+import { FONT_REMOVAL_SCRIPT } from '@/plugins/withoutRouterFont';
 import { LANGUAGES } from '@/src/data/schemas/settings';
 import { HOME_URL } from '@/src/utils/links/deepLinks';
 import { readdirSync } from 'node:fs';
@@ -145,6 +146,11 @@ export function createAndroidChecks(androidDirectory: string): Check[] {
         'android.enableMinifyInReleaseBuilds=true',
       ),
       expected: false,
+    },
+    {
+      name: "deletes expo-router's unused font",
+      actual: buildScript.includes(FONT_REMOVAL_SCRIPT),
+      expected: true,
     },
     ...createManifestChecks(readText(mainDirectory, 'AndroidManifest.xml')),
     ...createResourceChecks(resourceDirectory),

@@ -29,7 +29,10 @@ it.each([
   ['/dev/sampleRigs.ts', 'holds no module from dev/ or tests/'],
   ['/tests/support/factories.ts', 'holds no module from dev/ or tests/'],
   ['/app/index.test.tsx', 'holds no module from dev/ or tests/'],
-  ['/node_modules/fonts/Inter_900Black.ttf', "holds only the fonts in use and expo-router's"],
+  [
+    '/node_modules/fonts/Inter_900Black.ttf',
+    'holds only the fonts in use, besides the one that Gradle deletes',
+  ],
   ['/node_modules/lucide-react-native/dist/esm/icons/anchor.mjs', 'holds only the icons in use'],
 ])('fails a bundle that holds %s', (path, expectedFailure) => {
   expect(listFailures({ modules: [...VALID_MODULES, { path, code: '' }] })).toEqual([expectedFailure]);

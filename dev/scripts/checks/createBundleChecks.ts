@@ -1,3 +1,4 @@
+import { ROUTER_FONT } from '@/plugins/withoutRouterFont';
 import { typography } from '@/src/data/typography';
 
 import { findCaptures } from './findCaptures';
@@ -19,9 +20,6 @@ const DEVELOPMENT_MODULE = /^(\/(?:dev|tests)\/.*|.*\.test\.tsx?)$/gm; // "/dev/
 const FONT_MODULE = /([^/\n]+)\.[ot]tf$/gm; // "/node_modules/…/Inter_400Regular.ttf"
 const ICON_MODULE = /lucide-react-native\/.*\/icons\/([\w-]+)\./g; // "…/lucide-react-native/dist/esm/icons/cpu.mjs"
 const ICON_IMPORT = /from 'lucide-react-native\/icons\/([\w-]+)'/g; // "from 'lucide-react-native/icons/cpu'"
-
-/** On Android, expo-router imports this font for its native tabs and has no option to leave it out. */
-const ROUTER_FONT = 'MaterialSymbols_400Regular';
 
 function isAppModule({ path }: BundleModule): boolean {
   return !path.includes('/node_modules/');
@@ -49,7 +47,7 @@ export function createBundleChecks({ byteCount, modules }: Bundle): Check[] {
     },
     { name: `is under ${MAX_BYTE_COUNT / 1e6} MB`, actual: byteCount < MAX_BYTE_COUNT, expected: true },
     {
-      name: "holds only the fonts in use and expo-router's",
+      name: 'holds only the fonts in use, besides the one that Gradle deletes',
       actual: findCaptures(modulePaths, FONT_MODULE).filter((font) => font !== ROUTER_FONT),
       expected: [...fontFamilies].sort(),
     },
