@@ -13,7 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
-import { formatShortfall } from '@/src/utils/format/formatComparison';
+import { formatUnmetRequirements } from '@/src/utils/format/formatComparison';
 import { summarizeProfile } from '@/src/utils/format/formatRequirement';
 
 interface ProfileRowProps extends RowPosition {
@@ -30,7 +30,7 @@ export const ProfileRow = memo(function ProfileRow({
   onOpenMenu,
 }: ProfileRowProps): ReactNode {
   const { t } = useTranslation();
-  const shortfall = comparison && formatShortfall(comparison, t);
+  const unmetText = comparison && formatUnmetRequirements(comparison, t);
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <Touchable
@@ -46,9 +46,9 @@ export const ProfileRow = memo(function ProfileRow({
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {summarizeProfile(profile, t)}
           </Text>
-          {shortfall && (
+          {unmetText && (
             <Text variant="caption" color="notMet">
-              {shortfall}
+              {unmetText}
             </Text>
           )}
         </Column>

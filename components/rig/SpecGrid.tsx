@@ -16,7 +16,7 @@ interface SpecGridProps {
   maxLineCount?: number;
 }
 
-/** Text in a picture, which looks the same at every font scale. */
+/** Text in an image, which ignores the user's font scale. */
 function FixedText(props: TextProps): ReactNode {
   return <Text allowFontScaling={false} {...props} />;
 }

@@ -18,6 +18,7 @@ export function Card({ isPadded, borderColor, style, ...props }: CardProps): Rea
     <View
       style={[
         styles.card,
+        styles.clipped,
         isPadded && styles.padded,
         borderColor && { borderColor: colors[borderColor] },
         style,
@@ -33,7 +34,12 @@ export interface RowPosition {
 }
 
 /** One row of a virtualized list. Only the first and last round their corners, so the rows read as one card. */
-export function CardRow({ isFirst, isLast, style, children }: ViewProps & RowPosition): ReactNode {
+export function CardRow({
+  isFirst,
+  isLast,
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'> & RowPosition): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.card, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom, style]}>
@@ -53,8 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    overflow: 'hidden',
   },
+  clipped: { overflow: 'hidden' },
   padded: { padding: spacing.lg, gap: spacing.md },
   joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },

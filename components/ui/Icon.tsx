@@ -4,8 +4,8 @@ import { Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/src/data/themes';
-import { getIconPath } from '@/src/utils/format/getIconPath';
 
+import { getIconPath } from './getIconPath';
 import type { IconData } from './icons';
 
 const MAX_INLINE_SCALE = 1.6;

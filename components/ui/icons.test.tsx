@@ -1,5 +1,4 @@
-import { getIconPath } from '@/src/utils/format/getIconPath';
-
+import { getIconPath } from './getIconPath';
 import * as icons from './icons';
 
 it.each(Object.entries(icons))('converts the %s icon to a path', (_name, icon) => {

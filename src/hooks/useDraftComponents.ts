@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@/src/data/createId';
@@ -19,7 +19,9 @@ import type { ChangeDraft } from './useRigDraft';
 
 interface DraftComponents {
   section: Section;
-  setSection: (section: Section) => void;
+  selectSection: (section: Section) => void;
+  isReordering: boolean;
+  setIsReordering: (isReordering: boolean) => void;
   isFull: boolean;
   nextType: ComponentType;
   openNew: (type: ComponentType) => void;
@@ -32,13 +34,18 @@ interface DraftComponents {
 export function useDraftComponents({ components }: RigDraft, changeDraft: ChangeDraft): DraftComponents {
   const { t } = useTranslation();
   const [section, setSection] = useState<Section>('hardware');
+  const [isReordering, setIsReordering] = useState(false);
   const [openComponent, setOpenComponent] = useState<DraftComponent | null>(null);
   const freeSlotCount = LIMITS.componentCount - components.length;
 
-  const openNew = useCallback(
-    (type: ComponentType) => setOpenComponent({ ...createComponentInput(type), id: createId() }),
-    [],
-  );
+  function selectSection(nextSection: Section): void {
+    setSection(nextSection);
+    setIsReordering(false);
+  }
+
+  function openNew(type: ComponentType): void {
+    setOpenComponent({ ...createComponentInput(type), id: createId() });
+  }
 
   function createFormOptions(component: DraftComponent): ComponentFormOptions {
     const { id } = component;
@@ -47,7 +54,7 @@ export function useDraftComponents({ components }: RigDraft, changeDraft: Change
 
     function saveComponent(input: ComponentInput): void {
       changeDraft((draft) => ({ components: upsertById(draft.components, { ...input, id }) }));
-      setSection(input.section);
+      selectSection(input.section);
       playHaptic();
       closeForm();
     }
@@ -75,7 +82,9 @@ export function useDraftComponents({ components }: RigDraft, changeDraft: Change
 
   return {
     section,
-    setSection,
+    selectSection,
+    isReordering,
+    setIsReordering,
     isFull: freeSlotCount === 0,
     nextType: getNextType(components, section),
     openNew,

@@ -32,12 +32,15 @@ export function useReportChecklist(report: SystemReport, savedRig: Rig | undefin
   // A tool's report can be pasted again; a typed list and edits to the checklist cannot.
   const guard = useDiscardGuard(report.format === 'freeform' || items !== initialItems);
   const checkedItems = items.filter(({ isChecked }) => isChecked);
+  const keptComponents = existingComponents.filter(
+    (component) => !checkedItems.some(({ conflicts }) => conflicts.includes(component)),
+  );
 
   function addToDraft(): void {
     const additions = checkedItems.map(({ component }) => ({ ...component, id: createId() }));
     changeDraft(({ name }) => ({
       name: name || t('rigEditor.defaultName'),
-      components: [...existingComponents, ...additions],
+      components: [...keptComponents, ...additions],
     }));
     playHaptic();
     guard.exitScreen(getEditorPath(draft));
@@ -46,7 +49,7 @@ export function useReportChecklist(report: SystemReport, savedRig: Rig | undefin
   return {
     items,
     checkedCount: checkedItems.length,
-    isFull: existingComponents.length + checkedItems.length >= LIMITS.componentCount,
+    isFull: keptComponents.length + checkedItems.length >= LIMITS.componentCount,
     discardPrompt: guard.prompt,
     updateItem: (target, changes) =>
       setItems(items.map((item) => (item === target ? { ...item, ...changes } : item))),

@@ -19,7 +19,7 @@ export function ComponentActions({ form, onSave, onSaveAndAdd, onDelete }: Compo
         <Button variant="destructive" icon={Trash} label={t('common.delete')} onPress={onDelete} />
       )}
       {onSaveAndAdd && (
-        <Column style={styles.flexible}>
+        <Column style={styles.saveAndAdd}>
           <Button
             variant="secondary"
             label={t('componentForm.saveAndAdd')}
@@ -27,11 +27,11 @@ export function ComponentActions({ form, onSave, onSaveAndAdd, onDelete }: Compo
           />
         </Column>
       )}
-      <Column style={styles.flexible}>
+      <Column style={styles.save}>
         <Button label={t('common.save')} onPress={form.handleSubmit(onSave)} />
       </Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ flexible: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ save: { flexGrow: 1 }, saveAndAdd: { flexGrow: 1, flexShrink: 1 } });

@@ -26,7 +26,7 @@ export function ComponentSheet({ component, isNew, onClose, ...handlers }: Compo
     return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation]);
 
-  // The buttons stay in view, except that an open keyboard needs their room for suggestions.
+  // Pinned buttons would cover the suggestions above an open keyboard, so they scroll while it is visible.
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const actions = <ComponentActions form={form} {...handlers} />;
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -31,9 +31,8 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
   const { t } = useTranslation();
   const nameRef = useRef<TextInput>(null);
   const { draft, changeDraft, ...editor } = useRigEditor(savedRig);
-  const parts = useDraftComponents(draft, changeDraft);
+  const { isReordering, setIsReordering, ...parts } = useDraftComponents(draft, changeDraft);
   const photo = useDraftPhoto(draft);
-  const [isReordering, setIsReordering] = useState(false);
 
   const header = (
     <TopBar exit="close" title={t(savedRig ? 'rig.edit' : 'rigEditor.newTitle')}>
@@ -93,7 +92,7 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
           label: `${t(`section.${value}`)} · ${filterBySection(draft.components, value).length}`,
         }))}
         value={parts.section}
-        onChange={parts.setSection}
+        onChange={parts.selectSection}
       />
     </>
   );

@@ -29,17 +29,21 @@ function formatOverlap({ isInRig, conflicts }: ChecklistItem, t: TFunction): str
   if (isInRig) return t('report.alreadyInRig');
   if (conflicts.length === 0) return undefined;
   const ramGb = getTotalGb(conflicts, 'ram');
-  return t('report.rigLists', {
+  return t('report.replaces', {
     name: ramGb ? formatGb(ramGb, t) : conflicts.map(({ name }) => name).join(', '),
   });
 }
 
 export function ChecklistRow({ item, isFull, onChange, onEdit }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
-  const { component, isChecked } = item;
+  const { component, isChecked, conflicts } = item;
   return (
     <>
-      <Checkbox isChecked={isChecked} disabled={isFull && !isChecked} onChange={onChange}>
+      <Checkbox
+        isChecked={isChecked}
+        disabled={isFull && !isChecked && conflicts.length === 0}
+        onChange={onChange}
+      >
         <ListRow
           icon={COMPONENT_ICONS[component.type]}
           overline={formatComponentLabel(component, t)}

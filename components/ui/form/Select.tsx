@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
@@ -23,6 +23,8 @@ export function Select<Value extends string>({
   const pickerRef = useRef<Picker<Value>>(null);
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  // The dropdown is invisible until pressed, so it need not delay the first paint.
+  const hasDropdown = useDeferredValue(!isWheel, false);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
   function handlePress(): void {
@@ -36,7 +38,7 @@ export function Select<Value extends string>({
       <Touchable aria-label={`${label}: ${selectedLabel}`} aria-expanded={isWheelOpen} onPress={handlePress}>
         {renderValue(selectedLabel)}
       </Touchable>
-      {(isWheelOpen || !isWheel) && (
+      {(isWheelOpen || hasDropdown) && (
         <Picker
           ref={pickerRef}
           accessibilityLabel={label}

@@ -15,7 +15,7 @@ import {
   formatActual,
   formatRemark,
   formatRequired,
-  formatShortfall,
+  formatUnmetRequirements,
   formatVerdictSummary,
 } from './formatComparison';
 
@@ -115,8 +115,8 @@ it.each([
   [{ minRamGb: 8 }, null],
   [{ minRamGb: 16 }, 'Memory is below the minimum'],
   [{ minRamGb: 16, minStorageGb: 500 }, 'Below the minimum: Memory, Storage'],
-])('formats the shortfall for %j as %j', (fields, expectedText) => {
+])('formats the unmet requirements for %j as %j', (fields, expectedText) => {
   const smallRig = createRig({ components: [createRam(8), createDrive(256)] });
 
-  expect(formatShortfall(compareProfile(smallRig, createProfile(fields)), t)).toBe(expectedText);
+  expect(formatUnmetRequirements(compareProfile(smallRig, createProfile(fields)), t)).toBe(expectedText);
 });

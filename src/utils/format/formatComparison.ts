@@ -53,7 +53,7 @@ export function formatRemark(row: ComparisonRow, t: TFunction): string {
 }
 
 /** Names the parts that are below the minimum; `null` when none is. */
-export function formatShortfall({ minimum }: ProfileComparison, t: TFunction): string | null {
+export function formatUnmetRequirements({ minimum }: ProfileComparison, t: TFunction): string | null {
   const unmetKeys = getUnmetKeys(minimum);
   const [firstKey] = unmetKeys;
   if (!firstKey) return null;

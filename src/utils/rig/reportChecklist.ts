@@ -9,7 +9,7 @@ import { getTotalGb } from './totals';
 export interface ChecklistItem {
   component: ComponentInput;
   isInRig: boolean;
-  /** What the rig lists instead of `component`, when a PC cannot hold both. */
+  /** What the rig lists instead of `component`, when a PC cannot hold both. Checking the item replaces them. */
   conflicts: ComponentInput[];
   isChecked: boolean;
 }

@@ -5,7 +5,7 @@ export function reportFontScale(page, fontScale) {
   return page.addInitScript((value) => sessionStorage.setItem('fontScale', value), String(fontScale));
 }
 
-/** Enlarges the rendered text as a phone does: less in bars, which cap their scale, and not at all in pictures. */
+/** Enlarges the rendered text as a phone does: less in bars, which cap their scale, and not at all in images. */
 export function scaleRenderedText(page, fontScale) {
   return page.evaluate(
     ([contentScale, barScale]) => {

@@ -147,11 +147,14 @@ describe('component list', () => {
     expect(getButton('Move Arc A750 down')).toBeDisabled();
   });
 
-  it('leaves reordering through Done', async () => {
+  it.each([
+    ['button', 'Done'],
+    ['tab', 'Peripherals · 0'],
+  ])('leaves reordering through the %s "%s"', async (role, name) => {
     const { user } = await renderEditor([cpu, createGpu('Arc A750')]);
     await user.press(getButton('Reorder'));
 
-    await user.press(getButton('Done'));
+    await user.press(screen.getByRole(role, { name }));
 
     expect(screen.queryByRole('button', { name: /^Move/ })).not.toBeOnTheScreen();
   });

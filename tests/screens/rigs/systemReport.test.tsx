@@ -61,6 +61,17 @@ describe('adding components', () => {
     expect(getButton(/Studio PC/)).toHaveTextContent(/Ryzen 7 5800X3D.*GeForce RTX 3070.*32 GB/);
   });
 
+  it('replaces the memory of a full rig with the ticked memory', async () => {
+    const app = await openSource(await renderEditor([createRam(8, 3), ...createFans(59)]));
+    await pasteReport(app, TYPED_LIST);
+    await app.user.press(getCheckbox(/Replaces 24 GB/));
+
+    await app.user.press(getButton('Add 1 component'));
+
+    const { components } = await saveRig(app);
+    expect(components.filter(({ type }) => type === 'ram')).toMatchObject([{ capacityGb: 16, quantity: 2 }]);
+  });
+
   it('appends only the ticked components to a saved rig', async () => {
     const app = await openSource(await renderEditor(createFans(1)));
     await pasteReport(app, TYPED_LIST);
@@ -95,9 +106,9 @@ describe('checklist', () => {
   });
 
   it.each([
-    [createCpu('Ryzen 5 3600'), /This rig lists Ryzen 5 3600/],
-    [createRam(8, 3), /This rig lists 24 GB/],
-  ])('names what the rig lists in place of a reported part (%#)', async (existing, expectedName) => {
+    [createCpu('Ryzen 5 3600'), /Replaces Ryzen 5 3600/],
+    [createRam(8, 3), /Replaces 24 GB/],
+  ])('names the part that an unticked one would replace (%#)', async (existing, expectedName) => {
     const app = await openSource(await renderEditor([existing]));
 
     await pasteReport(app, TYPED_LIST);
