@@ -1,7 +1,7 @@
 /** What a game asks of a GPU beside its model. */
 export interface GraphicsFacts {
   vramGb?: number;
-  /** 11, 11.1 or "12 Ultimate" */
+  /** 11, 11.1, "12 Ultimate" or the feature level "12_0" */
   directX?: number | string;
   requiresRayTracing?: boolean;
 }

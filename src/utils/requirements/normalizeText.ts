@@ -9,6 +9,8 @@ const FULL_WIDTH_ASCII = /[\uff01-\uff5e]+/g;
 const MARKDOWN_EMPHASIS = /\*\*|__|`/g;
 /** The line break of a Markdown table cell: "GTX 1060<br>RX 580" */
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
+/** A Japanese label or heading: "【CPU】" */
+const BRACKETED_LABEL = /^【([^】\n]{1,30})】:?/gm;
 const LONG_SPACE_RUN = / {3,}/g;
 /** "é", "й". For ASCII, the other basic Cyrillic letters and kanji, lowercasing is all of folding. */
 const FOLDABLE_CHARACTER = /[\u0080-\u040fЙй\u0450-\u4dff\ua000-\uffff]/g;
@@ -27,6 +29,7 @@ export function normalizePageText(text: string): string {
     .replace(FULL_WIDTH_ASCII, (characters) => characters.normalize('NFKC'))
     .replace(MARKDOWN_EMPHASIS, '')
     .replace(HTML_LINE_BREAK, ' / ')
+    .replace(BRACKETED_LABEL, '$1:')
     .replace(LONG_SPACE_RUN, '  ');
 }
 

@@ -54,3 +54,25 @@ describe('parseRequirementText table cells', () => {
     expect(minimum.gpu).toBe('GTX 970');
   });
 });
+
+describe('parseRequirementText table columns and rows', () => {
+  it.each([
+    ['an empty corner cell', '\tVery Low\tMinimum\tRecommended\nRAM\t4 GB\t8 GB\t16 GB'],
+    ['no corner cell', 'Low\tMinimum\tRecommended\nRAM\t4 GB\t8 GB\t16 GB'],
+    ['a titled corner cell', '| Teil | Niedrig | Minimum | Empfohlen |\n| RAM | 4 GB | 8 GB | 16 GB |'],
+  ])('skips a column before the minimum in a header with %s', (_name, text) => {
+    const { minimum, recommended } = parseRequirementText(text);
+
+    expect([minimum.ramGb, recommended.ramGb]).toEqual([8, 16]);
+  });
+
+  it.each([
+    ['an empty label cell', '\tMinimum\tRecommended\nGPU\tGTX 970\tRTX 3060\n\tRX 470\tRX 6600'],
+    ['manufacturer cells', '\t\tMinimum\tRecommended\nGPU\tNVIDIA\tGTX 970\tRTX 3060\nAMD\tRX 470\tRX 6600'],
+    ['pipes', '| | Minimum | Recommended |\n| GPU | GTX 970 | RTX 3060 |\n| | RX 470 | RX 6600 |'],
+  ])('joins the rows that one label spans, with %s', (_name, text) => {
+    const { minimum, recommended } = parseRequirementText(text);
+
+    expect([minimum.gpu, recommended.gpu]).toEqual(['GTX 970 / RX 470', 'RTX 3060 / RX 6600']);
+  });
+});

@@ -9,6 +9,7 @@ import { normalizePageText } from './normalizeText';
 import { buildNotes } from './values/buildNotes';
 import { buildTier } from './values/buildTier';
 import { listTierSizes } from './values/resolveSizes';
+import { splitChipTiers } from './values/splitChipTiers';
 
 /**
  * Reads the Windows requirements in `text`, a block copied from a store or vendor page.
@@ -16,9 +17,10 @@ import { listTierSizes } from './values/resolveSizes';
  */
 export function parseRequirementText(text: string): Requirements {
   const entries = transposeTierRows(tokenizeEntries(normalizePageText(text)));
-  const section = selectSection(groupSections(groupBlocks(entries)));
-  if (!section) return { minimum: null, recommended: null, notes: '' };
+  const pageSection = selectSection(groupSections(groupBlocks(entries)));
+  if (!pageSection) return { minimum: null, recommended: null, notes: '' };
 
+  const section = splitChipTiers(pageSection);
   const sizes = listTierSizes(section);
   const minimum = buildTier('minimum', section.minimum, sizes.minimum);
   const recommended = buildTier('recommended', section.recommended, sizes.recommended);

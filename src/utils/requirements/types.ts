@@ -6,7 +6,7 @@ export type FieldName =
 
 export const COMPARED_FIELDS: readonly FieldName[] = ['cpu', 'gpu', 'ram', 'storage', 'vram', 'directX'];
 
-/** `higher` is any tier above recommended ("Ultra"). Its values are discarded. */
+/** `higher` is any other tier, usually above recommended ("Ultra"). Its values are discarded. */
 export type PageTierName = TierName | 'higher';
 export type PlatformName = 'windows' | 'other';
 

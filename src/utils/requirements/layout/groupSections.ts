@@ -1,12 +1,26 @@
 import { foldPreservingIndexes, trimValue } from '../normalizeText';
-import type { Entry, FieldValue, PageTierName, Section } from '../types';
+import { COMPARED_FIELDS, type Entry, type FieldValue, type PageTierName, type Section } from '../types';
 import type { Block } from './groupBlocks';
 import { RECOMMENDED_WORD } from './headingWords';
 import { readLabelledValues, readUnlabelledValues } from './readValues';
-import { CELL_SEPARATOR, splitCells } from './splitCells';
+import { CELL_SEPARATOR, ROW_START, splitCells } from './splitCells';
+
+/** Tells a tier in the first header cell from the title of the label column: "Very Low", "720p" */
+const LOWER_TIER_TITLE = /\b(?:low|lowest|entry|\d{3}p)\b/i;
 
 function addValues(section: Section, tier: PageTierName | undefined, values: readonly FieldValue[]): void {
   if (tier === 'minimum' || tier === 'recommended') section[tier].push(...values);
+}
+
+/** Lists the columns before the first known title. Their titles end the last value of `previous`. */
+function listLeadingColumns({ headings }: Block, previous: Block | undefined): PageTierName[] {
+  if (!previous || headings[0]?.startsLine) return [];
+  const { value = '' } = previous.fields.at(-1) ?? previous.headings.at(-1) ?? {};
+  return (value.split(ROW_START).at(-1) ?? '')
+    .split(CELL_SEPARATOR)
+    .slice(0, -1)
+    .filter((title, index) => (index === 0 ? LOWER_TIER_TITLE.test(title) : trimValue(title) !== ''))
+    .map(() => 'higher');
 }
 
 /** Lists the tier of each table column. An unknown title and a second "Recommended" are higher tiers. */
@@ -32,9 +46,9 @@ function groupRows(fields: readonly Entry[]): Entry[][] {
   return [...rows.values()];
 }
 
-function addTable(section: Section, { headings, fields }: Block): void {
-  const columns = listColumns(headings);
-  for (const row of groupRows(fields)) {
+function addTable(section: Section, block: Block, previous: Block | undefined): void {
+  const columns = [...listLeadingColumns(block, previous), ...listColumns(block.headings)];
+  for (const row of groupRows(block.fields)) {
     const { field, label = '', value = '' } = row.at(-1) ?? {};
     if (!field) continue;
     // Either each label has its own cell, or all cells follow the last label.
@@ -70,14 +84,29 @@ function getBlockTier({ headings: [heading] }: Block, section: Section): PageTie
   return tier === 'recommended' && section.hasRecommendedBlock ? 'higher' : tier;
 }
 
+/** True when a "Recommended" `block` shows that the untitled block before it was another tier: "Medium". */
+function replacesUntitledTier({ headings, fields }: Block, section: Section): boolean {
+  const hasUntitledTier = section.hasHeading && section.hasRecommendedBlock && !section.recommendedWord;
+  return Boolean(hasUntitledTier) && headings[0]?.tier === 'recommended' && fields.length > 0;
+}
+
+/** Page text above a leading recommended tier, such as "Requires Windows 10", is no minimum tier. */
+function hasMinimumTier({ minimum, hasRecommendedBlock }: Section): boolean {
+  return minimum.some(({ field }) => !hasRecommendedBlock || COMPARED_FIELDS.includes(field));
+}
+
 /** Groups `blocks` by platform. A platform heading or another minimum heading starts a section. */
 export function groupSections(blocks: readonly Block[]): Section[] {
   let section: Section = { minimum: [], recommended: [] };
   const sections = [section];
-  for (const block of blocks) {
+  for (const [index, block] of blocks.entries()) {
     const [heading] = block.headings;
+    if (replacesUntitledTier(block, section)) {
+      section.recommended = [];
+      section.hasRecommendedBlock = false;
+    }
     const tier = getBlockTier(block, section);
-    if (tier === 'minimum' && section.minimum.length > 0) {
+    if (tier === 'minimum' && hasMinimumTier(section)) {
       section = { minimum: [], recommended: [] };
       sections.push(section);
     }
@@ -85,7 +114,7 @@ export function groupSections(blocks: readonly Block[]): Section[] {
     section.hasHeading ||= heading?.tier === 'minimum';
     section.hasRecommendedBlock ||= tier === 'recommended' && block.fields.length > 0;
     section.recommendedWord ??= findRecommendedWord(block);
-    if (block.headings.length > 1) addTable(section, block);
+    if (block.headings.length > 1) addTable(section, block, blocks[index - 1]);
     else addList(section, block, tier);
   }
   return sections;

@@ -5,7 +5,7 @@ import type { PlatformName } from '../types';
 // Every pattern in this module reads folded text. Stems cover the inflections of all languages.
 
 /** "minimum", "minimalna", "mindestanforderungen" */
-const MINIMUM_WORD =
+export const MINIMUM_WORD =
   /\b(?:minim|mindest|mindste|asgari|lagsta|min\b)|м[иі]н[иі]м|最低|最小|必[要須](?:動作)?(?:環境|スヘック)/;
 /** "recommended", "empfohlene", "zalecana" */
 export const RECOMMENDED_WORD =
@@ -18,7 +18,7 @@ export const FILLER_WORD =
   /^(?:s[iy]st[a-z]+|систем[а-яі]*|pc|hardware|settings|requise|required|for|de|del|do|di)$/;
 /** "ultra", "very high", "ray tracing ultra", "competitive / ultra 4k" */
 export const HIGHER_TIER_NAME =
-  /^(?:(?:very|high|end|medium|ultra|ultimate|epic|extreme|enthusiast|competitive|performance|optimal|ideal|best|max|maximum|overdrive|rt|ray|tracing|4k|\d+p|\d+ ?fps|specs?|specifications|requirements|system|settings|preset)(?:[ /@,-]+|$))+(?:\(.*\))?$/;
+  /^(?:(?:very|high|end|medium|ultra|ultimate|epic|extreme|enthusiast|competitive|performance|optimal|ideal|best|max|maximum|overdrive|rt|ray|tracing|4k|\d+p|\d+ ?fps|specs?|specifications|requirements|system|settings|quality|presets?)(?:[ /@,-]+|$))+(?:\(.*\))?$/;
 /** The word that makes `HIGHER_TIER_NAME` a tier, where "1080p 60 fps" alone is a target. */
 export const HIGHER_TIER_WORD =
   /\b(?:high|ultra|ultimate|epic|extreme|enthusiast|competitive|optimal|ideal|best|maximum|overdrive)\b/;

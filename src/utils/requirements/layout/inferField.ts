@@ -24,6 +24,9 @@ const CPU_NAME =
 const SOUND_DEVICE = /\bsound|\baudio (?:card|device)/;
 /** "broadband internet", "64-bit", "64 ビット" */
 const UNCHECKED_REQUIREMENT = /internet|broadband|keyboard|\bmouse\b|64.?(?:bit|ヒット|б[иі]т|р[ао]зряд)/;
+/** "tpm 2.0", "avx2", "controller recommended" */
+const SYSTEM_FEATURE =
+  /\b(?:x64|tpm|uefi|secure boot|avx|sse ?\d|(?:controller|gamepad|headset|microphone) (?:is )?(?:required|recommended))/;
 
 function inferSizeField(folded: string): FieldName | undefined {
   if (!hasSize(folded)) return undefined;
@@ -44,5 +47,7 @@ export function inferField(text: string): FieldName | undefined {
   if (SOUND_DEVICE.test(folded)) return 'equipment';
   if (findPlatformName(folded)) return 'os';
   if (DIRECTX_VERSION.test(folded)) return 'directX';
-  return SSD_WORD.test(folded) || UNCHECKED_REQUIREMENT.test(folded) ? 'equipment' : undefined;
+  const isUnchecked =
+    SSD_WORD.test(folded) || UNCHECKED_REQUIREMENT.test(folded) || SYSTEM_FEATURE.test(folded);
+  return isUnchecked ? 'equipment' : undefined;
 }

@@ -34,6 +34,8 @@ function parseFieldLabel(folded: string): LabelMeaning | null {
   const lastWordField = getLabelField(words.at(-1) ?? '');
   const isNamedTwice = lastWordField && lastWordField === getLabelField(words.slice(0, -1).join(' '));
   const field = isNamedTwice ? lastWordField : getLabelField(words.join(' '));
+  // "internet connection required" is a whole statement, so no value follows it.
+  if (field === 'equipment' && folded.endsWith(' required')) return null;
   return field ? { field, tier: findTierName(folded) } : null;
 }
 

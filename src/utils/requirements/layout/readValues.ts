@@ -21,6 +21,11 @@ const EDGE_CONJUNCTION = /^or\b|\bor$/i;
 const LEADING_VENDOR = /^(?:amd|intel)\b/i;
 /** A further size on its own line: "16 GB recommended" */
 const LEADING_SIZE = /^[\d.,]+ ?[gm][bo]\b/i;
+/** A conjunction that has a line of its own between two alternatives, or after the last: "or", "or better" */
+const CONJUNCTION_LINE =
+  /^(?:or(?: (?:better|higher|equivalent))?|oder|ou|of?|lub|nebo|eller|veya|или|або|または)$/i;
+/** The end of a name that wrapped to its own line: "8400", "Ti", "(6 GB)" */
+const NAME_REMAINDER = /^(?:(?:\d{3,5}[a-z]{0,2}|ti|super|xtx?|\(?\d\d? ?g[bo]\)?)(?: |$))+$/i;
 
 function readListItems(line: string): FieldValue[] {
   if (LEGAL_NOTICE.test(line)) return [];
@@ -58,9 +63,21 @@ function breakBeforeGpu(value: string): string {
   return value.replace(SEMICOLON_ITEM, (item) => (inferField(item) === 'gpu' ? `\n${item}` : item));
 }
 
+/** True when `line` is no alternative of its own, so that a space joins it to the lines around it. */
+function isChipFragment(field: FieldName, line: string): boolean {
+  return (field === 'cpu' || field === 'gpu') && (CONJUNCTION_LINE.test(line) || NAME_REMAINDER.test(line));
+}
+
+function getLineSeparator(field: FieldName, previousLine: string, line: string): string {
+  const hasConjunction =
+    EDGE_CONJUNCTION.test(previousLine) || CONJUNCTION_LINE.test(previousLine) || EDGE_CONJUNCTION.test(line);
+  return hasConjunction || isChipFragment(field, line) ? ' ' : ' / ';
+}
+
 function continuesField(field: FieldName, line: string): boolean {
   if (field === 'equipment' || field === 'notes' || LEGAL_NOTICE.test(line) || NEGATION.test(line))
     return false;
+  if (isChipFragment(field, line)) return true;
   const lineField = inferField(line);
   if (lineField) return lineField === field;
   return (field === 'cpu' || field === 'gpu' ? LEADING_VENDOR : LEADING_SIZE).test(line);
@@ -78,7 +95,7 @@ export function readLabelledValues(field: FieldName, label: string, value: strin
   let continuationCount = 0;
   for (const line of otherLines) {
     if (!continuesField(field, line)) break;
-    text += EDGE_CONJUNCTION.test(previousLine) || EDGE_CONJUNCTION.test(line) ? ` ${line}` : ` / ${line}`;
+    text += getLineSeparator(field, previousLine, line) + line;
     previousLine = line;
     continuationCount += 1;
   }

@@ -1,12 +1,10 @@
 import type { Entry } from '../types';
-import { CELL_SEPARATOR } from './splitCells';
+import { CELL_SEPARATOR, ROW_START } from './splitCells';
 
 /** The field label of each column after the tier's own cell; null for an unknown title. */
 type Columns = (Entry | null)[];
 
 const MIN_HEADER_FIELD_COUNT = 2;
-/** A line break, with the pipe that opens a Markdown row. */
-const ROW_START = /\n\|?/;
 
 /** Returns a null for each whole cell inside `text`, the part of a header between two labels. */
 function listUnknownColumns(text: string): Columns {

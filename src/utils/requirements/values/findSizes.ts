@@ -34,18 +34,23 @@ const BYTE_UNIT = /[kmgt]i?b(?!ps|it|\/s\b)|[мгт]б(?!ит)|(?:mega|giga|tera
 const OCTET_UNIT = /[mg]o\b|to(?= d[e']| ssd| ?[^\w ]|$)/;
 /** "4g", "512m" */
 const BARE_PREFIX = /[mg](?![\w.'])/;
+/** The module count of "8 gb x 2", but not "8 gb x64". */
+const TRAILING_MULTIPLIER = /(?: ?[x×] ?([1-8])\b)?/;
 const UNITS = [BYTE_UNIT, OCTET_UNIT, BARE_PREFIX].map(({ source }) => source).join('|');
-const SIZE = new RegExp(`${MULTIPLIER.source}${AMOUNT.source}${UNIT_GAP.source}(${UNITS})`, 'g');
+const SIZE = new RegExp(
+  `${MULTIPLIER.source}${AMOUNT.source}${UNIT_GAP.source}(${UNITS})${TRAILING_MULTIPLIER.source}`,
+  'g',
+);
 /** "1,024", "1.500", "1 024" */
 const GROUPED_THOUSANDS = /^([1-9]\d?)[., ](\d{3})$/;
 
 /** Finds every size in `folded`. A separator before three digits groups thousands only for megabytes. */
 export function findSizes(folded: string): Size[] {
   return listMatches(folded, SIZE)
-    .map(({ 0: text, 1: count = '1', 2: digits = '', 3: unit = '', index }) => {
+    .map(({ 0: text, 1: leadingCount, 2: digits = '', 3: unit = '', 4: trailingCount, index }) => {
       const gbPerUnit = GB_PER_UNIT[unit.charAt(0)] ?? 1;
       const decimal = gbPerUnit < 1 ? digits.replace(GROUPED_THOUSANDS, '$1$2') : digits;
-      const amount = Number(count) * Number(decimal.replace(',', '.'));
+      const amount = Number(leadingCount ?? trailingCount ?? 1) * Number(decimal.replace(',', '.'));
       return { amount, gb: amount * gbPerUnit, start: index, end: index + text.length };
     })
     .filter(({ gb }) => gb > 0);

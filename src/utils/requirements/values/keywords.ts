@@ -18,5 +18,6 @@ export const RAY_TRACING =
 export const DIRECTX_VERSION =
   /(?:direct ?x|direct3d|\bdx|\bd3d)[ :-]*(?:version +|v)?(\d{1,2}(?:\.\d)?)(?!\d)( ultimate)?/;
 /** A value that states nothing: "TBD", "n/a" */
-export const PLACEHOLDER = /^(?:tb[acd]|n\/?a|none|to be (?:announced|determined|confirmed)|[?.]+)\.?$/i;
+export const PLACEHOLDER =
+  /^(?:tb[acd]|n\/?a|none|not specified|to be (?:announced|determined|confirmed)|[?.]+)\.?$/i;
 export const DIGIT = /\d/;

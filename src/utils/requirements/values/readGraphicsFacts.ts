@@ -27,6 +27,8 @@ const UNCONDITIONAL_PHRASE =
 const GPU_BRAND = /geforce|radeon|\b[gr]tx ?\d/;
 /** The value of a DirectX line: "version 9.0c", "12 ultimate". Groups: version, "ultimate". */
 const BARE_VERSION = /(?:^|[^\d.])((?:[5-9]|1[0-2])(?:[.,]\d(?!\d))?)(?!\d)( ultimate)?/;
+/** Asks for more than the DirectX 12 API does: "hardware feature level 12_1". Group: minor version. */
+const FEATURE_LEVEL_12 = /(?:level 12|12(?=_))(?:[._]([0-2]))?/;
 const CLAUSE_SEPARATOR = /, | [/|-] /;
 
 function isRequirement(sentence: string, tierName: TierName): boolean {
@@ -69,6 +71,8 @@ function readDirectX(
   gpuText: string,
 ): GraphicsFacts['directX'] {
   const line = foldPreservingIndexes(selectValues(values, 'directX')[0]?.text ?? '');
+  const featureLevel = FEATURE_LEVEL_12.exec(line);
+  if (featureLevel) return `12_${featureLevel[1] ?? 0}`;
   const match =
     DIRECTX_VERSION.exec(line) ?? BARE_VERSION.exec(line) ?? DIRECTX_VERSION.exec(sentences.join('\n'));
   if (!match) return undefined;

@@ -24,15 +24,23 @@ export function roundSize(gb: number, limitGb: number): number {
   return Math.min(limitGb, Math.max(SMALLEST_GB, Number(gb.toFixed(3))));
 }
 
+function namesRam({ label, text }: FieldValue): boolean {
+  return RAM_WORD.test(foldPreservingIndexes(`${label} ${text}`));
+}
+
+/** Some languages have one word for both ("Speicher"), so one of two memory lines can be the storage line. */
+function findStorageLine([first, second]: readonly FieldValue[]): FieldValue | undefined {
+  if (!first || !second?.label) return undefined;
+  return [second, first].find((value) => !namesRam(value));
+}
+
 function listSizeValues(values: readonly FieldValue[]): FieldValue[] {
   const storageValues = selectValues(values, 'storage');
-  // Some languages have one word for both ("Speicher"), so a second memory line can be the storage line.
-  const ramValues = selectValues(values, 'ram').map((value, index): FieldValue => {
-    const isStorage = index === 1 && value.label !== '' && storageValues.length === 0;
-    return isStorage && !RAM_WORD.test(foldPreservingIndexes(`${value.label} ${value.text}`))
-      ? { ...value, field: 'storage' }
-      : value;
-  });
+  const memoryValues = selectValues(values, 'ram');
+  const storageLine = storageValues.length === 0 ? findStorageLine(memoryValues) : undefined;
+  const ramValues = memoryValues.map((value): FieldValue =>
+    value === storageLine ? { ...value, field: 'storage' } : value,
+  );
   return [...ramValues, ...storageValues, ...selectValues(values, 'vram')];
 }
 
