@@ -1,7 +1,8 @@
 import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import type { Component } from '@/src/data/schemas/component';
-import { getChipName } from '@/src/utils/catalog/match/identifyChip';
+import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { listPossibleModels } from '@/src/utils/catalog/match/listPossibleModels';
+import { getModelName, sortWeakestFirst } from '@/src/utils/catalog/match/variants';
 import { getFullName, identifyComponent } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb } from '@/src/utils/rig/totals';
 
@@ -32,11 +33,27 @@ interface RigSummary {
 /** Stored components are immutable, so a rig is summarized once for all profiles. */
 const summaries = new WeakMap<readonly Component[], RigSummary>();
 
-function summarizeChip(components: readonly Component[], type: ChipType): RigChip {
+/** In a laptop, a typed "RTX 4070" may be the laptop GPU. The exact catalog name still selects the desktop card. */
+function identifyLaptopGpu(component: Component): readonly ChipEntry[] {
+  const { name } = component;
+  const variants = identifyComponent(component);
+  const isUnambiguous = variants.some(
+    (entry) => entry.segment !== 'desktop' || entry.name === name || getModelName(entry) === name,
+  );
+  if (isUnambiguous || !variants[0]) return variants;
+  const laptopVariants = identifyChip('gpu', `${name} laptop`).filter(({ segment }) => segment === 'laptop');
+  return sortWeakestFirst([...laptopVariants, ...variants]);
+}
+
+function summarizeChip(
+  components: readonly Component[],
+  type: ChipType,
+  identify: (component: Component) => readonly ChipEntry[],
+): RigChip {
   let variants: readonly ChipEntry[] = [];
   let unrecognizedName: string | null = null;
   for (const component of components.filter((part) => part.type === type)) {
-    const partVariants = identifyComponent(component);
+    const partVariants = identify(component);
     if (partVariants.length === 0) unrecognizedName ??= getFullName(component);
     if ((partVariants[0]?.perfScore ?? 0) > (variants[0]?.perfScore ?? 0)) variants = partVariants;
   }
@@ -56,13 +73,19 @@ function summarizeCapacity(components: readonly Component[], type: 'ram' | 'stor
   };
 }
 
-export function summarizeRig(components: readonly Component[]): RigSummary {
-  const summary = summaries.get(components) ?? {
-    cpu: summarizeChip(components, 'cpu'),
-    gpu: summarizeChip(components, 'gpu'),
+function createSummary(components: readonly Component[]): RigSummary {
+  const cpu = summarizeChip(components, 'cpu', identifyComponent);
+  const isLaptop = cpu.variants[0]?.segment === 'laptop';
+  return {
+    cpu,
+    gpu: summarizeChip(components, 'gpu', isLaptop ? identifyLaptopGpu : identifyComponent),
     ram: summarizeCapacity(components, 'ram'),
     storage: summarizeCapacity(components, 'storage'),
   };
+}
+
+export function summarizeRig(components: readonly Component[]): RigSummary {
+  const summary = summaries.get(components) ?? createSummary(components);
   summaries.set(components, summary);
   return summary;
 }

@@ -61,8 +61,8 @@ export const getNameWords = memoizeByType((type): ReadonlyMap<string, NameWord> 
 
 /** Words that are a model suffix even after a space: "1050 Ti", "4770 K". */
 const SUFFIX_WORDS: Record<ChipType, string> = {
-  cpu: 'k kf ks f s t x xt xe x3d 3d g ge u h hq hk hs hx m mq qm wx af plus v2 v3 v4 v5 v6 g1 g4 g7',
-  gpu: 'ti super boost xt xtx gre gme x m mx gt gts gtx gto gs gso ge le se pro ultra xl x2 v2 ada',
+  cpu: 'k kf ks f s t x xt xe x3d 3d g ge gt p u h hq hk hs hx m mq qm wx af plus v2 v3 v4 v5 v6 g1 g4 g7',
+  gpu: 'ti tis super boost xt xtx gre gme x m mx gt gts gtx gto gs gso ge le se pro ultra xl x2 v2 ada',
 };
 
 export const getSuffixWords = memoizeByType(

@@ -31,6 +31,8 @@ interface NamePrefix extends Pick<ModelName, 'manufacturer' | 'words' | 'start'>
 
 const MAX_PREFIX_LENGTH = 8;
 const MAX_TAIL_LENGTH = 6;
+/** Prepositions in Czech, so after a space they are a suffix only at the end of the text: "RX 7600 S". */
+const FINAL_SUFFIX_WORDS = ['s', 'v'];
 const LATIN_WORD = /^[a-z]/;
 
 /** A letter counts when it is joined to the number or follows a name word, unlike the article in "a 1060". */
@@ -90,6 +92,7 @@ function isSuffix(type: ChipType, tokens: readonly Token[], index: number): bool
   // "RX 580 2048SP", "9800 GX2".
   if (kind === 'number')
     return next.text === 'sp' || (text === '2' && getToken(tokens, index - 1).text === 'gx');
+  if (index === tokens.length - 1 && FINAL_SUFFIX_WORDS.includes(text)) return true;
   const nameWord = getNameWords(type).get(text);
   // The word starts the next name: "GTX 970 GTX 1060", "X800 X1300".
   if (!isJoined && isModelNumber(next) && (nameWord?.role === 'line' || next.isJoined)) return false;

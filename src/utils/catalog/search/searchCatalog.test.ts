@@ -115,3 +115,14 @@ describe('ranking', () => {
     expect(manufacturers.slice(0, 3)).toEqual(['MSI', 'ASUS', 'Gigabyte']);
   });
 });
+
+describe('searchCatalog short names', () => {
+  it.each([
+    ['cpu', 'r5 3600', 'Ryzen 5 3600'],
+    ['cpu', 'R7 5800x3d', 'Ryzen 7 5800X3D'],
+    ['gpu', 'iris xe', 'Iris Xe Graphics'],
+    ['gpu', 'hd 530', 'HD Graphics 530'],
+  ])('suggests the common %s first for "%s"', (type, query, expected) => {
+    expect(searchCatalog(type, query)[0].name).toBe(expected);
+  });
+});

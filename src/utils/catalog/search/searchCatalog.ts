@@ -6,11 +6,17 @@ import { getSuggestions } from './getSuggestions';
 import { createSearchIndex, type SearchIndex } from './searchIndex';
 import { sortChips } from './sortChips';
 
+/** The line word that people shorten to "R": "Ryzen " in "Ryzen 5 3600". */
+const RYZEN_PREFIX = /^Ryzen (?=\d )/;
+
 const indexesByType: Partial<Record<ComponentType, SearchIndex<CatalogEntry>>> = {};
 
 /** Returns the aliases, and the figure that people type after a name: "rtx 3060 12gb", "corsair 750w". */
 function getKeywords(entry: CatalogEntry): readonly string[] {
-  if (entry.type === 'cpu') return entry.aliases;
+  if (entry.type === 'cpu') {
+    const shortName = entry.name.replace(RYZEN_PREFIX, 'R');
+    return shortName === entry.name ? entry.aliases : [...entry.aliases, shortName];
+  }
   if (entry.type === 'gpu') return entry.vramGb ? [...entry.aliases, `${entry.vramGb}GB`] : entry.aliases;
   if (entry.watts) return [`${entry.watts}W`];
   return entry.refreshHz ? [`${entry.refreshHz}Hz`] : [];

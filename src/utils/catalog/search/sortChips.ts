@@ -2,8 +2,8 @@ import type { ChipEntry } from '@/src/data/catalog/types';
 
 /** A series digit and the digits that number a model within it: "3060" in "RTX 3060", "2400" in "i5-12400". */
 const SERIES_AND_MODEL = /\d{3,4}(?!\d)/;
-/** Low-power, business and regional editions: "Core i5-12400T", "Ryzen 5 PRO 5650G", "RX 580 2048SP". */
-const NICHE_EDITION = /\d(?:T|S|GE|GT|SP)\b| (?:PRO|OEM|D)\b/;
+/** Low-power, business and regional editions: "Core i5-12400T", "Ryzen 5 PRO 5650G", "HD Graphics P530". */
+const NICHE_EDITION = /\d(?:T|S|GE|GT|SP)\b| (?:PRO|OEM|D|MAX|Graphics P\d+)\b/;
 /** "GeForce RTX 3060 8GB" */
 const MEMORY_SUFFIX = / [\d.]+[GM]B$/;
 const LAST_LEGACY_YEAR = 2010;

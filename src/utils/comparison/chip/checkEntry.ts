@@ -63,8 +63,8 @@ function checkFact(
 }
 
 /** "Intel HD 4000 not supported" covers Intel's slower parts too, unless the line lists one that it supports. */
-function isExcluded(entry: ChipEntry, { excludedEntries, alternatives }: ChipRequirement): boolean {
-  return excludedEntries.some(
+function isExcluded(entry: ChipEntry, { exclusions, alternatives }: ChipRequirement): boolean {
+  return exclusions.some(
     ({ manufacturer, perfScore }) =>
       manufacturer === entry.manufacturer &&
       perfScore >= entry.perfScore &&
@@ -85,6 +85,7 @@ export function checkEntry(entry: ChipEntry, requirement: ChipRequirement, ramGb
     outcomes.push(checkAlternativeSizes(entry, ramGb, alternatives));
   if (requirement.hasUncheckableRequirement || isExcluded(entry, requirement))
     outcomes.push(UNRECOGNIZED_REQUIREMENT);
+  if (entry.releaseYear < requirement.minReleaseYear) outcomes.push(UNRECOGNIZED_REQUIREMENT);
   if (avxExtension && !supportsAvx(entry, avxExtension)) outcomes.push(UNRECOGNIZED_REQUIREMENT);
   return outcomes.reduce(getWorseOutcome);
 }

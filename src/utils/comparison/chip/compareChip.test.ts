@@ -212,14 +212,20 @@ describe('AVX', () => {
 });
 
 describe('requirements that the catalog cannot check', () => {
-  it.each(['PassMark 5000', 'High-end card', 'VR Ready card', 'Mesh shader support'])(
-    'does not let a met DirectX version decide "%s"',
-    (requirement) => {
-      expect(getResult('gpu', 'GT 710', `${requirement}; DirectX 11`)).toBe(
-        'unknown: unrecognized_requirement',
-      );
-    },
-  );
+  it.each([
+    'PassMark 5000',
+    'High-end card',
+    'VR Ready card',
+    'Mesh shader support',
+    'Mid-range card',
+    'Gaming GPU',
+    '4 TFLOPS',
+    'CUDA support',
+  ])('does not let a met DirectX version decide "%s"', (requirement) => {
+    expect(getResult('gpu', 'GT 710', `${requirement}; DirectX 11`)).toBe(
+      'unknown: unrecognized_requirement',
+    );
+  });
 
   it('lets a listed model decide', () => {
     expect(getResult('gpu', 'GTX 1070', 'High-end card such as a GTX 970')).toBe('met');

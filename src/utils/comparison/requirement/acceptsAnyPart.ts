@@ -6,7 +6,7 @@ const UNDEMANDING_WORDS = new Set(
 );
 /** Words that ask for something the catalog cannot check: "any modern GPU", "any 4K card", "x64 with AVX2". */
 const DEMANDING_WORDS = new Set(
-  'modern recent new newer current year years gaming decent good fast powerful end mid midrange range k vr avx avx2 avx512 cuda dlss'.split(
+  'modern recent new newer current year years decent good fast powerful end mid range k vr avx avx2 avx512 dlss'.split(
     ' ',
   ),
 );
@@ -16,11 +16,13 @@ const NEUTRAL_WORDS = new Set(
     ' ',
   ),
 );
+/** Words that set a class of part even beside a fact: "mid-range card; DirectX 11". */
+const UNCHECKABLE_WORDS = new Set('highend midrange gaming tflops cuda mesh'.split(' '));
 const FIRST_CATALOG_YEAR = 2006;
 
 /** Tells whether `token` sets a class of part that no catalog fact decides: "PassMark 4100", "high-end", "mesh shaders". */
 export function isUncheckableRequirement({ kind, text }: Token): boolean {
-  return kind === 'benchmark' || text === 'highend' || text === 'mesh';
+  return kind === 'benchmark' || UNCHECKABLE_WORDS.has(text);
 }
 
 function isDemanding(token: Token): boolean {

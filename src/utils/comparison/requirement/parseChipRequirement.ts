@@ -1,17 +1,24 @@
-import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
+import type { ChipType } from '@/src/data/catalog/types';
 import { memoize, memoizeByType } from '@/src/utils/cache/memoize';
-import { findMentions } from '@/src/utils/catalog/match/findMentions';
 
 import { acceptsAnyPart, isUncheckableRequirement } from './acceptsAnyPart';
 import { readAvxExtension } from './avxSupport';
 import { listAlternatives } from './listAlternatives';
+import { listExclusions } from './listExclusions';
 import { readFacts } from './readFacts';
 import { type Line, readLine } from './readLine';
 import type { ChipRequirement } from './types';
 
-function listExcludedEntries(type: ChipType, { excluded }: Line): ChipEntry[] {
-  if (excluded.length === 0) return [];
-  return findMentions(type, excluded).flatMap(({ referent }) => referent.entries.slice(-1));
+/** Excludes the series 2000 and the RTX 2050. */
+const YEAR_RANGE = { first: 2007, last: 2040 };
+
+/** Reads the year of "Core i5 from 2018 or newer". Beside a model, a year only describes that model. */
+function readMinReleaseYear({ tokens, mentions }: Line): number {
+  if (mentions.some(({ referent }) => referent.kind === 'model')) return 0;
+  const year = tokens.find(
+    ({ kind, value }) => kind === 'number' && value >= YEAR_RANGE.first && value <= YEAR_RANGE.last,
+  );
+  return year?.value ?? 0;
 }
 
 function parseLine(type: ChipType, text: string): ChipRequirement {
@@ -27,7 +34,8 @@ function parseLine(type: ChipType, text: string): ChipRequirement {
     unrecognizedManufacturers: mentions
       .filter(({ referent }) => referent.kind === 'unrecognized')
       .map(({ referent }) => referent.manufacturer),
-    excludedEntries: listExcludedEntries(type, line),
+    exclusions: listExclusions(type, line),
+    minReleaseYear: readMinReleaseYear(line),
     hasUncheckableRequirement: mentions.length === 0 && tokens.some(isUncheckableRequirement),
     acceptsAnyPart: mentions.length === 0 && facts.length === 0 && acceptsAnyPart(tokens),
   };

@@ -32,6 +32,12 @@ export type Fact =
   /** Without `isCertain` an integrated GPU is Unknown instead of Not met. */
   | { kind: 'dedicated'; isCertain: boolean };
 
+/** Rules out the parts of `manufacturer` that score up to `perfScore`. */
+export interface Exclusion {
+  manufacturer: string;
+  perfScore: number;
+}
+
 export type AvxExtension = 'avx' | 'avx2' | 'avx512';
 
 /** The interpretation of one CPU or GPU line. */
@@ -44,8 +50,9 @@ export interface ChipRequirement {
   avxExtension: AvxExtension | null;
   /** One item for each unrecognized model; `null` when its manufacturer is not stated. */
   unrecognizedManufacturers: readonly (string | null)[];
-  /** The strongest entry of each model or family that the line rules out. */
-  excludedEntries: readonly ChipEntry[];
+  exclusions: readonly Exclusion[];
+  /** An older part is at best Unknown; 0 when the line states no year. */
+  minReleaseYear: number;
   /** The line names no part, and its facts are not all that it asks for: "high-end GPU; DirectX 11". */
   hasUncheckableRequirement: boolean;
   acceptsAnyPart: boolean;

@@ -55,7 +55,7 @@ export const QUANTITY_START_WORDS: ReadonlySet<string> = new Set([...LABELS.keys
 
 /** Words between a count and its noun: "4 physical cores", "8th gen", "4-х ядерный". */
 export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(
-  'physical hardware logical plus cpu x th st nd rd a e eme го . : +'.split(' '),
+  'physical performance p hardware logical plus cpu x th st nd rd a e eme го . : +'.split(' '),
 );
 
 /** After these words "core" is Intel's brand: "Pentium 4 Core i3". */

@@ -101,6 +101,14 @@ function readRange(tokens: readonly Token[], index: number, value: number): Quan
   return quantity && { kind: quantity.kind, value, tokenCount: upperIndex - index + quantity.tokenCount };
 }
 
+/** Reads megabytes whose thousands a space groups: "4 096 MB", but not "GeForce 6 256 MB". */
+function readGroupedSize(tokens: readonly Token[], index: number, thousands: number): Quantity | null {
+  const { kind, text, value } = getToken(tokens, index + 1);
+  if (kind !== 'number' || text.length !== 3 || getToken(tokens, index + 2).text !== 'mb') return null;
+  const sizeMb = thousands * 1000 + value;
+  return sizeMb % MEMORY_STEP_MB === 0 ? { kind: 'sizeGb', value: sizeMb / 1024, tokenCount: 3 } : null;
+}
+
 function readSmallNumber(
   tokens: readonly Token[],
   index: number,
@@ -113,7 +121,11 @@ function readSmallNumber(
   // "4 x 3.2 GHz".
   if ((text === 'x' || text === '*') && isClockUnit(getToken(tokens, index + 3)))
     return { kind: 'cores', value, tokenCount: 2 };
-  return readCount(tokens, index, value) ?? readRange(tokens, index, value);
+  return (
+    readCount(tokens, index, value) ??
+    readRange(tokens, index, value) ??
+    readGroupedSize(tokens, index, value)
+  );
 }
 
 function isMemorySize(tokens: readonly Token[], index: number, value: number): boolean {

@@ -28,6 +28,8 @@ const SPELLINGS: Record<string, string> = {
   // These negations name a way to play, so they rule out no part: "No RT: GTX 1070".
   basicmode: 'not raytracing,non raytracing,except raytracing,not vr,non vr,except vr,not dlss,except dlss',
   highend: 'high end,vr ready,vr capable',
+  midrange: 'mid range,mid tier',
+  tflops: 'tflop,teraflop,teraflops',
 
   bit: 'bits',
   resolution: 'px,pixels',
@@ -40,7 +42,9 @@ const SPELLINGS: Record<string, string> = {
   mb: 'mib,mbs,mo,meg,megs,megabyte,megabytes,mbyte,мб,м b',
   ghz: 'gh,g hz,ghtz,gz,ghs,gzh,hgz,gigahertz,ггц',
   mhz: 'megahertz,мгц',
-  core: 'cores,cored,kern,kerne,kernen,kerner,kärnor,kärnig,cœur,cœurs,coeur,coeurs,núcleo,núcleos,rdzeni,rdzenie,rdzeniowy,jádra,jader,jádrový,çekirdek,çekirdekli,ядра,ядер,ядрен,ядерный,ядерний,コア',
+  core: 'cores,cored,kern,kerne,kernen,prozessorkerne,kerner,kärnor,kärnig,cœur,cœurs,coeur,coeurs,núcleo,núcleos,rdzeni,rdzenie,rdzeniowy,jádra,jader,jádrový,çekirdek,çekirdekli,ядра,ядер,ядрен,ядерный,ядерний,コア',
+  physical:
+    'real,true,physische,physischen,fysieke,fysiske,fysiska,fizyczne,fizycznych,fyzická,fyzických,fiziksel,физически,физических,фізичні,фізичних',
   thread:
     'threads,hilos,wątki,wątków,vlákna,vláken,tråde,trådar,izlek,потока,потоков,потоки,потоків,нишки,スレッド',
   single: 'one,tek,シングル',
@@ -65,7 +69,7 @@ const SPELLINGS: Record<string, string> = {
   series: 'serie,seria,serii,serien,serisi,family,řady,серии,серия,серії,シリーズ',
   gen: 'generation,generationen,generación,geração,generacji,generace,generatie,nesil,поколения,покоління,поколение,世代',
   laptop:
-    'mobile,mobility,notebook,laptops,mobil,portable,portátil,portátiles,laptopa,bærbar,bärbar,dizüstü,ноутбук,ноутбука,ноутбуков,ноутбуків,лаптоп,мобильная,ノート',
+    'mobile,mobility,notebook,laptops,mobil,portable,portátil,portátiles,laptopa,laptopie,notebooku,bærbar,bärbar,dizüstü,ноутбук,ноутбука,ноутбуке,ноутбуці,ноутбуков,ноутбуків,лаптоп,мобильная,ノート',
   desktop: 'non laptop',
   maxq: 'max q',
   cpu: 'processor,processors,prozessor,processeur,procesador,processador,procesor,процессор,процесор,apu',

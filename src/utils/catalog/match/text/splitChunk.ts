@@ -1,7 +1,7 @@
 import { createLazy, memoize } from '@/src/utils/cache/memoize';
 
 import { SEPARATOR_KINDS } from './spellings';
-import { splitWord } from './splitWord';
+import { EXTREME_ABBREVIATION, splitWord } from './splitWord';
 import type { Token } from './token';
 
 /** Trademark signs in ASCII: "core(tm)", "radeon tm". */
@@ -56,6 +56,7 @@ const getLexemePattern = createLazy(() => {
     TIER_AFTER_LINE,
     TIER_BEFORE_SHORT_NUMBER,
     THREE_D,
+    EXTREME_ABBREVIATION,
     SHORT_CODE,
     ABBREVIATION,
     LETTERS,

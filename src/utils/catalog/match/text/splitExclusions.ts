@@ -122,6 +122,15 @@ function cutFirstOfPair(clauses: readonly Clause[]): void {
   });
 }
 
+/** After a required model, a recommended one in brackets is no alternative: "HD 4000 (GTX 1060 recommended)". */
+function cutRecommendedModels(clauses: readonly Clause[]): void {
+  const modelIndex = clauses.findIndex((clause) => getIncludedTokens(clause).some(isModelNumber));
+  clauses.forEach((clause, index) => {
+    const isRemark = clause.separator?.kind === 'close' && includesWord(clause.tokens, 'recommended');
+    if (isRemark && modelIndex >= 0 && index > modelIndex) clause.cutIndex ??= 0;
+  });
+}
+
 /** "RTX 2060 for ray tracing" is an extra only beside a model for playing without it. */
 function restoreOnlyModel(clauses: readonly Clause[]): void {
   if (clauses.some((clause) => getIncludedTokens(clause).some(isModelNumber))) return;
@@ -138,6 +147,7 @@ export function splitExclusions(tokens: readonly Token[]): SplitTokens {
   cutPrecedingItems(clauses);
   cutFirstOfPair(clauses);
   cutFollowingItems(clauses);
+  cutRecommendedModels(clauses);
   restoreOnlyModel(clauses);
   return {
     included: clauses.flatMap((clause) => getIncludedTokens(clause).concat(clause.separator ?? [])),

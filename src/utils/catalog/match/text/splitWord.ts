@@ -12,6 +12,8 @@ const JOINABLE_WORDS = [
 ];
 /** The second half of a compound that counts cores: "quadcore", "vierkernprozessor", "dwurdzeniowy". */
 const CORE_COMPOUND = /^(.{2,8}?)(?:core|kern|karn|coeur|cœur|rdzen|jadr|ъ?ядер|ядрен)/;
+/** The short name of a handheld chip: "z1e" for "Z1 Extreme". */
+export const EXTREME_ABBREVIATION = /z[12]e\b/;
 const JAPANESE = /^[\u3040-\u9fff]/;
 
 /** Canonical count word → the folded stems that start such a compound. */
@@ -50,6 +52,7 @@ const getJoinableWordPattern = createLazy(
 
 function splitCompound(word: string): string[] {
   if (JAPANESE.test(word)) return word.match(getJapaneseWordPattern()) ?? [word];
+  if (EXTREME_ABBREVIATION.test(word)) return [word.slice(0, -1), 'extreme'];
   const stem = CORE_COMPOUND.exec(word)?.[1];
   const countWord =
     stem && Object.keys(CORE_COUNT_STEMS).find((key) => CORE_COUNT_STEMS[key]?.includes(stem));
