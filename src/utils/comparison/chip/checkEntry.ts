@@ -12,7 +12,7 @@ import {
 } from './outcome';
 import { supportsAvx } from '../requirement/avxSupport';
 import { getFactValue } from '../requirement/factValues';
-import type { ChipRequirement, Fact, NumericFactKind } from '../requirement/types';
+import type { Alternative, ChipRequirement, Exclusion, Fact, NumericFactKind } from '../requirement/types';
 import type { NumericReasonCode } from '../types';
 
 const REASON_CODES: Record<Exclude<NumericFactKind, 'vulkan'>, NumericReasonCode> = {
@@ -62,14 +62,26 @@ function checkFact(
   }
 }
 
-/** "Intel HD 4000 not supported" covers Intel's slower parts too, unless the line lists one that it supports. */
-function isExcluded(entry: ChipEntry, { exclusions, alternatives }: ChipRequirement): boolean {
-  return exclusions.some(
-    ({ manufacturer, perfScore }) =>
-      manufacturer === entry.manufacturer &&
-      perfScore >= entry.perfScore &&
-      !alternatives.some((alternative) => alternative.manufacturer === manufacturer),
+/** An exclusion does not apply when the line lists a supported part of the same manufacturer or segment. */
+function matchesExclusion(
+  entry: ChipEntry,
+  exclusion: Exclusion,
+  alternatives: readonly Alternative[],
+): boolean {
+  const { manufacturer, perfScore, segment } = entry;
+  if (exclusion.kind === 'laptop') {
+    const mayBeLaptopPart = segment === 'laptop' || segment === 'integrated';
+    return mayBeLaptopPart && !alternatives.some(({ entries }) => entries[0]?.segment === segment);
+  }
+  return (
+    exclusion.manufacturer === manufacturer &&
+    exclusion.perfScore >= perfScore &&
+    !alternatives.some((alternative) => alternative.manufacturer === manufacturer)
   );
+}
+
+function isExcluded(entry: ChipEntry, { exclusions, alternatives }: ChipRequirement): boolean {
+  return exclusions.some((exclusion) => matchesExclusion(entry, exclusion, alternatives));
 }
 
 /** Compares one catalog entry with a line. The first check with the worst status gives the reason and ratio. */

@@ -17,7 +17,7 @@ const NEUTRAL_WORDS = new Set(
   ),
 );
 /** Words that set a class of part even beside a fact: "mid-range card; DirectX 11". */
-const UNCHECKABLE_WORDS = new Set('highend midrange gaming tflops cuda mesh'.split(' '));
+const UNCHECKABLE_WORDS = new Set('highend midrange gaming console tflops cuda mesh'.split(' '));
 const FIRST_CATALOG_YEAR = 2006;
 
 /** Tells whether `token` sets a class of part that no catalog fact decides: "PassMark 4100", "high-end", "mesh shaders". */

@@ -20,11 +20,12 @@ function hasNeighbour({ tokens }: Line, { index, owner }: Statement, word: strin
   return false;
 }
 
-/** "at least 4 GB", "1GB+". */
+/** "at least 4 GB", "1GB+", "Dedicated Memory: 2 GB". */
 function isLowerBound(line: Line, statement: Statement): boolean {
   const next = getToken(line.tokens, statement.index + 1);
   return (
     (next.text === '+' && next.isJoined) ||
+    (getToken(line.tokens, statement.index - 1).text === ':' && hasNeighbour(line, statement, 'dedicated')) ||
     hasNeighbour(line, statement, 'minimum') ||
     hasNeighbour(line, statement, 'required')
   );

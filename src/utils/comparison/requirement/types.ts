@@ -32,11 +32,11 @@ export type Fact =
   /** Without `isCertain` an integrated GPU is Unknown instead of Not met. */
   | { kind: 'dedicated'; isCertain: boolean };
 
-/** Rules out the parts of `manufacturer` that score up to `perfScore`. */
-export interface Exclusion {
-  manufacturer: string;
-  perfScore: number;
-}
+export type Exclusion =
+  /** Rules out the parts of `manufacturer` that score up to `perfScore`. */
+  | { kind: 'manufacturer'; manufacturer: string; perfScore: number }
+  /** Rules out laptop parts, and integrated GPUs because they may be in a laptop. */
+  | { kind: 'laptop' };
 
 export type AvxExtension = 'avx' | 'avx2' | 'avx512';
 

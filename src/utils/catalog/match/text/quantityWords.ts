@@ -27,6 +27,7 @@ export const LABELS: ReadonlyMap<string, { kind: QuantityKind; maxValue: number 
   ['opengl', { kind: 'openGl', maxValue: 4.6 }],
   ['vulkan', { kind: 'vulkan', maxValue: 1.9 }],
   ['shader', { kind: 'shaderModel', maxValue: 6.9 }],
+  ['ps', { kind: 'shaderModel', maxValue: 6.9 }],
   ['gen', { kind: 'generation', maxValue: 14 }],
   ['sse', { kind: 'measure', maxValue: 4.2 }],
   ['windows', { kind: 'reference', maxValue: 2003 }],
@@ -47,11 +48,23 @@ export const LABEL_MODIFIERS: ReadonlySet<string> = new Set([
 
 export const COUNT_WORDS: ReadonlyMap<string, number> = new Map([
   ...Object.entries({ single: 1, dual: 2, multi: 2, triple: 3, quad: 4, hexa: 6, octa: 8 }),
+  ...Object.entries({ ten: 10, twelve: 12, fourteen: 14, sixteen: 16, eighteen: 18 }),
+  ...Object.entries({ twenty: 20, twentyfour: 24, thirtytwo: 32 }),
   ...Object.entries({ first: 1, second: 2, third: 3, fourth: 4, fifth: 5, sixth: 6, seventh: 7, eighth: 8 }),
   ...Object.entries({ ninth: 9, tenth: 10, eleventh: 11, twelfth: 12 }),
 ]);
 
-export const QUANTITY_START_WORDS: ReadonlySet<string> = new Set([...LABELS.keys(), ...COUNT_WORDS.keys()]);
+/** Nouns that precede their count only with a colon: "Cores: 6", but not "Core 2". */
+export const COUNT_LABELS: ReadonlyMap<string, QuantityKind> = new Map([
+  ['core', 'cores'],
+  ['thread', 'threads'],
+]);
+
+export const QUANTITY_START_WORDS: ReadonlySet<string> = new Set([
+  ...LABELS.keys(),
+  ...COUNT_WORDS.keys(),
+  ...COUNT_LABELS.keys(),
+]);
 
 /** Words between a count and its noun: "4 physical cores", "8th gen", "4-х ядерный". */
 export const COUNT_MODIFIERS: ReadonlySet<string> = new Set(

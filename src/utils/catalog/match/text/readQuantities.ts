@@ -1,5 +1,6 @@
 import {
   CORE_BRAND_WORDS,
+  COUNT_LABELS,
   COUNT_MODIFIERS,
   COUNT_WORDS,
   LABEL_MODIFIERS,
@@ -131,7 +132,8 @@ function readSmallNumber(
 function isMemorySize(tokens: readonly Token[], index: number, value: number): boolean {
   if (MEMORY_SIZES_MB.has(value)) return true;
   if (value % MEMORY_STEP_MB !== 0) return false;
-  return getToken(tokens, index - 1).text === 'vram' || getToken(tokens, index + 1).text === 'vram';
+  const labelIndex = getToken(tokens, index - 1).text === ':' ? index - 2 : index - 1;
+  return getToken(tokens, labelIndex).text === 'vram' || getToken(tokens, index + 1).text === 'vram';
 }
 
 /** Reads "1080p", the driver version "460.89", and megabytes without their unit: "512M", "6144 VRAM", "8800 GT 512". */
@@ -165,6 +167,18 @@ function readLabel(tokens: readonly Token[], index: number, text: string): Quant
   return { kind: number.text.includes('_') ? 'featureLevel' : 'directX', value: number.value, tokenCount };
 }
 
+/** Reads "Cores: 6" and "Threads: 12", but not "Core: 3 GHz" or "Core: 2 Duo". */
+function readCountLabel(tokens: readonly Token[], index: number, kind: QuantityKind): Quantity | null {
+  if (getToken(tokens, index + 1).text !== ':') return null;
+  const { value } = getToken(tokens, index + 2);
+  const next = getToken(tokens, index + 3).text;
+  const isCount = Number.isInteger(value) && value > 0 && value <= MAX_COUNT;
+  if (!isCount || UNITS.has(next) || CORE_BRAND_WORDS.has(next)) return null;
+  // In "Cores/Threads: 6/12" the first number counts cores.
+  const isPair = next === 'or' && getToken(tokens, index - 2).text === 'core';
+  return { kind: isPair ? 'cores' : kind, value, tokenCount: 3 };
+}
+
 function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
   const next = getToken(tokens, index + 1);
   const readBareNumber = value > MAX_COUNT ? readLargeNumber : readSmallNumber;
@@ -173,6 +187,8 @@ function readNumber(tokens: readonly Token[], index: number, value: number): Qua
 }
 
 function readWord(tokens: readonly Token[], index: number, text: string): Quantity | null {
+  const countKind = COUNT_LABELS.get(text);
+  if (countKind) return readCountLabel(tokens, index, countKind);
   const count = COUNT_WORDS.get(text);
   return count ? readCount(tokens, index, count) : readLabel(tokens, index, text);
 }

@@ -118,7 +118,10 @@ function cutFirstOfPair(clauses: readonly Clause[]): void {
     if (clause.separator?.text !== 'and' || next?.cutIndex !== 0 || next.isWaived) return;
     const opening = clauses[index - 1]?.separator?.kind;
     const isSubject = !NEGATIONS.includes(getToken(next.tokens, 0).text) && hasNoQuantity(clause);
-    if (isSubject && (opening === 'open' || opening === 'stop')) clause.cutIndex ??= 0;
+    // After a comma, a longer clause may be the last required model: "GTX 970, RX 570 and Arc not supported".
+    const isSingleWord =
+      opening === 'comma' && clause.tokens.length === 1 && !clause.tokens.some(isModelNumber);
+    if (isSubject && (opening === 'open' || opening === 'stop' || isSingleWord)) clause.cutIndex ??= 0;
   });
 }
 

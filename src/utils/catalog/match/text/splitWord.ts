@@ -38,6 +38,9 @@ const CORE_COUNT_STEMS: Record<string, readonly string[]> = {
   quad: ['quad', 'vier', 'quadri', 'cztero', 'ctyr', 'fyr', 'fire', 'четырех', 'чотири', 'четири'],
   hexa: ['hexa', 'six', 'sechs', 'szescio', 'sesti', 'sex', 'seks', 'шести', 'шест'],
   octa: ['octa', 'octo', 'acht', 'osmio', 'osmi', 'atta', 'otte', 'восьми', 'осем'],
+  ten: ['ten', 'deca', 'zehn', 'десяти'],
+  twelve: ['twelve', 'dodeca', 'zwolf', 'tolv'],
+  sixteen: ['sixteen', 'hexadeca', 'sechzehn'],
 };
 
 /** Japanese has no spaces, so its known words are searched for inside a run of characters. */
