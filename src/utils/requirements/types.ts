@@ -1,10 +1,28 @@
 import type { TierName } from '@/src/data/schemas/profile';
 
-/** `equipment` is a labelled line that cannot be checked (network, sound); `notes` is free text. */
+/** `cores` counts cores or threads; `equipment` is a labelled line that cannot be checked (network, sound); `notes` is free text. */
 export type FieldName =
-  'cpu' | 'gpu' | 'ram' | 'storage' | 'vram' | 'directX' | 'rayTracing' | 'os' | 'equipment' | 'notes';
+  | 'cpu'
+  | 'cores'
+  | 'gpu'
+  | 'ram'
+  | 'storage'
+  | 'vram'
+  | 'directX'
+  | 'rayTracing'
+  | 'os'
+  | 'equipment'
+  | 'notes';
 
-export const COMPARED_FIELDS: readonly FieldName[] = ['cpu', 'gpu', 'ram', 'storage', 'vram', 'directX'];
+export const COMPARED_FIELDS: readonly FieldName[] = [
+  'cpu',
+  'cores',
+  'gpu',
+  'ram',
+  'storage',
+  'vram',
+  'directX',
+];
 
 /** `higher` is any other tier, usually above recommended ("Ultra"). Its values are discarded. */
 export type PageTierName = TierName | 'higher';

@@ -1,6 +1,7 @@
 import { listMatches } from '../listMatches';
 import { findContentRange } from '../normalizeText';
 import type { LabelMatch, LabelMeaning } from '../types';
+import { findHeaderLabels } from './findHeaderLabels';
 import { findColonlessLabels, findTrailingLabel } from './findInlineLabels';
 import { parseLabel } from './parseLabel';
 import { DIGIT } from '../values/keywords';
@@ -102,6 +103,8 @@ function findLeadingLabel(line: string, folded: string): LabelMatch[] {
 
 /** Finds the labels and headings of one `line`, in order. */
 export function findLineLabels(line: string, folded: string): LabelMatch[] {
+  const headerLabels = findHeaderLabels(folded);
+  if (headerLabels.length > 0) return headerLabels;
   const delimitedLabels = findDelimitedLabels(line, folded);
   if (delimitedLabels.length > 0) return delimitedLabels;
   const colonlessLabels = findColonlessLabels(line, folded);

@@ -14,7 +14,7 @@ export interface Block {
 /** A tier states each of these once, so a repeat is either the next tier or part of a value. */
 const SINGLE_FIELDS: readonly FieldName[] = ['os', 'cpu', 'gpu', 'ram', 'storage'];
 const MAX_VALUE_LINE_COUNT = 15;
-const MAX_COLUMN_COUNT = 8;
+export const MAX_COLUMN_COUNT = 8;
 const MAX_COLUMN_TITLE_LENGTH = 40;
 const LOWER_CASE_START = /^[a-z]/;
 /** Precedes a label inside a note: "Preset: Low / Resolution: 1080p" */
@@ -53,6 +53,7 @@ function addsColumn(block: Block, heading: Entry): boolean {
 function continuesValue(block: Block, entry: Entry, previous: Entry): boolean {
   if (entry.startsLine) return false;
   if (entry.field === 'rayTracing' && entry.label.endsWith(':')) return true;
+  if (entry.field === 'cores' && (previous.field === 'cpu' || !entry.label.endsWith(':'))) return true;
   if (block.headings.length > 1) return false;
   if (entry.field === 'vram') {
     // "GTX 1060 VRAM: 6 GB / RX 580 VRAM: 8 GB" states a size for each model.

@@ -1,63 +1,17 @@
-import { foldPreservingIndexes, trimValue } from '../normalizeText';
-import { COMPARED_FIELDS, type Entry, type FieldValue, type PageTierName, type Section } from '../types';
+import { foldPreservingIndexes } from '../normalizeText';
+import { COMPARED_FIELDS, type FieldValue, type PageTierName, type Section } from '../types';
 import type { Block } from './groupBlocks';
 import { RECOMMENDED_WORD } from './headingWords';
+import { readTable } from './readTable';
 import { readLabelledValues, readUnlabelledValues } from './readValues';
-import { CELL_SEPARATOR, ROW_START, splitCells } from './splitCells';
-
-/** Tells a tier in the first header cell from the title of the label column: "Very Low", "720p" */
-const LOWER_TIER_TITLE = /\b(?:low|lowest|entry|\d{3}p)\b/i;
 
 function addValues(section: Section, tier: PageTierName | undefined, values: readonly FieldValue[]): void {
   if (tier === 'minimum' || tier === 'recommended') section[tier].push(...values);
 }
 
-/** Lists the columns before the first known title. Their titles end the last value of `previous`. */
-function listLeadingColumns({ headings }: Block, previous: Block | undefined): PageTierName[] {
-  if (!previous || headings[0]?.startsLine) return [];
-  const { value = '' } = previous.fields.at(-1) ?? previous.headings.at(-1) ?? {};
-  return (value.split(ROW_START).at(-1) ?? '')
-    .split(CELL_SEPARATOR)
-    .slice(0, -1)
-    .filter((title, index) => (index === 0 ? LOWER_TIER_TITLE.test(title) : trimValue(title) !== ''))
-    .map(() => 'higher');
-}
-
-/** Lists the tier of each table column. An unknown title and a second "Recommended" are higher tiers. */
-function listColumns(headings: readonly Entry[]): PageTierName[] {
-  const columns = headings.flatMap(({ tier = 'higher', value }) => {
-    const [headerRow = ''] = value.split('\n', 1);
-    const unknownTitles = headerRow.split(CELL_SEPARATOR).slice(1).filter(trimValue);
-    return [tier, ...unknownTitles.map((): PageTierName => 'higher')];
-  });
-  return columns.map((tier, index) => (columns.indexOf(tier) === index ? tier : 'higher'));
-}
-
-/** Groups the entries that repeat a label for each column. "GPU (AMD)" and "GPU (NVIDIA)" are two rows. */
-function groupRows(fields: readonly Entry[]): Entry[][] {
-  const rows = new Map<string, Entry[]>();
-  for (const entry of fields) {
-    const key =
-      entry.field === 'equipment' ? entry.label : `${entry.field} ${entry.label.split('(')[1] ?? ''}`;
-    const row = rows.get(key) ?? [];
-    row.push(entry);
-    rows.set(key, row);
-  }
-  return [...rows.values()];
-}
-
 function addTable(section: Section, block: Block, previous: Block | undefined): void {
-  const columns = [...listLeadingColumns(block, previous), ...listColumns(block.headings)];
-  for (const row of groupRows(block.fields)) {
-    const { field, label = '', value = '' } = row.at(-1) ?? {};
-    if (!field) continue;
-    // Either each label has its own cell, or all cells follow the last label.
-    const hasOwnCells = row.slice(0, -1).some((entry) => trimValue(entry.value) !== '');
-    const cells = hasOwnCells ? row.map((entry) => entry.value) : splitCells(field, value, columns.length);
-    columns.forEach((tier, index) =>
-      addValues(section, tier, readLabelledValues(field, label, cells[index] ?? '')),
-    );
-  }
+  for (const { tier, field, label, text } of readTable(block, previous))
+    addValues(section, tier, readLabelledValues(field, label, text));
 }
 
 function addList(section: Section, { headings, fields }: Block, tier: PageTierName): void {

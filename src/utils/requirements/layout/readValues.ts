@@ -9,8 +9,11 @@ const LIST_ITEM = /(?:\([^()]*\)|\d,\d|[^,;、•|])+/g;
 /** The end of an item in a list without separators: "500 MHz CPU 256 MB RAM 30 MB disk space" */
 const UNSEPARATED_ITEM_END = /((?:hz|[gm]b) (?:of )?(?:cpu|processor|ram|memory)|space) (?=[\d.]+ ?[gm]b)/gi;
 const SEMICOLON_ITEM = /;[^;\n]+/g;
-/** A warning after a value: "Laptop GPUs are not supported" */
+/** A warning after a value: "GT 710 is not supported" */
 const NEGATION = /\bnot\b/i;
+/** A warning that rules out a whole class of part, which the comparison reads: "Laptop GPUs are not supported" */
+const CLASS_EXCLUSION =
+  /^(?:laptop|notebook|mobile|integrated|amd|intel|nvidia|arm)\b\D{0,40} not supported\.?$/i;
 /** "© 2026 Example Studio", "… are trademarks of …" */
 const LEGAL_NOTICE = /^©|© ?\d{4}|copyright|trademark|rights reserved/i;
 /** On one line, the legal text directly follows the last value. */
@@ -68,13 +71,19 @@ function isChipFragment(field: FieldName, line: string): boolean {
   return (field === 'cpu' || field === 'gpu') && (CONJUNCTION_LINE.test(line) || NAME_REMAINDER.test(line));
 }
 
+function isChipExclusion(field: FieldName, line: string): boolean {
+  return (field === 'cpu' || field === 'gpu') && CLASS_EXCLUSION.test(line);
+}
+
 function getLineSeparator(field: FieldName, previousLine: string, line: string): string {
+  if (isChipExclusion(field, line) || isChipExclusion(field, previousLine)) return '; ';
   const hasConjunction =
     EDGE_CONJUNCTION.test(previousLine) || CONJUNCTION_LINE.test(previousLine) || EDGE_CONJUNCTION.test(line);
   return hasConjunction || isChipFragment(field, line) ? ' ' : ' / ';
 }
 
 function continuesField(field: FieldName, line: string): boolean {
+  if (isChipExclusion(field, line)) return true;
   if (field === 'equipment' || field === 'notes' || LEGAL_NOTICE.test(line) || NEGATION.test(line))
     return false;
   if (isChipFragment(field, line)) return true;

@@ -2,6 +2,9 @@ import { findContentRange, foldPreservingIndexes } from '../normalizeText';
 import type { Entry } from '../types';
 import { findLineLabels } from './findLineLabels';
 
+/** On one line, "Dedicated" may end the GPU value before the RAM label: "Graphics: 1 GB Dedicated Memory: 4 GB RAM" */
+const RAM_AFTER_DEDICATED = /^dedicated memory: ?[\d.,]+ ?[gm]b ram\b/i;
+
 /** True when `entry` only looks like a label and is the value that `previous` lacks: "DirectX\nDirectX 12". */
 function isMissingValue(entry: Entry, previous: Entry): boolean {
   if (!previous.field || entry.label.endsWith(':') || previous.value.trim() !== '') return false;
@@ -29,7 +32,9 @@ export function tokenizeEntries(text: string): Entry[] {
     matches.forEach(({ field, tier, platform, start, end }, index) => {
       const label = line.slice(start, end);
       const value = line.slice(end, matches[index + 1]?.start);
-      const entry = { field, tier, platform, label, value, startsLine: start === contentStart };
+      const startsLine = start === contentStart;
+      const isRam = field === 'vram' && !startsLine && RAM_AFTER_DEDICATED.test(label + value);
+      const entry: Entry = { field: isRam ? 'ram' : field, tier, platform, label, value, startsLine };
       if (isMissingValue(entry, previous)) {
         previous.value += `\n${label}${value}`;
       } else {

@@ -10,10 +10,22 @@ import { resolveRamGb, resolveStorageGb } from './resolveSizes';
 import { selectValues } from './selectValues';
 import { truncateText } from './truncateText';
 
+/** Tells "Threads: 12" from a forum's "Threads: 1,204". */
+const LEADING_COUNT = /^\d\d?(?![.,]?\d)/;
+
 function joinChipValues(values: readonly FieldValue[], field: 'cpu' | 'gpu'): string {
   const chipValues = selectValues(values, field).filter(({ text }) => !PLACEHOLDER.test(text));
   // Labelled lines are alternatives ("CPU (Intel)", "CPU (AMD)"); unlabelled ones were split at commas.
   return [...new Set(chipValues.map(({ text }) => text))].join(chipValues[0]?.label ? ' / ' : ', ');
+}
+
+/** Appends each core or thread count in the page's words: "3 GHz; Cores: 6". */
+function buildCpuText(values: readonly FieldValue[]): string {
+  const counts = selectValues(values, 'cores')
+    .filter(({ text }) => LEADING_COUNT.test(text))
+    .map(({ label, text }) => `${label}: ${text}`);
+  const cpuText = [joinChipValues(values, 'cpu'), ...counts].filter(Boolean).join(FACT_SEPARATOR);
+  return truncateText(cpuText, LIMITS.profileChipTextLength);
 }
 
 function buildGpuText(
@@ -39,7 +51,7 @@ export function buildTier(
   sizes: readonly QualifiedSize[],
 ): RequirementTier | null {
   const tier = {
-    cpu: truncateText(joinChipValues(values, 'cpu'), LIMITS.profileChipTextLength) || null,
+    cpu: buildCpuText(values) || null,
     gpu: buildGpuText(tierName, values, sizes) || null,
     ramGb: resolveRamGb(sizes, values),
     storageGb: resolveStorageGb(sizes),

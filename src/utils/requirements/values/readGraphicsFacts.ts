@@ -29,6 +29,8 @@ const GPU_BRAND = /geforce|radeon|\b[gr]tx ?\d/;
 const BARE_VERSION = /(?:^|[^\d.])((?:[5-9]|1[0-2])(?:[.,]\d(?!\d))?)(?!\d)( ultimate)?/;
 /** Asks for more than the DirectX 12 API does: "hardware feature level 12_1". Group: minor version. */
 const FEATURE_LEVEL_12 = /(?:level 12|12(?=_))(?:[._]([0-2]))?/;
+/** "feature level 11", "10_1" */
+const LOWER_FEATURE_LEVEL = /level (?:9|1[01])|\b(?:9|1[01])_/;
 const CLAUSE_SEPARATOR = /, | [/|-] /;
 
 function isRequirement(sentence: string, tierName: TierName): boolean {
@@ -66,13 +68,15 @@ function readVramGb(
 }
 
 function readDirectX(
+  tierName: TierName,
   values: readonly FieldValue[],
   sentences: readonly string[],
   gpuText: string,
 ): GraphicsFacts['directX'] {
   const line = foldPreservingIndexes(selectValues(values, 'directX')[0]?.text ?? '');
   const featureLevel = FEATURE_LEVEL_12.exec(line);
-  if (featureLevel) return `12_${featureLevel[1] ?? 0}`;
+  if (featureLevel && !LOWER_FEATURE_LEVEL.test(line) && isRequirement(line, tierName))
+    return `12_${featureLevel[1] ?? 0}`;
   const match =
     DIRECTX_VERSION.exec(line) ?? BARE_VERSION.exec(line) ?? DIRECTX_VERSION.exec(sentences.join('\n'));
   if (!match) return undefined;
@@ -98,7 +102,7 @@ export function readGraphicsFacts(
     .some((clause) => RAY_TRACING.test(clause) && REQUIRED_WORD.test(clause));
   return {
     vramGb: readVramGb(sizes, generalSentences, foldedGpuText),
-    directX: readDirectX(values, generalSentences, foldedGpuText),
+    directX: readDirectX(tierName, values, generalSentences, foldedGpuText),
     requiresRayTracing: requiresRayTracing && !RAY_TRACING.test(foldedGpuText),
   };
 }
