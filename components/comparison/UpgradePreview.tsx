@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScroll } from '@/components/ui/form/FormScroll';
-import { Hint } from '@/components/ui/Hint';
-import { Info } from '@/components/ui/icons';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { selectProfiles } from '@/context/store/documentSlice';
@@ -28,8 +25,8 @@ export function UpgradePreview({ rig, profileId }: { rig: Rig; profileId: string
   const profileIndex = profiles.findIndex(({ id }) => id === profileId);
   const profileComparison = results.upgradedComparisons[profileIndex];
 
-  return (
-    <FormScroll>
+  const header = (
+    <>
       <LibrarySummary comparisons={results.upgradedComparisons}>
         <Text variant="caption" color="textMuted">
           {joinDetails([
@@ -55,8 +52,8 @@ export function UpgradePreview({ rig, profileId }: { rig: Rig; profileId: string
         />
       ))}
       <RamUpgradeField rig={rig} ramGb={input.ramGb} onChange={(ramGb) => changeInput({ ramGb })} />
-      <VerdictChanges profiles={profiles} {...results} />
-      <Hint icon={Info} text={t('upgrade.previewOnly')} />
-    </FormScroll>
+    </>
   );
+
+  return <VerdictChanges header={header} changes={results.changes} hasUpgrade={results.hasUpgrade} />;
 }

@@ -4,7 +4,7 @@ import type { RequirementProfile } from '@/src/data/schemas/profile';
 import type { Rig } from '@/src/data/schemas/rig';
 import { identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { applyUpgrade } from '@/src/utils/comparison/applyUpgrade';
-import type { ProfileComparison } from '@/src/utils/comparison/types';
+import type { ProfileComparison, ProfileVerdict } from '@/src/utils/comparison/types';
 import { getTotalGb } from '@/src/utils/rig/totals';
 
 import { useComparisons } from './useComparison';
@@ -15,12 +15,18 @@ interface UpgradeInput {
   ramGb: number | null;
 }
 
+export interface VerdictChange extends Pick<RequirementProfile, 'id' | 'title'> {
+  before: ProfileVerdict;
+  after: ProfileVerdict;
+}
+
 interface UpgradePreview {
   input: UpgradeInput;
   changeInput: (changes: Partial<UpgradeInput>) => void;
   hasUpgrade: boolean;
   currentComparisons: ProfileComparison[];
   upgradedComparisons: ProfileComparison[];
+  changes: VerdictChange[];
 }
 
 /** Compares `profiles` with `rig` as it is and with other parts swapped in. Nothing is stored. */
@@ -36,12 +42,20 @@ export function useUpgradePreview(rig: Rig, profiles: readonly RequirementProfil
     [rig, cpuName, gpuName, ramGb],
   );
   const hasUpgrade = cpuName !== null || gpuName !== null || ramGb !== null;
+  const currentComparisons = useComparisons(rig, profiles);
+  const upgradedComparisons = useComparisons(hasUpgrade ? upgradedRig : rig, profiles);
+  const changes = profiles.flatMap(({ id, title }, index) => {
+    const before = currentComparisons[index]?.verdict;
+    const after = upgradedComparisons[index]?.verdict;
+    return before && after && before !== after ? { id, title, before, after } : [];
+  });
 
   return {
     input,
     changeInput: (changes) => setInput((previous) => ({ ...previous, ...changes })),
     hasUpgrade,
-    currentComparisons: useComparisons(rig, profiles),
-    upgradedComparisons: useComparisons(hasUpgrade ? upgradedRig : rig, profiles),
+    currentComparisons,
+    upgradedComparisons,
+    changes,
   };
 }

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card, CardRow } from '@/components/ui/Card';
-import { FormScroll } from '@/components/ui/form/FormScroll';
+import { FormList } from '@/components/ui/form/FormList';
 import { ArrowDownUp } from '@/components/ui/icons';
 import { Column } from '@/components/ui/layout';
-import { ScreenList } from '@/components/ui/screen/ScreenList';
 import { Text } from '@/components/ui/Text';
 import type { Section } from '@/src/data/schemas/component';
 import type { DraftComponent } from '@/src/data/schemas/rigDraft';
@@ -28,10 +27,6 @@ interface DraftComponentListProps {
   onReorder: () => void;
 }
 
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <FormScroll {...props} />;
-}
-
 /** The editor's scrolling content: the components of `section`, between `header` and `footer`. */
 export function DraftComponentList({
   section,
@@ -47,10 +42,9 @@ export function DraftComponentList({
   const rows = filterBySection(components, section);
   const hasReorderButton = rows.length > 1 && !isReordering;
   return (
-    <ScreenList
+    <FormList
       data={rows}
       initialNumToRender={8}
-      renderScrollComponent={renderScrollView}
       renderItem={({ item, index }) => (
         <DraftComponentRow
           component={item}

@@ -61,7 +61,7 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
       onPress={() => parts.openNew(parts.nextType)}
     />
   );
-  const fields = (
+  const listHeader = (
     <>
       {(editor.isRestored || editor.isOutdated) && (
         <Notice
@@ -110,7 +110,7 @@ export function RigEditor({ savedRig }: { savedRig?: Rig }): ReactNode {
         section={parts.section}
         components={draft.components}
         isReordering={isReordering}
-        header={fields}
+        header={listHeader}
         footer={
           <AddShortcuts
             components={draft.components}
