@@ -21,10 +21,11 @@ export interface RequirementDescription {
   hasUnrecognizedModel: boolean;
 }
 
-/** A feature level is shown as the DirectX version of the same number. */
+/** A feature level is shown as the DirectX version of the same number, and performance cores as cores. */
 function describeFact(fact: Fact): RequirementFact {
   if (!('value' in fact)) return { kind: fact.kind };
   if (fact.kind === 'vulkan') return { kind: 'vulkan' };
+  if (fact.kind === 'performanceCores') return { kind: 'cores', value: fact.value };
   return { kind: fact.kind === 'featureLevel' ? 'directX' : fact.kind, value: fact.value };
 }
 

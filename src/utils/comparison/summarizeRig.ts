@@ -2,7 +2,7 @@ import type { ChipEntry, ChipType } from '@/src/data/catalog/types';
 import type { Component } from '@/src/data/schemas/component';
 import { getChipName, identifyChip } from '@/src/utils/catalog/match/identifyChip';
 import { listPossibleModels } from '@/src/utils/catalog/match/listPossibleModels';
-import { getModelName, sortWeakestFirst } from '@/src/utils/catalog/match/variants';
+import { getModelName, isDesktopCard, sortWeakestFirst } from '@/src/utils/catalog/match/variants';
 import { getFullName, identifyComponent } from '@/src/utils/rig/identifyComponent';
 import { getTotalGb } from '@/src/utils/rig/totals';
 
@@ -34,15 +34,22 @@ interface RigSummary {
 const summaries = new WeakMap<readonly Component[], RigSummary>();
 
 /** In a laptop, a typed "RTX 4070" may be the laptop GPU. The exact catalog name still selects the desktop card. */
-function identifyLaptopGpu(component: Component): readonly ChipEntry[] {
+function listLaptopGpuVariants(component: Component): readonly ChipEntry[] {
   const { name } = component;
   const variants = identifyComponent(component);
   const isUnambiguous = variants.some(
-    (entry) => entry.segment !== 'desktop' || entry.name === name || getModelName(entry) === name,
+    (entry) => !isDesktopCard(entry) || entry.name === name || getModelName(entry) === name,
   );
   if (isUnambiguous || !variants[0]) return variants;
   const laptopVariants = identifyChip('gpu', `${name} laptop`).filter(({ segment }) => segment === 'laptop');
   return sortWeakestFirst([...laptopVariants, ...variants]);
+}
+
+/** Drivers give many mobile workstation GPUs the desktop card's exact name ("Quadro P600"), so the CPU sets the segment. */
+function identifyLaptopGpu(component: Component): readonly ChipEntry[] {
+  return listLaptopGpuVariants(component).map((entry) =>
+    entry.segment === 'workstation' ? { ...entry, segment: 'laptop' } : entry,
+  );
 }
 
 function summarizeChip(

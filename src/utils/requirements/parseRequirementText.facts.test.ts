@@ -3,6 +3,9 @@ import { parseRequirementText } from './parseRequirementText';
 describe('parseRequirementText facts on lines of their own', () => {
   it.each([
     ['Processor: 3 GHz\nCores: 6\nThreads: 12', '3 GHz; Cores: 6; Threads: 12'],
+    ['Processor: 3 GHz\nCores / Threads: 6 / 12', '3 GHz; Cores / Threads: 6 / 12'],
+    ['Processor: 3 GHz\nP-cores: 6', '3 GHz; P-cores: 6'],
+    ['Processor: 3 GHz\nPerformance cores: 6', '3 GHz; Performance cores: 6'],
     ['CPU Cores: 6\nMemory: 8 GB', 'CPU Cores: 6'],
     ['Processor: 4 Cores: Core i5-4460', '4 Cores: Core i5-4460'],
     ['Processor: 3 GHz\nThreads: 1,204', '3 GHz'],

@@ -5,12 +5,19 @@ import { findMentions } from './findMentions';
 import { includesWord, type Token } from './text/token';
 import { tokenize } from './text/tokenize';
 import type { Referent } from './types';
-import { getModelName, hasSize, isPartnerSize, selectVariants, sortWeakestFirst } from './variants';
+import {
+  getModelName,
+  hasSize,
+  isDesktopCard,
+  isPartnerSize,
+  selectVariants,
+  sortWeakestFirst,
+} from './variants';
 
-/** Returns the laptop GPU that has the number of the desktop card `model`, or `model` when there is none. */
+/** Returns the laptop GPU that has the number of the desktop or workstation card `model`, or `model` when there is none. */
 function findLaptopVersion(model: Referent): Referent {
   const entry = model.entries[0];
-  if (entry?.type !== 'gpu' || entry.segment !== 'desktop') return model;
+  if (!entry || !isDesktopCard(entry)) return model;
   const laptop = findMentions('gpu', tokenize(`${model.name} laptop`))[0]?.referent;
   return laptop?.kind === 'model' ? laptop : model;
 }

@@ -3,12 +3,12 @@ import type { ModelName } from './readModelName';
 import { resolveName } from './resolveNumberedName';
 import { includesWord, type Token } from './text/token';
 import type { Mention, Referent } from './types';
-import { createUnrecognized } from './variants';
 
 const BRAND_WORDS = ['amd', 'radeon', 'nvidia', 'geforce'];
 /** The series number of both the GeForce FX and the GeForce RTX 50 cards. */
 const REUSED_GEFORCE_NUMBER = 5000;
-const MAX_SERIES_YEARS = 15;
+/** Every card of the later era has more memory than this. */
+const MAX_EARLY_SIZE_GB = 2;
 /** The first Radeon cards have no line word to leave out: "Radeon 7000". */
 const FIRST_RADEON_NAME = /^Radeon \d+$/;
 
@@ -28,26 +28,22 @@ function getScoreDistance(referent: Referent, score: number): number {
   return Math.abs(Math.log(getScore(referent) / score));
 }
 
-function spansTwoEras({ entries }: Referent): boolean {
-  const years = entries.map(({ releaseYear }) => releaseYear);
-  return Math.max(...years) - Math.min(...years) > MAX_SERIES_YEARS;
-}
-
 /** Tells whether `token` dates its line to the earlier era: "128 MB", "DirectX 9". */
 function isEarlyQuantity({ kind, value }: Token): boolean {
-  return (kind === 'sizeGb' && value < 1) || (kind === 'directX' && value < 10);
+  return (kind === 'sizeGb' && value <= MAX_EARLY_SIZE_GB) || (kind === 'directX' && value < 10);
+}
+
+function resolveHdReading(name: ModelName): Referent | null {
+  return name.manufacturer === 'AMD' ? resolveName({ ...name, words: ['radeon', 'hd'] }) : null;
+}
+
+function resolveLaterReading(name: ModelName): Referent | null {
+  return resolveName({ ...name, words: name.manufacturer === 'AMD' ? ['radeon', 'rx'] : ['geforce', 'rtx'] });
 }
 
 function selectNearestReading(referent: Referent, name: ModelName, score: number): Referent {
-  const lines =
-    name.manufacturer === 'AMD'
-      ? [
-          ['radeon', 'hd'],
-          ['radeon', 'rx'],
-        ]
-      : [['geforce', 'rtx']];
-  return lines
-    .flatMap((words) => resolveName({ ...name, words }) ?? [])
+  return [resolveHdReading(name), resolveLaterReading(name)]
+    .filter((reading) => reading !== null)
     .reduce(
       (left, right) => (getScoreDistance(right, score) < getScoreDistance(left, score) ? right : left),
       referent,
@@ -56,7 +52,7 @@ function selectNearestReading(referent: Referent, name: ModelName, score: number
 
 /**
  * Gives each of `reusedNames` the reading that is nearest in score to the other `mentions`. Without another mention,
- * an undated series of two eras is unrecognized, and any other Radeon "series" means HD cards.
+ * a series means its earlier cards, and has a `laterReading` unless `tokens` date it.
  */
 export function resolveReusedNumbers(
   mentions: readonly Mention[],
@@ -66,14 +62,13 @@ export function resolveReusedNumbers(
   const otherScore = mentions
     .filter((mention) => !reusedNames.has(mention) || isFirstRadeon(mention.referent))
     .reduce((highest, { referent }) => Math.max(highest, getScore(referent)), 0);
-  const isEraUnknown =
-    mentions.some(({ referent }) => spansTwoEras(referent)) && !tokens.some(isEarlyQuantity);
   const selectReading = (referent: Referent, name: ModelName): Referent => {
     if (isFirstRadeon(referent)) return referent;
     if (otherScore > 0) return selectNearestReading(referent, name, otherScore);
-    if (isEraUnknown && referent.kind === 'family') return createUnrecognized(name.manufacturer);
-    if (name.manufacturer !== 'AMD' || !includesWord(tokens, 'series')) return referent;
-    return resolveName({ ...name, words: ['radeon', 'hd'] }) ?? referent;
+    const reading = (includesWord(tokens, 'series') ? resolveHdReading(name) : null) ?? referent;
+    if (reading.kind !== 'family' || tokens.some(isEarlyQuantity)) return reading;
+    const laterReading = resolveLaterReading(name);
+    return laterReading ? { ...reading, laterReading } : reading;
   };
   return mentions.map((mention) => {
     const name = reusedNames.get(mention);

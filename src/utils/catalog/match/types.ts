@@ -14,6 +14,8 @@ export interface Referent {
   isArchitecture?: boolean;
   /** The entry that has the family's own name, as a driver reports it: "UHD Graphics". */
   sameNameEntry?: ChipEntry;
+  /** The newer cards that the same words may mean: the RX 6000 series for "Radeon 6000 series". */
+  laterReading?: Referent;
 }
 
 /** A name in a text, with its token range (`end` exclusive). */

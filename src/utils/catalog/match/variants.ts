@@ -21,6 +21,11 @@ export function getVramGb(entry: ChipEntry): number | null {
   return entry.type === 'gpu' ? entry.vramGb : null;
 }
 
+/** The catalog's `workstation` GPUs are desktop cards too; mobile workstation GPUs have the segment `laptop`. */
+export function isDesktopCard({ type, segment }: ChipEntry): boolean {
+  return type === 'gpu' && (segment === 'desktop' || segment === 'workstation');
+}
+
 export function sortWeakestFirst(entries: readonly ChipEntry[]): ChipEntry[] {
   return [...new Set(entries)].sort(
     (left, right) => left.perfScore - right.perfScore || (getVramGb(left) ?? 0) - (getVramGb(right) ?? 0),

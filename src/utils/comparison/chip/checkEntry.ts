@@ -17,6 +17,7 @@ import type { NumericReasonCode } from '../types';
 
 const REASON_CODES: Record<Exclude<NumericFactKind, 'vulkan'>, NumericReasonCode> = {
   cores: 'too_few_cores',
+  performanceCores: 'too_few_cores',
   threads: 'too_few_threads',
   clockGhz: 'lower_clock',
   vramGb: 'too_little_vram',

@@ -7,6 +7,7 @@ const CLOSE_CALL_PERCENT = 10;
 /** The alternatives of one line are assumed to lie within this factor of each other. */
 const MAX_ALTERNATIVE_SPREAD = 2;
 
+const hasLaterReading = ({ laterReading }: Alternative): boolean => laterReading !== null;
 const getWeakest = (alternatives: readonly Alternative[]): Alternative =>
   alternatives.reduce((left, right) => (right.perfScore < left.perfScore ? right : left));
 const getStrongest = (alternatives: readonly Alternative[]): Alternative =>
@@ -57,8 +58,7 @@ function checkOtherManufacturers(entry: ChipEntry, alternatives: readonly Altern
   return createUnknown({ code: 'between_alternatives' }, entry.perfScore / strongest.perfScore);
 }
 
-/** Compares the score of `entry` with the alternatives of `requirement`, of which there is at least one. */
-export function checkScore(
+function checkAlternatives(
   entry: ChipEntry,
   { alternatives, unrecognizedManufacturers }: ChipRequirement,
 ): Outcome {
@@ -72,4 +72,16 @@ export function checkScore(
   const isFarAbove = entry.perfScore >= getStrongest(alternatives).perfScore * MAX_ALTERNATIVE_SPREAD;
   const isFarBelow = entry.perfScore * MAX_ALTERNATIVE_SPREAD <= getWeakest(alternatives).perfScore;
   return isFarAbove || isFarBelow ? outcome : UNRECOGNIZED_REQUIREMENT;
+}
+
+/**
+ * Compares the score of `entry` with the alternatives of `requirement`, of which there is at least one.
+ * A series number of two eras is Met only when both readings are.
+ */
+export function checkScore(entry: ChipEntry, requirement: ChipRequirement): Outcome {
+  const outcome = checkAlternatives(entry, requirement);
+  if (outcome.status !== 'met' || !requirement.alternatives.some(hasLaterReading)) return outcome;
+  const alternatives = requirement.alternatives.map((alternative) => alternative.laterReading ?? alternative);
+  const laterOutcome = checkAlternatives(entry, { ...requirement, alternatives });
+  return laterOutcome.status === 'met' ? laterOutcome : UNRECOGNIZED_REQUIREMENT;
 }

@@ -5,7 +5,7 @@ import type { Mention } from '@/src/utils/catalog/match/types';
 import { getFactValue } from './factValues';
 import type { Line } from './readLine';
 
-type CountedKind = 'vramGb' | 'cores' | 'threads';
+type CountedKind = 'vramGb' | 'cores' | 'performanceCores' | 'threads';
 
 const NEIGHBOUR_DISTANCE = 3;
 

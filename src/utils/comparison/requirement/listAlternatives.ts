@@ -41,6 +41,7 @@ function createAlternative(
   sizeGb: number | null,
 ): Alternative {
   const weakest = entries[0];
+  const { laterReading } = referent;
   const isFamily = referent.kind === 'family';
   const isOneVariant = !isFamily && entries.length === 1;
   const name = isOneVariant && weakest ? weakest.name : referent.name;
@@ -51,6 +52,7 @@ function createAlternative(
     entries,
     perfScore: weakest?.perfScore ?? 0,
     sizeGb,
+    laterReading: laterReading ? createAlternative(laterReading, laterReading.entries, sizeGb) : null,
   };
 }
 

@@ -48,13 +48,16 @@ function readManufacturerCores({ tokens, mentions, statements }: Line): Fact | n
   const manufacturer = getNamedManufacturer(getToken(tokens, statement.index - 1));
   if (!manufacturer || getNamedManufacturer(getToken(tokens, statement.index - 3))) return null;
   const hasListedPart = mentions.some(({ referent }) => referent.manufacturer === manufacturer);
-  return hasListedPart ? null : { kind: 'cores', value: statement.value, manufacturer };
+  const kind = statements.performanceCores.length > 0 ? 'performanceCores' : 'cores';
+  return hasListedPart ? null : { kind, value: statement.value, manufacturer };
 }
 
 function readCpuFacts(line: Line): Fact[] {
   const facts: Fact[] = [];
   const manufacturerCores = readManufacturerCores(line);
+  const performanceCoreCount = getLineValue(line, 'performanceCores');
   if (manufacturerCores) facts.push(manufacturerCores);
+  else if (performanceCoreCount) addFact(facts, line, 'performanceCores', performanceCoreCount);
   else addFact(facts, line, 'cores', getLineValue(line, 'cores'));
   addFact(facts, line, 'threads', getLineValue(line, 'threads'));
   // Clocks of different architectures do not compare, so beside a name the clock only describes it.

@@ -9,7 +9,7 @@ export interface Line extends Omit<TextMatch, 'sizeStatements'> {
   /** Several values of one kind are alternatives ("DX11, DX12 capable"), so the lowest is the one required. */
   lowestValues: Partial<Record<TokenKind, number>>;
   /** The quantities that may describe either one alternative or the whole line. */
-  statements: Record<'vramGb' | 'cores' | 'threads' | 'clockGhz', readonly Statement[]>;
+  statements: Record<'vramGb' | 'cores' | 'performanceCores' | 'threads' | 'clockGhz', readonly Statement[]>;
 }
 
 const NO_STATEMENTS: readonly Statement[] = [];
@@ -24,9 +24,11 @@ export function readLine(type: ChipType, text: string): Line {
       lowestValues[token.kind] = Math.min(token.value, lowestValues[token.kind] ?? Infinity);
   });
   const { cores, threads, clockGhz } = lowestValues;
+  const coreStatements = cores ? findStatements(tokens, mentions, 'cores') : NO_STATEMENTS;
   const statements = {
     vramGb: sizeStatements,
-    cores: cores ? findStatements(tokens, mentions, 'cores') : NO_STATEMENTS,
+    cores: coreStatements,
+    performanceCores: coreStatements.filter(({ index }) => tokens[index]?.countsPerformanceCores),
     threads: threads ? findStatements(tokens, mentions, 'threads') : NO_STATEMENTS,
     clockGhz: clockGhz ? findStatements(tokens, mentions, 'clockGhz') : NO_STATEMENTS,
   };

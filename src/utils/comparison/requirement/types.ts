@@ -11,10 +11,13 @@ export interface Alternative {
   perfScore: number;
   /** The memory size stated for this alternative alone. */
   sizeGb: number | null;
+  /** The newer series that the same words may mean. */
+  laterReading: Alternative | null;
 }
 
 export type NumericFactKind =
   | 'cores'
+  | 'performanceCores'
   | 'threads'
   | 'clockGhz'
   | 'vramGb'

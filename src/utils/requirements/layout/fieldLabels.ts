@@ -21,7 +21,7 @@ const FIELD_LABELS: Record<FieldName, Record<string, string>> = {
   },
   cores: {
     en: `cores, cpu cores, processor cores, physical cores, core count, number of cores, threads, cpu threads,
-      thread count, cores/threads`,
+      thread count, cores/threads, cores / threads, p-cores, performance cores`,
     de: 'kerne, cpu-kerne, prozessorkerne',
     es: 'núcleos, hilos',
     fr: 'cœurs',

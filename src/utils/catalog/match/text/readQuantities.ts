@@ -1,3 +1,4 @@
+import { getPairedCountKind, isPerformanceCoreCount, startsHybridCount } from './coreCounts';
 import {
   CORE_BRAND_WORDS,
   COUNT_LABELS,
@@ -119,6 +120,9 @@ function readSmallNumber(
   const { text, isJoined } = next;
   const kind = SHORT_UNITS.get(text);
   if (kind && (isJoined || kind === 'sizeGb')) return { kind, value, tokenCount: 2 };
+  const pairedKind = getPairedCountKind(tokens, index);
+  if (pairedKind) return { kind: pairedKind, value, tokenCount: 1 };
+  if (startsHybridCount(tokens, index)) return { kind: 'cores', value, tokenCount: 2 };
   // "4 x 3.2 GHz".
   if ((text === 'x' || text === '*') && isClockUnit(getToken(tokens, index + 3)))
     return { kind: 'cores', value, tokenCount: 2 };
@@ -174,9 +178,7 @@ function readCountLabel(tokens: readonly Token[], index: number, kind: QuantityK
   const next = getToken(tokens, index + 3).text;
   const isCount = Number.isInteger(value) && value > 0 && value <= MAX_COUNT;
   if (!isCount || UNITS.has(next) || CORE_BRAND_WORDS.has(next)) return null;
-  // In "Cores/Threads: 6/12" the first number counts cores.
-  const isPair = next === 'or' && getToken(tokens, index - 2).text === 'core';
-  return { kind: isPair ? 'cores' : kind, value, tokenCount: 3 };
+  return { kind: getPairedCountKind(tokens, index + 2) ?? kind, value, tokenCount: 3 };
 }
 
 function readNumber(tokens: readonly Token[], index: number, value: number): Quantity | null {
@@ -193,6 +195,14 @@ function readWord(tokens: readonly Token[], index: number, text: string): Quanti
   return count ? readCount(tokens, index, count) : readLabel(tokens, index, text);
 }
 
+function createQuantityToken(tokens: readonly Token[], index: number, quantity: Quantity): Token {
+  const { kind, value, tokenCount } = quantity;
+  const token: Token = { kind, text: '', value, isJoined: false };
+  return kind === 'cores' && isPerformanceCoreCount(tokens, index, index + tokenCount)
+    ? { ...token, countsPerformanceCores: true }
+    : token;
+}
+
 /** Replaces each number that has a unit or label with one quantity token, so it is never read as a model. */
 export function readQuantities(tokens: readonly Token[]): Token[] {
   const result: Token[] = [];
@@ -201,7 +211,7 @@ export function readQuantities(tokens: readonly Token[]): Token[] {
     let quantity: Quantity | null = null;
     if (token.kind === 'number') quantity = readNumber(tokens, index, token.value);
     else if (QUANTITY_START_WORDS.has(token.text)) quantity = readWord(tokens, index, token.text);
-    result.push(quantity ? { kind: quantity.kind, text: '', value: quantity.value, isJoined: false } : token);
+    result.push(quantity ? createQuantityToken(tokens, index, quantity) : token);
     index += quantity ? quantity.tokenCount : 1;
   }
   return result;

@@ -28,6 +28,8 @@ export interface Token {
   value: number;
   /** No space precedes it: "ti" in "1050ti". A hyphen also joins a number: "350" in "e-350". */
   isJoined: boolean;
+  /** A `cores` quantity that leaves efficiency cores out: "6 P-cores". */
+  countsPerformanceCores?: boolean;
 }
 
 const END_OF_TEXT: Token = { kind: 'stop', text: '', value: 0, isJoined: false };
