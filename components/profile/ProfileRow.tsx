@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RequirementProfile } from '@/src/data/schemas/profile';
 import { spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { useWindowSize } from '@/src/hooks/useWindowSize';
 import type { ProfileComparison } from '@/src/utils/comparison/types';
 import { formatUnmetRequirements } from '@/src/utils/format/formatComparison';
 import { summarizeProfile } from '@/src/utils/format/formatRequirement';
@@ -30,6 +31,7 @@ export const ProfileRow = memo(function ProfileRow({
   onOpenMenu,
 }: ProfileRowProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowSize();
   const unmetText = comparison && formatUnmetRequirements(comparison, t);
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
@@ -43,7 +45,7 @@ export const ProfileRow = memo(function ProfileRow({
           {comparison && <VerdictBadge verdict={comparison.verdict} />}
         </Row>
         <Column style={styles.details}>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 2 : 1}>
             {summarizeProfile(profile, t)}
           </Text>
           {unmetText && (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_BAR_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/src/data/themes';
+import { typography } from '@/src/data/typography';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useWindowSize } from '@/src/hooks/useWindowSize';
 
@@ -39,6 +40,7 @@ export function TopBar({ title = '', exit = 'back', children }: PropsWithChildre
           <Text
             role="heading"
             variant={exit === 'none' ? 'display' : titleVariant}
+            style={exit === 'none' && styles.appName}
             maxFontSizeMultiplier={exit === 'none' ? 1 : MAX_BAR_FONT_SCALE}
           >
             {title}
@@ -53,5 +55,7 @@ export function TopBar({ title = '', exit = 'back', children }: PropsWithChildre
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingBottom: 10 },
   title: { minHeight: TOUCH_TARGET_SIZE },
+  // The name is Latin in every language, so it keeps the app's font.
+  appName: { fontFamily: typography.display.fontFamily, fontWeight: 'normal' },
   indentedTitle: { paddingLeft: spacing.xs },
 });
