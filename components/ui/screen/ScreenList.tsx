@@ -3,20 +3,20 @@ import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/src/data/themes';
 
+const LIST_OPTIONS = {
+  maxToRenderPerBatch: 4,
+  windowSize: 5,
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+  // Android cannot focus a text field that clipping has detached.
+  removeClippedSubviews: false,
+  // Without it, a keystroke in the header renders every cell again.
+  strictMode: true,
+} as const;
+
 /** A screen's virtualized content. `initialNumToRender` should be the row count of the first screenful. */
 export function ScreenList<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {
-  return (
-    <FlatList
-      maxToRenderPerBatch={4}
-      windowSize={5}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Android cannot focus a text field that clipping has detached.
-      removeClippedSubviews={false}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
+  return <FlatList {...LIST_OPTIONS} contentContainerStyle={styles.content} {...props} />;
 }
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl } });
