@@ -1,11 +1,11 @@
 import type { SharingService } from '@/src/data/services/types';
+import { toBlob } from 'html-to-image';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { downloadFile } from './fileDialogs';
 
 async function capturePng({ current: view }: RefObject<View | null>): Promise<Blob> {
-  const { toBlob } = await import('html-to-image');
   const blob = view instanceof HTMLElement ? await toBlob(view, { pixelRatio: 3 }) : null;
   if (!blob) throw new Error('viewRef does not refer to a mounted element');
   return blob;
