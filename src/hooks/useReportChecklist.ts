@@ -16,6 +16,8 @@ interface ReportChecklist {
   items: ChecklistItem[];
   checkedCount: number;
   isFull: boolean;
+  /** Unchecking a replacement restores its conflicts, which can exceed the component limit. */
+  canAdd: boolean;
   discardPrompt: DiscardPrompt | null;
   updateItem: (item: ChecklistItem, changes: Partial<ChecklistItem>) => void;
   /** Adds the checked components to the draft and opens its editor. */
@@ -35,6 +37,7 @@ export function useReportChecklist(report: SystemReport, savedRig: Rig | undefin
   const keptComponents = existingComponents.filter(
     (component) => !checkedItems.some(({ conflicts }) => conflicts.includes(component)),
   );
+  const componentCount = keptComponents.length + checkedItems.length;
 
   function addToDraft(): void {
     const additions = checkedItems.map(({ component }) => ({ ...component, id: createId() }));
@@ -49,7 +52,8 @@ export function useReportChecklist(report: SystemReport, savedRig: Rig | undefin
   return {
     items,
     checkedCount: checkedItems.length,
-    isFull: keptComponents.length + checkedItems.length >= LIMITS.componentCount,
+    isFull: componentCount >= LIMITS.componentCount,
+    canAdd: checkedItems.length > 0 && componentCount <= LIMITS.componentCount,
     discardPrompt: guard.prompt,
     updateItem: (target, changes) =>
       setItems(items.map((item) => (item === target ? { ...item, ...changes } : item))),

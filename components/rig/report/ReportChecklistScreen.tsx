@@ -60,7 +60,7 @@ interface ReportChecklistScreenProps {
 
 export function ReportChecklistScreen({ report, savedRig, onReset }: ReportChecklistScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { items, checkedCount, isFull, discardPrompt, updateItem, addToDraft } = useReportChecklist(
+  const { items, checkedCount, isFull, canAdd, discardPrompt, updateItem, addToDraft } = useReportChecklist(
     report,
     savedRig,
   );
@@ -78,7 +78,7 @@ export function ReportChecklistScreen({ report, savedRig, onReset }: ReportCheck
         <FooterAction
           icon={Check}
           label={checkedCount > 0 ? t('report.add', { count: checkedCount }) : t('report.addNone')}
-          disabled={checkedCount === 0}
+          disabled={!canAdd}
           note={isFull && t('rigEditor.componentLimit', { limit: LIMITS.componentCount })}
           onPress={addToDraft}
         />

@@ -116,6 +116,17 @@ describe('checklist', () => {
     expect(getCheckbox(expectedName)).not.toBeChecked();
   });
 
+  it('adds nothing when an unticked replacement leaves too few slots', async () => {
+    const app = await openSource(await renderEditor([createRam(8), createRam(4), ...createFans(58)]));
+    await pasteReport(app, TYPED_LIST);
+    await app.user.press(getCheckbox(/Replaces 12 GB/));
+    await app.user.press(getCheckbox(/RTX 3070/));
+
+    await app.user.press(getCheckbox(/Replaces 12 GB/));
+
+    expect(getButton('Add 1 component')).toBeDisabled();
+  });
+
   it('says how to make room in a full rig', async () => {
     const app = await openSource(await renderEditor(createFans(60)));
 
