@@ -16,7 +16,7 @@ const selectWidgetSnapshot = createSelector(
 );
 
 function areSnapshotsEqual(first: WidgetSnapshot, second: WidgetSnapshot): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Returns the same reference until the widget's content changes. */
