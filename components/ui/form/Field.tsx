@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { createThemedStyles } from '../createThemedStyles';
 import { Hint } from '../Hint';
 import { CircleAlert } from '../icons';
+import { Row } from '../layout';
 import { Text } from '../Text';
 
 /** A label above a control, and its error beneath. */
@@ -36,15 +37,13 @@ export function FieldBox({
 }: ViewProps & { borderColor?: ColorName }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  return <View style={[styles.box, borderColor && { borderColor: colors[borderColor] }, style]} {...props} />;
+  return <Row style={[styles.box, borderColor && { borderColor: colors[borderColor] }, style]} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   field: { gap: 6 },
   box: {
     minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderWidth: 1,
     borderRadius: radius.control,
     borderColor: colors.border,

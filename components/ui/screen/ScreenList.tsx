@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { FlatList, type FlatListProps } from 'react-native';
 
-import { spacing } from '@/src/data/themes';
+import { CONTENT_PADDING } from './ScreenScroll';
 
 const LIST_OPTIONS = {
   maxToRenderPerBatch: 4,
@@ -16,7 +16,5 @@ const LIST_OPTIONS = {
 
 /** A screen's virtualized content. `initialNumToRender` should be the row count of the first screenful. */
 export function ScreenList<Item extends { id: string }>(props: FlatListProps<Item>): ReactNode {
-  return <FlatList {...LIST_OPTIONS} contentContainerStyle={styles.content} {...props} />;
+  return <FlatList {...LIST_OPTIONS} contentContainerStyle={CONTENT_PADDING} {...props} />;
 }
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl } });

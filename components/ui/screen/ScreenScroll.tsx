@@ -3,11 +3,11 @@ import { ScrollView, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/src/data/themes';
 
+export const CONTENT_PADDING: ViewStyle = { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl };
 export const SCROLL_CONTENT_STYLE: ViewStyle = {
   flexGrow: 1,
   gap: spacing.md,
-  paddingHorizontal: spacing.lg,
-  paddingBottom: spacing.xl,
+  ...CONTENT_PADDING,
 };
 
 export function ScreenScroll({ children }: PropsWithChildren): ReactNode {

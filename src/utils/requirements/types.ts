@@ -14,6 +14,10 @@ export type FieldName =
   | 'equipment'
   | 'notes';
 
+export function isChipField(field: FieldName): boolean {
+  return field === 'cpu' || field === 'gpu';
+}
+
 export const COMPARED_FIELDS: readonly FieldName[] = [
   'cpu',
   'cores',

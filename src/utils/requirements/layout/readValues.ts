@@ -1,6 +1,7 @@
 import { splitLines, trimValue } from '../normalizeText';
-import { COMPARED_FIELDS, type FieldName, type FieldValue } from '../types';
+import { COMPARED_FIELDS, type FieldName, type FieldValue, isChipField } from '../types';
 import { inferField } from './inferField';
+import { LATIN_CONJUNCTION } from '../values/keywords';
 
 /** After this many lines in a row without a requirement, the rest is other page text. */
 const MAX_UNRELATED_LINE_COUNT = 2;
@@ -25,8 +26,10 @@ const LEADING_VENDOR = /^(?:amd|intel)\b/i;
 /** A further size on its own line: "16 GB recommended" */
 const LEADING_SIZE = /^[\d.,]+ ?[gm][bo]\b/i;
 /** A conjunction that has a line of its own between two alternatives, or after the last: "or", "or better" */
-const CONJUNCTION_LINE =
-  /^(?:or(?: (?:better|higher|equivalent))?|oder|ou|of?|lub|nebo|eller|veya|или|або|または)$/i;
+const CONJUNCTION_LINE = new RegExp(
+  `^(?:or (?:better|higher|equivalent)|${LATIN_CONJUNCTION.source}|или|або|または)$`,
+  'i',
+);
 /** The end of a name that wrapped to its own line: "8400", "Ti", "(6 GB)" */
 const NAME_REMAINDER = /^(?:(?:\d{3,5}[a-z]{0,2}|ti|super|xtx?|\(?\d\d? ?g[bo]\)?)(?: |$))+$/i;
 
@@ -68,11 +71,11 @@ function breakBeforeGpu(value: string): string {
 
 /** True when `line` is no alternative of its own, so that a space joins it to the lines around it. */
 function isChipFragment(field: FieldName, line: string): boolean {
-  return (field === 'cpu' || field === 'gpu') && (CONJUNCTION_LINE.test(line) || NAME_REMAINDER.test(line));
+  return isChipField(field) && (CONJUNCTION_LINE.test(line) || NAME_REMAINDER.test(line));
 }
 
 function isChipExclusion(field: FieldName, line: string): boolean {
-  return (field === 'cpu' || field === 'gpu') && CLASS_EXCLUSION.test(line);
+  return isChipField(field) && CLASS_EXCLUSION.test(line);
 }
 
 function getLineSeparator(field: FieldName, previousLine: string, line: string): string {
@@ -89,7 +92,7 @@ function continuesField(field: FieldName, line: string): boolean {
   if (isChipFragment(field, line)) return true;
   const lineField = inferField(line);
   if (lineField) return lineField === field;
-  return (field === 'cpu' || field === 'gpu' ? LEADING_VENDOR : LEADING_SIZE).test(line);
+  return (isChipField(field) ? LEADING_VENDOR : LEADING_SIZE).test(line);
 }
 
 /** Reads the first line of `value`, the lines that continue it, and any unlabelled list after them. */

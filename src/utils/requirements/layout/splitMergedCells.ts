@@ -1,5 +1,6 @@
 import { listMatches } from '../listMatches';
 import { foldPreservingIndexes, trimValue } from '../normalizeText';
+import { LATIN_CONJUNCTION } from '../values/keywords';
 
 /** The ways in which a cell starts. All cells of one row start in the same way. */
 const CELL_STARTS = [
@@ -22,7 +23,7 @@ const CELL_STARTS = [
 ];
 const BRACKETED_REMARK = /\([^()]*\)/g;
 /** Makes the next name an alternative in the same cell: "gtx 970 or " */
-const TRAILING_CONJUNCTION = /(?:[,+-]|\b(?:or|oder|ou|of?|lub|nebo|eller|veya)|или|або) ?$/;
+const TRAILING_CONJUNCTION = new RegExp(`(?:[,+-]|\\b(?:${LATIN_CONJUNCTION.source})|или|або) ?$`);
 const TRAILING_SLASH = /\/ ?$/;
 const MAX_ROW_LENGTH = 1000;
 

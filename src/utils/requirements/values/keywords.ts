@@ -20,4 +20,6 @@ export const DIRECTX_VERSION =
 /** A value that states nothing: "TBD", "n/a" */
 export const PLACEHOLDER =
   /^(?:tb[acd]|n\/?a|none|not specified|to be (?:announced|determined|confirmed)|[?.]+)\.?$/i;
+/** "or" in the languages with Latin script. */
+export const LATIN_CONJUNCTION = /or|oder|ou|of?|lub|nebo|eller|veya/;
 export const DIGIT = /\d/;

@@ -1,7 +1,7 @@
 import { MINIMUM_WORD, RECOMMENDED_WORD } from '../layout/headingWords';
 import { inferField } from '../layout/inferField';
 import { foldPreservingIndexes, trimValue } from '../normalizeText';
-import type { FieldValue, Section } from '../types';
+import { type FieldValue, isChipField, type Section } from '../types';
 
 /** A minimum word after its value, with the separator after it: " (minimum)," in "gtx 970 (minimum), rtx 2070" */
 const MINIMUM_SUFFIX = new RegExp(` \\(?(?:${MINIMUM_WORD.source})[a-zа-яі]*(?:\\)? ?[,;/]|\\))`);
@@ -12,7 +12,7 @@ const UNCLOSED_BRACKET = /\((?=[^()]*$)/;
 
 /** Returns the minimum and recommended text of a CPU or GPU line that states both, else null. */
 function splitChipText({ field, text }: FieldValue): [string, string] | null {
-  if (field !== 'cpu' && field !== 'gpu') return null;
+  if (!isChipField(field)) return null;
   const folded = foldPreservingIndexes(text);
   const end = folded.search(RECOMMENDED_SUFFIX);
   if (end < 0) return null;
